@@ -1,0 +1,11 @@
+const alias = require("./aliases");
+
+module.exports = {
+  presets: ["module:@react-native/babel-preset"],
+  plugins: [
+    ["module-resolver", { alias }],
+    // zod uses `export * as`, which the preset leaves alone.
+    "@babel/plugin-transform-export-namespace-from",
+    "react-native-worklets/plugin",
+  ],
+};

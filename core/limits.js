@@ -1,0 +1,9 @@
+export const MIN_PAX = 10;
+export const MAX_PAX = 200;
+export const MAX_TOUR_DAYS = 60;
+export const MAX_DESTINATIONS = 30;
+export const MAX_BRIEF_CHARS = 100_000;
+export const MAX_MESSAGE_CHARS = 10_000;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_PAGE_SIZE = 100;
+export const MAX_MARKUP_PCT = 200;
