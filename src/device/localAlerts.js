@@ -1,4 +1,5 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from "@notifee/react-native";
+import { Platform } from "react-native";
 
 const CHANNEL = { id: "updates", name: "Updates", importance: AndroidImportance.HIGH };
 
@@ -18,6 +19,10 @@ function deliverTap(notification) {
 async function handleEvent({ type, detail }) {
   if (type === EventType.PRESS) deliverTap(detail.notification);
 }
+
+// Android reads a notification's text as HTML.
+const asPlainText = (text = "") =>
+  Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
 
 function describe({ authorizationStatus }) {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return "undecided";
@@ -40,8 +45,8 @@ export async function showAlert({ id, title, body, data = {} }) {
   if ((await readAlertPermission()) !== "granted") return;
   await notifee.displayNotification({
     id,
-    title,
-    body,
+    title: asPlainText(title),
+    body: asPlainText(body),
     data: { stamp: `${id}@${Date.now()}`, payload: JSON.stringify(data) },
     android: {
       channelId: await notifee.createChannel(CHANNEL),

@@ -1,0 +1,4 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/paper" />
+    <item android:width="112dp" android:height="112dp" android:gravity="center" android:drawable="@drawable/launch_mark" />
+</layer-list>
