@@ -6,6 +6,7 @@ module.exports = {
     ["module-resolver", { alias }],
     // zod uses `export * as`, which the preset leaves alone.
     "@babel/plugin-transform-export-namespace-from",
+    ["transform-inline-environment-variables", { include: ["TOUR_PARTNER_SERVER_URL"] }],
     "react-native-worklets/plugin",
   ],
 };

@@ -1,0 +1,101 @@
+import { EVENTS } from "../../core/events.js";
+import { newId } from "../platform/database.js";
+import { notFound } from "../platform/errors.js";
+import { readPage } from "../platform/paging.js";
+import { findInScope, inScope, isOps } from "../platform/scope.js";
+import { transact } from "../platform/transact.js";
+
+const PREVIEW_CHARS = 140;
+
+/** Stands for whoever manages the partner, so unread marks follow a reassignment. */
+export const MANAGER_READER = "manager";
+
+export const readerIdOf = (viewer) => (isOps(viewer) ? MANAGER_READER : viewer.id);
+
+/** Without `bookingId`, it is the partner's Ask AI thread. Returns the id. */
+export async function openThread(ctx, { partnerId, bookingId = null, title }) {
+  const id = newId();
+  await ctx.db
+    .insertInto("threads")
+    .values({ id, partnerId, bookingId, title, pinned: bookingId ? 0 : 1 })
+    .execute();
+  return id;
+}
+
+export async function findAskThreadId(ctx, partnerId) {
+  const { id } = await ctx.db
+    .selectFrom("threads")
+    .select("id")
+    .where("partnerId", "=", partnerId)
+    .where("pinned", "=", 1)
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export const findThread = (ctx, viewer, id) =>
+  findInScope(ctx, viewer, { table: "threads", id, what: "thread" });
+
+const visibleThreads = (ctx, viewer) =>
+  ctx.db
+    .selectFrom("threads")
+    .leftJoin("partners", "partners.id", "threads.partnerId")
+    .leftJoin("messages", (join) =>
+      join.onRef("messages.threadId", "=", "threads.id").onRef("seq", "=", "lastSeq"),
+    )
+    .leftJoin("unreads", (join) =>
+      join.onRef("unreads.threadId", "=", "threads.id").on("readerId", "=", readerIdOf(viewer)),
+    )
+    .select(["threads.id", "partnerId", "bookingId", "title", "pinned", "lastMessageAt"])
+    .select(["companyName as partnerName", "senderType", "senderName", "count as unread"])
+    .select((eb) => eb.fn("substr", ["body", eb.lit(1), eb.lit(PREVIEW_CHARS)]).as("body"))
+    .where(inScope(viewer));
+
+const presentThread = ({ senderType, senderName, body, lastMessageAt, ...thread }) => ({
+  ...thread,
+  unread: thread.unread ?? 0,
+  lastMessage: senderType && { senderType, senderName, body, createdAt: lastMessageAt },
+});
+
+/** The latest conversation first, but a partner's Ask AI thread leads. */
+export function listThreads(ctx, viewer, { unread, ...page }) {
+  const threads = visibleThreads(ctx, viewer).$if(Boolean(unread), (all) =>
+    all.where("threads.id", "in", (eb) =>
+      eb.selectFrom("unreads").select("threadId").where("readerId", "=", readerIdOf(viewer)),
+    ),
+  );
+  const keys = [...(isOps(viewer) ? [] : ["pinned"]), "lastMessageAt", "threads.id"];
+  return readPage(threads, page, { keys, direction: "desc", present: presentThread });
+}
+
+export async function getThread(ctx, viewer, id) {
+  const row = await visibleThreads(ctx, viewer).where("threads.id", "=", id).executeTakeFirst();
+  if (!row) throw notFound("thread");
+  return presentThread(row);
+}
+
+/** Clears this reader's count, and stamps `readAt` on what the other side sent. */
+export async function clearUnread(ctx, viewer, threadId) {
+  const cleared = await ctx.db
+    .deleteFrom("unreads")
+    .where("readerId", "=", readerIdOf(viewer))
+    .where("threadId", "=", threadId)
+    .returning("firstSeq")
+    .executeTakeFirst();
+  if (!cleared) return;
+  await ctx.db
+    .updateTable("messages")
+    .set({ readAt: ctx.now().toISOString() })
+    .where("threadId", "=", threadId)
+    .where("seq", ">=", cleared.firstSeq)
+    .where("senderType", isOps(viewer) ? "=" : "!=", "partner")
+    .where("readAt", "is", null)
+    .execute();
+  ctx.announce(EVENTS.threadRead, { threadId }, { userId: viewer.id });
+}
+
+export const markThreadRead = (ctx, viewer, id) =>
+  transact(ctx, async (ctx) => {
+    await findThread(ctx, viewer, id);
+    await clearUnread(ctx, viewer, id);
+    return getThread(ctx, viewer, id);
+  });

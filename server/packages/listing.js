@@ -1,0 +1,1 @@
+export const listPackages = async () => ({ items: [], nextCursor: null });

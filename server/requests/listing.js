@@ -1,0 +1,1 @@
+export const listRequests = async () => ({ items: [], nextCursor: null });

@@ -1,0 +1,101 @@
+import { Server } from "socket.io";
+import { EVENTS } from "../core/events.js";
+import { ACCESS_ENDED, authenticate } from "./accounts/sessions.js";
+import { socketEvents } from "./features.js";
+import { parseOrRefuse, tooMany } from "./platform/errors.js";
+import { asRefusal, refusalBody } from "./platform/failures.js";
+import { EVERY_MINUTE, repeat } from "./platform/schedule.js";
+
+const MAX_EVENTS_A_MINUTE = 300;
+
+const roomsOf = ({ id, partnerId, sessionId }) => [
+  "everyone",
+  `user:${id}`,
+  `session:${sessionId}`,
+  partnerId ? `partner:${partnerId}` : "ops",
+];
+
+/**
+ * An audience is `{ partnerId, opsOnly? }`, `{ userId }`, `{ allOps }` or `{ everyone }`. The
+ * manager is looked up each time, so a reassignment takes effect on sockets that are open.
+ */
+async function roomsFor(ctx, { partnerId, opsOnly, userId, allOps, everyone }) {
+  if (everyone) return "everyone";
+  if (allOps) return "ops";
+  if (userId) return `user:${userId}`;
+  const { managerId } = await ctx.db
+    .selectFrom("partners")
+    .select("managerId")
+    .where("id", "=", partnerId)
+    .executeTakeFirstOrThrow();
+  return [`user:${managerId}`, ...(opsOnly ? [] : [`partner:${partnerId}`])];
+}
+
+function relayNews(io, ctx) {
+  for (const event of Object.values(EVENTS)) {
+    ctx.bus.on(event, async (payload, audience) => {
+      io.to(await roomsFor(ctx, audience)).emit(event, payload);
+    });
+  }
+  ctx.bus.on(ACCESS_ENDED, ({ userId, sessionId }) => {
+    io.in(userId ? `user:${userId}` : `session:${sessionId}`).disconnectSockets(true);
+  });
+}
+
+function answerEvent(ctx, socket, { body, handle }) {
+  const answer = async (payload) => {
+    socket.data.events += 1;
+    if (!ctx.config.demo && socket.data.events > MAX_EVENTS_A_MINUTE) {
+      throw tooMany("Too many messages. Try again in a minute.");
+    }
+    const viewer = await authenticate(ctx, socket.handshake.auth.token);
+    return handle(ctx, { viewer, body: parseOrRefuse(body, payload) });
+  };
+  return (...args) => {
+    const acknowledge = typeof args.at(-1) === "function" ? args.pop() : () => {};
+    const refuse = (error) => acknowledge({ error: refusalBody(asRefusal(error, ctx.log)) });
+    ctx.bus.inBackground(() => answer(args[0] ?? {}).then(acknowledge, refuse));
+  };
+}
+
+async function admit(ctx, socket) {
+  const viewer = await authenticate(ctx, socket.handshake.auth.token);
+  socket.data = { viewer, events: 0 };
+}
+
+/** Adds Socket.IO to the HTTP server, and returns the function that closes its connections. */
+export async function attachSocket(httpServer, ctx) {
+  const io = new Server(httpServer, { serveClient: false });
+  if (ctx.pool) {
+    const { createAdapter } = await import("@socket.io/postgres-adapter");
+    const errorHandler = (err) => ctx.log.warn({ err }, "An event did not reach other processes");
+    io.adapter(createAdapter(ctx.pool, { errorHandler }));
+  }
+  io.use((socket, next) =>
+    admit(ctx, socket).then(next, (error) => {
+      const data = refusalBody(asRefusal(error, ctx.log));
+      next(Object.assign(new Error(data.message), { data }));
+    }),
+  );
+  io.on("connection", (socket) => {
+    socket.join(roomsOf(socket.data.viewer));
+    for (const definition of socketEvents) {
+      socket.on(definition.event, answerEvent(ctx, socket, definition));
+    }
+  });
+  relayNews(io, ctx);
+
+  const stopSweeping = repeat(ctx, EVERY_MINUTE, () => {
+    for (const socket of io.sockets.sockets.values()) {
+      socket.data.events = 0;
+      if (Date.parse(socket.data.viewer.expiresAt) <= ctx.now()) socket.disconnect(true);
+    }
+  });
+  return {
+    disconnectAll() {
+      stopSweeping();
+      io.engine.close();
+    },
+    close: () => io.sockets.adapter.close(),
+  };
+}
