@@ -1,16 +1,27 @@
+import { memo } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import { SvgXml } from "react-native-svg";
-import { coverSvg } from "@assets/covers";
+import Svg, { G, Path } from "react-native-svg";
+import { coverDrawing, FRAME } from "@assets/covers";
 
-/**
- * Fills its box with a drawn scene. A photo is laid over the scene, which therefore shows while the
- * photo loads and if it cannot.
- */
+const Scene = memo(function Scene({ scene, variant }) {
+  const { group, paths } = coverDrawing(scene, variant);
+  return (
+    <Svg width="100%" height="100%" {...FRAME}>
+      <G {...group}>
+        {paths.map((path, index) => (
+          <Path key={index} {...path} />
+        ))}
+      </G>
+    </Svg>
+  );
+});
+
+/** Fills its box with a drawn scene, which still shows while a photo loads and if it cannot. */
 export default function CoverPhoto({ scene, variant, photoUri, style, children }) {
   return (
     <View style={[styles.box, style]}>
       <View style={styles.picture} aria-hidden>
-        <SvgXml xml={coverSvg(scene, variant)} width="100%" height="100%" />
+        <Scene scene={scene} variant={variant} />
         {photoUri ? <Image source={{ uri: photoUri }} style={styles.picture} /> : null}
       </View>
       {children}
@@ -20,5 +31,5 @@ export default function CoverPhoto({ scene, variant, photoUri, style, children }
 
 const styles = StyleSheet.create({
   box: { overflow: "hidden" },
-  picture: { position: "absolute", inset: 0, pointerEvents: "none" },
+  picture: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" },
 });
