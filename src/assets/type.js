@@ -1,0 +1,20 @@
+export const fonts = { regular: "Roboto-Regular", medium: "Roboto-Medium", bold: "Roboto-Bold" };
+
+const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+
+const type = {
+  hero: face(fonts.bold, 28, 34),
+  price: face(fonts.bold, 22, 28),
+  title: face(fonts.bold, 21, 27),
+  header: face(fonts.medium, 18, 24),
+  section: face(fonts.bold, 18, 24),
+  heading: face(fonts.bold, 16, 22),
+  input: face(fonts.regular, 16, 22),
+  strong: face(fonts.bold, 14, 20),
+  label: face(fonts.medium, 14, 20),
+  body: face(fonts.regular, 14, 20),
+  tag: face(fonts.medium, 12, 16),
+  meta: face(fonts.regular, 12, 16),
+};
+
+export default type;

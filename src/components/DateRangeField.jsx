@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { formatDay, formatDayRange, tourLength } from "@core/days";
+import AppText from "./AppText";
+import FieldShell from "./FieldShell";
+import MonthGrid from "./MonthGrid";
+import OpenerField from "./OpenerField";
+import PillButton from "./PillButton";
+import Sheet from "./Sheet";
+
+/** Two date boxes over one calendar. `value` and `onChange` use `{ startDate, endDate }`. */
+const DateRangeField = ({ value, onChange, startLabel, endLabel, hint, error, ...limits }) => {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const [picking, setPicking] = useState("startDate");
+  const { startDate, endDate } = value ?? {};
+  const labels = {
+    startDate: startLabel ?? t("common.startDate"),
+    endDate: endLabel ?? t("common.endDate"),
+  };
+  const summary =
+    startDate && endDate >= startDate
+      ? `${formatDayRange(startDate, endDate)} · ${t("common.days", { count: tourLength(startDate, endDate) })}`
+      : null;
+
+  const openAt = (end) => {
+    setPicking(startDate ? end : "startDate");
+    setOpen(true);
+  };
+
+  const pick = (day) => {
+    const ends = picking === "endDate" && day >= startDate;
+    onChange(ends ? { startDate, endDate: day } : { startDate: day, endDate: null });
+    setPicking(ends ? "startDate" : "endDate");
+  };
+
+  return (
+    <FieldShell hint={hint} error={error}>
+      <View style={styles.pair}>
+        {Object.entries(labels).map(([end, label]) => (
+          <OpenerField
+            key={end}
+            label={label}
+            icon={CalendarDays}
+            text={value?.[end] && formatDay(value[end])}
+            placeholder={t("common.choose")}
+            onPress={() => openAt(end)}
+            style={styles.box}
+          />
+        ))}
+      </View>
+      <Sheet
+        visible={open}
+        title={t("common.dates")}
+        onClose={() => setOpen(false)}
+        footer={<PillButton title={t("common.done")} onPress={() => setOpen(false)} />}
+      >
+        <AppText tone="slate" aria-live="polite">
+          {picking === "endDate" ? t("common.pickLastDay") : (summary ?? t("common.pickFirstDay"))}
+        </AppText>
+        <MonthGrid from={startDate} to={endDate} onPick={pick} {...limits} />
+      </Sheet>
+    </FieldShell>
+  );
+};
+
+export default DateRangeField;
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: 10 },
+  box: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import colors from "@assets/colors";
+import AppText from "./AppText";
+import Card from "./Card";
+
+/** The whole card is the switch, which makes a larger target than the platform's control. */
+const SwitchCard = ({ label, hint, value, onChange, disabled }) => (
+  <Card
+    flat
+    role="switch"
+    label={label}
+    accessibilityHint={hint}
+    aria-checked={Boolean(value)}
+    disabled={disabled}
+    onPress={() => onChange(!value)}
+    style={styles.card}
+  >
+    <View style={styles.words}>
+      <AppText variant="strong">{label}</AppText>
+      {hint ? (
+        <AppText variant="meta" tone="slate">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+    <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+      <View style={[styles.knob, value && styles.knobOn]} />
+    </View>
+  </Card>
+);
+
+export default SwitchCard;
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 12 },
+  words: { flex: 1, gap: 2 },
+  track: {
+    width: 48,
+    height: 28,
+    justifyContent: "center",
+    padding: 3,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: colors.slate,
+    backgroundColor: colors.stone,
+  },
+  trackOn: { alignItems: "flex-end", borderColor: colors.ink, backgroundColor: colors.ink },
+  knob: { width: 18, height: 18, borderRadius: 10, backgroundColor: colors.slate },
+  knobOn: { width: 20, height: 20, backgroundColor: colors.paper },
+  disabled: { opacity: 0.4 },
+});
