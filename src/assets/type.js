@@ -13,6 +13,7 @@ const type = {
   strong: face(fonts.bold, 14, 20),
   label: face(fonts.medium, 14, 20),
   body: face(fonts.regular, 14, 20),
+  tagBold: face(fonts.bold, 12, 16),
   tag: face(fonts.medium, 12, 16),
   meta: face(fonts.regular, 12, 16),
 };

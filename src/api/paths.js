@@ -1,0 +1,22 @@
+/** The root of each resource on the server. Services append ids and actions. */
+const PATHS = {
+  health: "/health",
+  auth: "/auth",
+  accessRequests: "/access-requests",
+  me: "/me",
+  home: "/home",
+  operator: "/operator",
+  partners: "/partners",
+  users: "/users",
+  staff: "/staff",
+  places: "/places",
+  catalogue: "/catalogue",
+  packages: "/packages",
+  requests: "/rfqs",
+  queue: "/ops/queue",
+  bookings: "/bookings",
+  threads: "/threads",
+  notifications: "/notifications",
+};
+
+export default PATHS;

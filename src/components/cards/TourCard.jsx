@@ -1,0 +1,10 @@
+import AppText from "../AppText";
+import Card from "../Card";
+
+const TourCard = ({ item, onPress }) => (
+  <Card onPress={onPress}>
+    <AppText>{item.id}</AppText>
+  </Card>
+);
+
+export default TourCard;

@@ -1,0 +1,5 @@
+import { createContext } from "react";
+
+const ViewerContext = createContext(null);
+
+export default ViewerContext;

@@ -1,0 +1,4 @@
+/** What is waiting behind each tab, by route name. */
+export default function useTabCounts() {
+  return {};
+}

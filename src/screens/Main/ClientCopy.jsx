@@ -1,0 +1,5 @@
+import PageFrame from "@components/frames/PageFrame";
+
+const ClientCopy = ({ route }) => <PageFrame title={route.name} />;
+
+export default ClientCopy;
