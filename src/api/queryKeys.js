@@ -1,5 +1,6 @@
 /** Every query key starts with one of these, so that news can refresh all that it touches. */
 const KEYS = {
+  welcome: "welcome",
   viewer: "viewer",
   overview: "overview",
   accounts: "accounts",

@@ -7,7 +7,17 @@ import NumberField from "./NumberField";
 import RoundButton from "./RoundButton";
 
 /** The buttons stop at `min` and `max`. Typing does not, so the schema can explain the limit. */
-const CountField = ({ label, hint, error, value, onChange, min = 0, max = 999, style, ...rest }) => {
+const CountField = ({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  min = 0,
+  max = 999,
+  style,
+  ...rest
+}) => {
   const { t } = useTranslation();
   const stepBy = (change) =>
     onChange(Math.min(max, Math.max(min, Math.round(value || 0) + change)));

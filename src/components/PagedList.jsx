@@ -14,7 +14,15 @@ const idOf = (item) => item.id;
 const followTop = { disabled: true };
 
 /** Shows a `usePagedList` query in all its states. Put it in a frame that does not scroll. */
-const PagedList = ({ query, items = query.items, renderItem, header, empty, gap = 12, ...rest }) => {
+const PagedList = ({
+  query,
+  items = query.items,
+  renderItem,
+  header,
+  empty,
+  gap = 12,
+  ...rest
+}) => {
   const { t } = useTranslation();
   const { gutter } = useFit();
   const pull = usePullToRefresh(query.refetch);
@@ -40,7 +48,12 @@ const PagedList = ({ query, items = query.items, renderItem, header, empty, gap 
           <View style={inset}>
             {query.isFetchingNextPage && <Skeleton rows={1} height={60} />}
             {query.isFetchNextPageError && !query.isFetchingNextPage && (
-              <PillButton kind="quiet" title={t("common.loadMore")} needsServer onPress={loadMore} />
+              <PillButton
+                kind="quiet"
+                title={t("common.loadMore")}
+                needsServer
+                onPress={loadMore}
+              />
             )}
           </View>
         }

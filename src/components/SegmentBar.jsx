@@ -8,7 +8,11 @@ import Tap from "./Tap";
 /** `options` are `{ value, label, count }`. They share the width, and scroll when they need more. */
 const SegmentBar = ({ options, value, onChange, style }) => (
   <View style={[styles.bar, style]}>
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
       <View role="tablist" style={styles.row}>
         {options.map((option) => {
           const chosen = option.value === value;

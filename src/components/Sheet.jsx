@@ -34,7 +34,10 @@ const Sheet = ({ visible, title, onClose, onHidden, pinned, footer, tall, gap = 
       navigationBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.lift, { marginTop: insets.top + 32 }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.lift, { marginTop: insets.top + 32 }]}
+      >
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <AppText role="heading" variant="section" style={styles.title}>

@@ -18,7 +18,9 @@ const TierBadge = ({ tier, style }) => {
   const { fill, tone, edge } = LOOKS[tier];
 
   return (
-    <View style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]}>
+    <View
+      style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]}
+    >
       {tier !== "none" && <Glyph icon={Award} size={14} tone={tone} />}
       <AppText variant="tag" tone={tone}>
         {t(`common.tier.${tier}`)}

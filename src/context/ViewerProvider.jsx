@@ -5,11 +5,16 @@ import BareFrame from "@components/frames/BareFrame";
 import QueryView from "@components/QueryView";
 import ViewerContext from "./ViewerContext";
 
-const withRoles = (me) => ({ ...me, isOps: me.role === "ops", isAdmin: me.role === "admin" });
+const toViewer = ({ user, ...surroundings }) => ({
+  ...user,
+  ...surroundings,
+  isOps: user.role === "ops",
+  isAdmin: user.role === "admin",
+});
 
 /** Holds its children back until the signed-in user is known, from the cache or the server. */
 const ViewerProvider = ({ children }) => {
-  const query = useQuery({ queryKey: [KEYS.viewer], queryFn: fetchViewer, select: withRoles });
+  const query = useQuery({ queryKey: [KEYS.viewer], queryFn: fetchViewer, select: toViewer });
   if (query.data) return <ViewerContext value={query.data}>{children}</ViewerContext>;
 
   return (

@@ -14,7 +14,21 @@ import rates from "./en/rates.json";
 import requests from "./en/requests.json";
 import setup from "./en/setup.json";
 
-export const english = { account,auth,bookings,brief,chat,common,desk,home,packages,proposal,rates,requests,setup };
+export const english = {
+  account,
+  auth,
+  bookings,
+  brief,
+  chat,
+  common,
+  desk,
+  home,
+  packages,
+  proposal,
+  rates,
+  requests,
+  setup,
+};
 
 i18next.use(initReactI18next).init({
   lng: "en",

@@ -33,7 +33,9 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
           </View>
           <PageColumn style={styles.content}>{children}</PageColumn>
         </ScrollView>
-        <View style={[styles.buttons, { top: (online ? top : 0) + 8, marginHorizontal: gutter - 6 }]}>
+        <View
+          style={[styles.buttons, { top: (online ? top : 0) + 8, marginHorizontal: gutter - 6 }]}
+        >
           <BackButton />
           {action}
         </View>

@@ -14,7 +14,9 @@ const Tabs = createBottomTabNavigator();
 
 const useAudience = () => (useViewer().isOps ? OPS_APP : PARTNER_APP);
 
-const TabBar = (props) => <NotchBar {...props} icons={useAudience().tabs} counts={useTabCounts()} />;
+const TabBar = (props) => (
+  <NotchBar {...props} icons={useAudience().tabs} counts={useTabCounts()} />
+);
 
 const TabScreens = () => (
   <Tabs.Navigator screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>

@@ -8,7 +8,13 @@ import Settings2 from "lucide-react-native/icons/settings-2";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import ROUTES from "../routeNames";
 
-const SHARED = [ROUTES.BookingView, ROUTES.TravellerForm, ROUTES.ManifestImport, ROUTES.ThreadView, ROUTES.AlertChoices, ];
+const SHARED = [
+  ROUTES.BookingView,
+  ROUTES.TravellerForm,
+  ROUTES.ManifestImport,
+  ROUTES.ThreadView,
+  ROUTES.AlertChoices,
+];
 
 /** Each audience's tabs, in order and with their icons, and the screens pushed over them. */
 export const PARTNER_APP = {
@@ -19,7 +25,19 @@ export const PARTNER_APP = {
     [ROUTES.BookingList]: CalendarCheck,
     [ROUTES.Me]: CircleUserRound,
   },
-  pushed: [...SHARED, ROUTES.PackageList, ROUTES.PackageView, ROUTES.PackageBooking, ROUTES.RequestForm, ROUTES.RequestView, ROUTES.ProposalView, ROUTES.ChangeRequest, ROUTES.ClientCopy, ROUTES.Colleagues, ROUTES.Brand, ],
+  pushed: [
+    ...SHARED,
+    ROUTES.PackageList,
+    ROUTES.PackageView,
+    ROUTES.PackageBooking,
+    ROUTES.RequestForm,
+    ROUTES.RequestView,
+    ROUTES.ProposalView,
+    ROUTES.ChangeRequest,
+    ROUTES.ClientCopy,
+    ROUTES.Colleagues,
+    ROUTES.Brand,
+  ],
 };
 
 export const OPS_APP = {
@@ -30,5 +48,20 @@ export const OPS_APP = {
     [ROUTES.SetupMenu]: Settings2,
     [ROUTES.Me]: CircleUserRound,
   },
-  pushed: [...SHARED, ROUTES.ProposalEditor, ROUTES.RequestArchive, ROUTES.CompanyForm, ROUTES.AccessRequests, ROUTES.StaffList, ROUTES.PartnerList, ROUTES.PartnerForm, ROUTES.PackageDesk, ROUTES.PackageEditor, ROUTES.RateTables, ROUTES.RateRows, ROUTES.RateForm, ROUTES.RateImport, ],
+  pushed: [
+    ...SHARED,
+    ROUTES.ProposalEditor,
+    ROUTES.RequestArchive,
+    ROUTES.CompanyForm,
+    ROUTES.AccessRequests,
+    ROUTES.StaffList,
+    ROUTES.PartnerList,
+    ROUTES.PartnerForm,
+    ROUTES.PackageDesk,
+    ROUTES.PackageEditor,
+    ROUTES.RateTables,
+    ROUTES.RateRows,
+    ROUTES.RateForm,
+    ROUTES.RateImport,
+  ],
 };
