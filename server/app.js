@@ -20,6 +20,7 @@ import {
 } from "./platform/routing.js";
 
 const MAX_BODY_BYTES = 1024 * 1024;
+const UPLOAD_LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20, fieldSize: 10_000 };
 
 export const { version } = JSON.parse(readFileSync(new URL("../package.json", import.meta.url)));
 
@@ -60,10 +61,12 @@ async function addApi(api, ctx) {
       errorResponseBuilder: (_, { after }) => tooMany(`Too many requests. Try again in ${after}.`),
     });
   }
-  await api.register(multipart, {
-    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20, fieldSize: 10_000 },
+  for (const route of routes.filter(({ upload }) => !upload)) addRoute(api, ctx, route);
+  // In a scope of their own, so that the other routes refuse a multipart body.
+  await api.register(async (uploads) => {
+    await uploads.register(multipart, { limits: UPLOAD_LIMITS });
+    for (const route of routes.filter(({ upload }) => upload)) addRoute(uploads, ctx, route);
   });
-  for (const route of routes) addRoute(api, ctx, route);
 }
 
 /** The HTTP side, not yet listening. */

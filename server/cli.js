@@ -11,6 +11,8 @@ import { readConfig } from "./config.js";
 import { launch, prepareDatabase } from "./launch.js";
 import { closeContext, openContext } from "./platform/context.js";
 import { parseOrRefuse } from "./platform/errors.js";
+import { backUp } from "./upkeep/backup.js";
+import { moveToPostgres } from "./upkeep/moveToPostgres.js";
 
 const SETTINGS_HELP = `
 Settings, from the environment:
@@ -101,6 +103,22 @@ program
       print(`One-time code, valid for 10 minutes: ${code}`);
     }),
   );
+
+program
+  .command("backup <file>")
+  .description("copy the SQLite database to a new file, also while it is serving")
+  .action(async (file) => {
+    await backUp(readConfig(process.env), file);
+    print(`Backed up to ${file}`);
+  });
+
+program
+  .command("move-to-postgres")
+  .description("copy everything from DATA_DIR into the empty database at DATABASE_URL")
+  .action(async () => {
+    const rows = await moveToPostgres(readConfig(process.env));
+    print(`Copied ${rows} rows. Start the server with the same DATABASE_URL.`);
+  });
 
 addCatalogueCommands(program, { withContext, print });
 

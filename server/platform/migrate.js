@@ -14,7 +14,10 @@ export async function migrate(db, migrations) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
-  const applied = await db.selectFrom(DEFAULT_MIGRATION_TABLE).select("name").execute();
+  const history = db.selectFrom(DEFAULT_MIGRATION_TABLE).select("name");
+  const applied = await history.execute().catch(() => {
+    throw new Error(`The database cannot be opened: ${error.message || error.code}`);
+  });
   if (applied.some(({ name }) => !(name in migrations))) {
     throw new Error("This database was written by a newer release. Upgrade tour-partner.");
   }

@@ -1,0 +1,58 @@
+import assert from "node:assert/strict";
+import { copyFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { sqliteFile } from "./platform/database.js";
+import { runCli, scratchFolder, startChildServer } from "./testing/childServer.js";
+import { createClient } from "./testing/client.js";
+import { startTestServer } from "./testing/testServer.js";
+
+async function assertOneLine(running, pattern) {
+  const { code, stderr } = await running;
+  assert.equal(code, 1);
+  assert.match(stderr, /^error: .*\n$/);
+  assert.match(stderr, pattern);
+}
+
+test("help names every command and setting", async () => {
+  const { stdout } = await runCli(["--help"]);
+  for (const word of ["demo", "serve", "add-ops", "sign-in-code", "backup", "DATABASE_URL"]) {
+    assert.ok(stdout.includes(word), word);
+  }
+});
+
+test("a bad setting or a taken port gets one line", async (t) => {
+  const DATA_DIR = scratchFolder();
+  const PORT = new URL((await startTestServer(t, { empty: true })).url).port;
+  await assertOneLine(runCli(["serve"], { DATA_DIR, PORT: "http" }), /PORT must be/);
+  await assertOneLine(runCli(["serve"], { DATA_DIR, SMTP_URL: "mail" }), /SMTP_URL must be/);
+  await assertOneLine(runCli(["serve"], { DATA_DIR, PORT }), /Port \d+ is taken/);
+  await assertOneLine(runCli(["demo"], { DATA_DIR, HOST: "0.0.0.0" }), /HOST must be 127/);
+});
+
+test("the demo and a real operator refuse each other's database", async (t) => {
+  const [demo, real] = [{ DATA_DIR: scratchFolder() }, { DATA_DIR: scratchFolder() }];
+  await (await startTestServer(t, { empty: true, env: { ...demo, DATABASE_URL: "" } })).stop();
+  await runCli(["add-ops", "mai@operator.example", "Mai"], real);
+  await assertOneLine(runCli(["serve"], demo), /demo's database/);
+  await assertOneLine(runCli(["demo"], real), /real operator's database/);
+});
+
+test("a backup taken while serving restores accounts, sessions and records", async (t) => {
+  const env = { DATA_DIR: scratchFolder() };
+  const file = join(scratchFolder(), "backup.sqlite");
+  await assertOneLine(runCli(["backup", file], env), /no database/);
+  const server = await startChildServer(t, { args: ["serve"], env });
+  await runCli(["add-ops", "Mai@Operator.example", "Mai", "Lê"], env);
+  const ops = await server.signIn("mai@operator.example");
+  await ops.patch("/operator", { name: "Before the backup" });
+  assert.equal((await runCli(["backup", file], env)).code, 0);
+  await ops.patch("/operator", { name: "After the backup" });
+  await assertOneLine(runCli(["backup", file], env), /already exists/);
+
+  const DATA_DIR = scratchFolder();
+  copyFileSync(file, sqliteFile(DATA_DIR));
+  const restored = await startChildServer(t, { args: ["serve"], env: { DATA_DIR } });
+  const { user, operator } = await createClient(restored.url, ops.token).get("/me");
+  assert.deepEqual([user.name, operator.name], ["Mai Lê", "Before the backup"]);
+});
