@@ -1,0 +1,131 @@
+// Finds days and ranges of days as written, before any year or order of day and month is decided.
+import { after, between, firstBut, is } from "../text/nearby.js";
+import { SPANS, UNITS } from "../text/numbers.js";
+import { relativeDayAt } from "./relativeDays.js";
+
+const COUNTED = [...UNITS, ...SPANS, "thing", "likelyPeople", "vehicle", "diet"];
+const AROUND_LINK = ["weekday", "dayWord", "comma", "open", "close", "time", "filler"];
+
+const dayOf = (token) => {
+  const day = token?.tags.ordinal ?? token?.tags.number;
+  return day >= 1 && day <= 31 ? day : undefined;
+};
+
+const countsSomething = (token) => is(token, "number") && is(token.next, ...COUNTED);
+
+/** "May" is a month unless a verb follows it. */
+const isMonth = (token) =>
+  is(token, "month") &&
+  !(is(token, "maybe") && is(token.next, "verb", "dropOut", "joined", "alsoComing", "not"));
+
+function withYear(point, thisYear) {
+  const token = firstBut(after(point.last, 3), "comma", "of", "yearWord", "slash", "apostrophe");
+  const dashed = is(token, "dash") && token.glued && point.last.glued ? token.next : token;
+  if (is(dashed, "year")) return { ...point, year: dashed.tags.year, last: dashed };
+  const short = 2000 + dashed?.tags.number;
+  const isShortYear =
+    short >= thisYear - 3 &&
+    short <= thisYear + 2 &&
+    !is(dashed.previous, "comma") &&
+    !countsSomething(dashed) &&
+    !is(dashed.next, "month", "unknown", "plus", "ofUs");
+  const canTakeIt = isShortYear && (is(point.last, "month") || is(dashed.previous, "apostrophe"));
+  return canTakeIt ? { ...point, year: short, last: dashed } : point;
+}
+
+function numericPoint(token) {
+  const parts = token.raw.split(/\D/).map(Number);
+  const point = { first: token, last: token };
+  if (parts[0] > 1900) return { ...point, year: parts[0], month: parts[1], day: parts[2] };
+  const [day, month, year] = parts;
+  if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || token.raw === "24/7") return null;
+  return { ...point, day, month, year: year < 100 ? 2000 + year : year, swappable: true };
+}
+
+function pointAt(token, { today, thisYear }) {
+  if (is(token, "numericDate", "pair")) return numericPoint(token);
+  const day = dayOf(token);
+  if (day) {
+    const month = firstBut(after(token, 2), "of", "slash");
+    if (!isMonth(month)) return countsSomething(token) ? null : { first: token, last: token, day };
+    // In "pax 24 March 3-9" the month goes with the days after it.
+    const [next, link, end, more] = after(month, 4);
+    const ownDays = dayOf(next) && is(link, "to") && dayOf(end) && !is(more, "month", ...COUNTED);
+    if (ownDays) return null;
+    return withYear({ first: token, last: month, day, month: month.tags.month }, thisYear);
+  }
+  if (isMonth(token)) {
+    const last = firstBut(after(token, 2), "dayWord");
+    if (!dayOf(last) || countsSomething(last) || isMonth(last.next)) return null;
+    return withYear({ first: token, last, day: dayOf(last), month: token.tags.month }, thisYear);
+  }
+  if (is(token, "feast")) {
+    const [month, feastDay] = token.tags.feast.split("-").map(Number);
+    return withYear({ first: token, last: token, day: feastDay, month }, thisYear);
+  }
+  return relativeDayAt(token, today);
+}
+
+function areLinked(from, to) {
+  const gap = between(from.last, to.first, 7);
+  if (!gap || (!from.month && !to.month && !(isMarkedDay(from) || isMarkedDay(to)))) return false;
+  const links = gap.filter((token) => is(token, "to", "and") || !is(token, ...AROUND_LINK));
+  if (links.length === 0 || !links.every((token) => is(token, "to", "and", "slash"))) return false;
+  const opensBetween = is(
+    firstBut([from.first.previous, from.first.previous?.previous], "dayWord"),
+    "between",
+  );
+  if (is(links[0], "and") && !opensBetween) return false;
+  if (from.month && to.month) return true;
+  // A lone figure beside a dash may be anything, as in "pax 24 - 3 March" or "3 March - 24".
+  const lone = from.month ? to : from;
+  const isPlain = !is(lone.first, "ordinal") && is(links[0], "dash");
+  const isLabelled = is(
+    firstBut([lone.first.previous, lone.first.previous?.previous], "colon"),
+    "people",
+    "countLabel",
+    "groupOf",
+  );
+  return (
+    !(isPlain && from.day >= to.day && !links[0].glued) &&
+    !(isLabelled && isPlain && !links[0].glued)
+  );
+}
+
+const isMarkedDay = ({ first }) =>
+  (is(first, "ordinal") &&
+    first.shape === "digits" &&
+    !is(first.next, "unknown", "occasion", "thing", ...SPANS)) ||
+  (is(first.previous, "dayWord", "weekday") &&
+    first.shape === "digits" &&
+    !is(first.next, "unknown"));
+
+/**
+ * Each is `{ first, last, from, to? }`. A point has a `day`, and perhaps a `month` and a `year`;
+ * or it has only a `weekday`, to be placed after the start.
+ */
+export function findDateMentions(sentence, today) {
+  const clock = { today, thisYear: Number(today.slice(0, 4)) };
+  const points = [];
+  for (const token of sentence.tokens) {
+    if (token.start < points.at(-1)?.last.end) continue;
+    const point = pointAt(token, clock);
+    if (point) points.push(point);
+  }
+  const mentions = [];
+  for (let index = 0; index < points.length; index += 1) {
+    const [from, to, third] = points.slice(index, index + 3);
+    const yields = !from.month && third && to.first.next?.glued && areLinked(to, third);
+    if (to && !yields && areLinked(from, to)) {
+      const end = to.month ? to : withYear(to, clock.thisYear);
+      mentions.push({ first: from.first, last: end.last, from, to: end });
+      index += 1;
+    } else if (from.month || from.weekday !== undefined || isMarkedDay(from)) {
+      mentions.push({ first: from.first, last: from.last, from });
+    }
+  }
+  for (const { first, last } of mentions) {
+    for (const token of [first, last, ...(between(first, last) ?? [])]) token.inDate = true;
+  }
+  return mentions;
+}

@@ -1,0 +1,156 @@
+// How long the trip lasts: "7D6N", "ten days", "a week", or nights listed place by place.
+import { isGivenUp } from "../text/context.js";
+import {
+  after,
+  anyIs,
+  before,
+  clauseAfter,
+  clauseBefore,
+  firstBut,
+  holds,
+  is,
+  quote,
+  until,
+} from "../text/nearby.js";
+import { amountAt, SPANS } from "../text/numbers.js";
+
+const NOT_THE_STAY = ["event", "paperwork", "spare", "dayTrip", "notice"];
+const BEFORE_PLACE = ["filler", "at", "one", "of", "boat", "hotel", "describing", "unknown"];
+
+function placeOf(first, last, placeComesFirst) {
+  const following = firstBut(clauseAfter(last, 5), ...BEFORE_PLACE);
+  const leading = firstBut(before(first, 3), "filler", "colon", "open", "times", "dash", "boat");
+  const order = placeComesFirst ? [leading, following] : [following, leading];
+  return order.find((token) => is(token, "place"));
+}
+
+function durationAt(first, placeComesFirst) {
+  const isCounted = is(first, "number");
+  const {
+    low,
+    high,
+    last: figure,
+  } = isCounted ? amountAt(first) : { low: 1, high: 1, last: first };
+  const unit = firstBut(after(figure, 2), "describing", "more");
+  if (!is(unit, ...SPANS) || is(first.previous, "half", "per")) return null;
+  const nights = is(unit, "week") ? high * 7 * unit.tags.week : is(unit, "day") ? high - 1 : high;
+  const duration = { first, last: unit, nights, count: high, isVague: low !== high };
+  // "7D6N" says the same thing twice; its nights are the surer half.
+  const second = firstBut(after(unit, 2), "slash", "comma", "and", "dash", "open");
+  const paired = is(second, "number") && is(second.next, "night", "day");
+  if (
+    paired &&
+    Math.abs(second.tags.number - high) <= 3 &&
+    is(unit, "day") !== is(second.next, "day")
+  ) {
+    const both = { last: second.next, nights: Math.min(high, second.tags.number), isWhole: true };
+    return { ...duration, ...both, place: placeOf(first, second.next, placeComesFirst) };
+  }
+  return { ...duration, inDays: is(unit, "day"), place: placeOf(first, unit, placeComesFirst) };
+}
+
+/** Each is `{ first, last, nights, place? }`, where `place` is the token that it is spent in. */
+export function findDurations(sentence) {
+  const durations = [];
+  for (const token of sentence.tokens) {
+    if (!is(token, "number", "one") || token.aside || token.inDate) continue;
+    if (token.start < durations.at(-1)?.last.end) continue;
+    const previous = durations.at(-1);
+    const placeComesFirst = previous
+      ? previous.place?.start < previous.first.start
+      : is(token.previous, "place", "open", "colon");
+    const duration = durationAt(token, placeComesFirst);
+    if (duration && (duration.isVague || !isGivenUp(token))) durations.push(duration);
+  }
+  return durations;
+}
+
+/** What a duration does to known dates: `{ shift }` moves the trip, `{ stretch }` its end. */
+export function adjustmentOf({ first, last, count, nights, inDays }) {
+  const days = inDays ? count : nights;
+  const around = [...clauseBefore(first, 7), ...clauseAfter(first, 6)];
+  if (holds(first.clause, "paperwork", "maybe")) return null;
+  if (anyIs(around, "shorten")) return { stretch: -days };
+  if (anyIs(around, "extend", "more", "add") && !is(first.previous, "to")) return { stretch: days };
+  const sign = anyIs(around, "earlier") ? -1 : anyIs(around, "later") ? 1 : 0;
+  if (sign === 0) return null;
+  if (anyIs(around, "goHome") || (anyIs(around, "depart") && !is(last, "week")))
+    return { stretch: sign * days };
+  return anyIs(around, "arrive") ? { lead: sign * days } : { shift: sign * days };
+}
+
+const isAboutStay = ({ first, last, isWhole }) =>
+  isWhole ||
+  !(
+    anyIs(until(clauseAfter(last, 2), "place", "with", "and"), ...NOT_THE_STAY) ||
+    anyIs(clauseBefore(first, 2), ...NOT_THE_STAY)
+  );
+
+const touchesDate = ({ first, last }) =>
+  [...until(after(last, 4), "place"), ...until(before(first, 3), "place")].some(
+    (token) => token.inDate,
+  );
+
+const toLength = (durations, nights) => ({
+  nights,
+  evidence: durations.slice(0, 6).map(({ first, last }) => quote(first, last)),
+  endsOnDate: anyIs(after(durations[0].last, 2), "beforeThat"),
+  corrects: durations[0].first.corrects,
+});
+
+/** Nights place by place are the whole trip only when no overnight place is left without any. */
+function sumOfLegs(durations, wanted) {
+  const placed = durations.filter(({ place }) => place);
+  const sentences = new Set(placed.map(({ first }) => first.sentence));
+  const legs = durations.filter(
+    ({ place, first, last }) =>
+      place || (sentences.has(first.sentence) && anyIs(after(last, 4), "boat", "at")),
+  );
+  if (placed.length === 0 || legs.some(({ isVague }) => isVague)) return null;
+  const stays = wanted.filter(({ isDayTrip }) => !isDayTrip).length;
+  const hasList = placed.some(({ place }) =>
+    is(place.next, "and", "comma", "slash", "dash", "plus"),
+  );
+  if (legs.length < stays && !(hasList && legs.length === 1 && legs[0].nights >= stays))
+    return null;
+  const nights = legs.reduce((total, leg) => total + (leg.inDays ? leg.count : leg.nights), 0);
+  return toLength(legs, nights - (legs.every(({ inDays }) => inDays) ? 1 : 0));
+}
+
+/** "Day 1 … Day 8". */
+function numberedDays(sentences) {
+  const days = sentences
+    .map(({ tokens }) => tokens[0])
+    .filter((token) => is(token, "dayNumber") && is(token.next, "number") && !token.aside);
+  if (days.length < 3 || days[0].next.tags.number > 1) return null;
+  const first = days.at(-1);
+  const { high, last } = amountAt(first.next);
+  return toLength([{ first, last }], high - 1);
+}
+
+/** `{ nights, evidence }` for the whole trip, or null when the message does not tell. */
+export function readLength(sentences, allDurations, wanted) {
+  const durations = allDurations.filter(
+    (duration) => isAboutStay(duration) && !adjustmentOf(duration),
+  );
+  const each = durations.find(({ last }) => anyIs(after(last, 2), "each"));
+  const legs = each
+    ? toLength([each], each.count * wanted.length - (each.inDays ? 1 : 0))
+    : sumOfLegs(durations, wanted);
+  const placed = durations.filter(({ place }) => place);
+  const whole = durations.filter(
+    (duration) =>
+      duration !== each &&
+      !duration.isVague &&
+      duration.nights > (touchesDate(duration) ? 0 : 1) &&
+      (!duration.place || (placed.length === 1 && (duration.isWhole || touchesDate(duration)))),
+  );
+  const longest = whole.reduce((a, b) => (b.nights > a.nights ? b : a), whole[0]);
+  const stated =
+    whole.findLast(({ first }) => first.corrects) ??
+    whole.find(({ isWhole }) => isWhole) ??
+    whole.find(touchesDate) ??
+    longest;
+  if (stated && !(legs?.nights > stated.nights + 1)) return toLength([stated], stated.nights);
+  return legs ?? numberedDays(sentences);
+}

@@ -1,0 +1,120 @@
+// Finds every count of people: "24 guests", "party of 12", "Adults: 18", "9 couples", "5 twins".
+import { isGivenUp } from "../text/context.js";
+import { after, anyIs, before, clauseAfter, firstBut, holds, is, until } from "../text/nearby.js";
+import { amountAt, SPANS } from "../text/numbers.js";
+
+const KINDS = ["couple", "leader", "child", "people", "member", "room"];
+const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
+const PADDING = ["about", "linkVerb", "colon", "open", "change", "correction", "total", "between"];
+
+const kindOf = (token) => KINDS.find((kind) => is(token, kind));
+
+/** The noun after a number, passing over a few describing words: "24 very keen retired golfers". */
+function nounAfter(last) {
+  let noun = null;
+  let guess = null;
+  for (const token of after(last, 5)) {
+    if (kindOf(token)) noun = token;
+    else if (noun) break;
+    else if (is(token, ...NOT_PEOPLE)) return guess ? { noun: guess } : { isThing: true };
+    else if (is(token, "diet")) return { isThing: true };
+    else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
+    else if (is(token, "unknown", "likelyPeople", "interest", "describing", "of", "more", "our")) {
+      const isPlural = is(token, "likelyPeople") || (is(token, "unknown") && /s$/.test(token.key));
+      if (isPlural && !is(guess, "likelyPeople")) guess = token;
+      if (guess && is(token, "of")) break;
+    } else if (token.key !== "-" || !token.glued) break;
+    if (noun && (noun.key.endsWith("s") || is(noun, "room"))) break;
+  }
+  return { noun: noun ?? guess };
+}
+
+/** What announces a count: "Pax:", "group of", "we are", or the question on the line above. */
+function labelBefore(first) {
+  const earlier = before(first, 8);
+  const lead = firstBut(earlier, ...PADDING, "to", "times", "filler");
+  if (is(lead, "groupOf", "countLabel", "weAre")) return lead;
+  const labelled = anyIs(earlier.slice(0, 2), "colon", "times", "open", "dash", "linkVerb");
+  if (kindOf(lead) && (labelled || lead === earlier[0]) && !is(lead.previous, "number"))
+    return lead;
+  const colon = earlier.findIndex((token) => is(token, "colon"));
+  if (colon >= 0 && earlier.slice(0, colon).every((token) => is(token, ...PADDING))) {
+    return earlier.slice(colon).find((token) => is(token, "countLabel") || kindOf(token));
+  }
+  const above = first.sentence.previous;
+  if (lead || !above || holds(above, "number") || above.tokens.length > 9) return null;
+  return above.tokens.find((token) => is(token, "countLabel", "people"));
+}
+
+function countAt(first) {
+  const isArticle = !is(first, "number");
+  const { low, high, last } = isArticle ? { low: 1, high: 1, last: first } : amountAt(first);
+  const { noun, isThing } = nounAfter(last);
+  if (isThing || is(first.previous, "month", "age", "dayNumber", "option", "roomWord")) return null;
+  const count = { first, last: noun ?? last, size: high, low, isRange: low !== high };
+  if (isArticle) return is(noun, "leader", "couple", "child") ? sized(count, noun) : null;
+  const label = labelBefore(first);
+  const trailer = firstBut(after(last, 2), "comma");
+  const isDate = is(last.next, "to", "and") && is(last.next.next?.next, "month");
+  const announced = !isDate && (label || is(trailer, "ofUs", "total") || isTotalled(first));
+  if (kindOf(noun)) return sized({ ...count, announced }, noun);
+  if (announced)
+    return sized(
+      { ...count, announced, first: label?.sentence === first.sentence ? label : first },
+      label,
+    );
+  if (noun) return { ...count, kind: is(noun, "likelyPeople") ? "member" : "unsure" };
+  return isDate ? null : { ...count, kind: "bare" };
+}
+
+const isTotalled = (first) =>
+  anyIs(until(before(first, 4), "number", "comma"), "total") &&
+  !holds(first.clause, "money", "roomWord", "thing");
+
+function sized(count, noun) {
+  const kind = kindOf(noun) ?? "people";
+  const each = kind === "couple" ? 2 : (noun?.tags.room ?? 1);
+  return { ...count, kind, noun, size: count.size * each };
+}
+
+/** "2 coaches x 27 pax", "three groups of 20", "5 families of four". */
+function multiplied(count) {
+  const number = after(count.first, 3).find((token) => is(token, "number"));
+  const figure = is(count.first, "number") ? count.first : (number ?? count.first);
+  const earlier = before(figure, 5);
+  const at = earlier.findIndex((token) => is(token, "number"));
+  const link = earlier.slice(0, Math.max(at, 0));
+  const each = anyIs(after(count.last, 2), "each") || anyIs(link, "each");
+  const isProduct =
+    (anyIs(link, "times") && !anyIs(link, "comma", "room", "night")) ||
+    (anyIs(link, "party", "vehicle") && (each || anyIs(link, "of", "groupOf")));
+  if (!isProduct || count.kind === "room" || earlier[at].tags.number > 20) return count;
+  const size = count.size * earlier[at].tags.number;
+  return { ...count, first: earlier[at], size, kind: "people", announced: true };
+}
+
+/** A room for 200, 2 guests per room, the 5 of them who are vegan: not the size of the group. */
+function isSomethingElse({ first, last, kind, announced }) {
+  const earlier = until(before(first, 5), "comma", "number", "pause");
+  const later = until(clauseAfter(last, 6), "number", "and", "plus");
+  if (anyIs(earlier, "capacity", "per") || is(last.next, "per")) return true;
+  if (kind === "room") return false;
+  const perRoom = anyIs(before(first, 4), "each", "room", "roomWord") && first.tags.number <= 4;
+  if (perRoom && kind === "people") return true;
+  return !announced && anyIs(later.slice(0, 4), "diet", "mobility", "staysHome");
+}
+
+/** Each is `{ first, last, size, kind, announced }`; `kind` is "bare" when no noun says what. */
+export function findHeadCounts(sentence) {
+  const counts = [];
+  for (const token of sentence.tokens) {
+    if (token.start < counts.at(-1)?.last.end || token.aside || token.inDate) continue;
+    const found = is(token, "number", "one") && countAt(token);
+    if (!found || isSomethingElse(found)) continue;
+    const count = multiplied(found);
+    if (count.first === counts.at(-1)?.first) counts.pop();
+    // "From 30 to 38 people" reads as a range, whose upper end is the new number.
+    counts.push({ ...count, givenUp: !count.isRange && isGivenUp(count.first) });
+  }
+  return counts;
+}

@@ -1,0 +1,112 @@
+// Reads the class of hotel from stars, or failing those from words such as "luxury".
+import { HOTEL_TIERS } from "../../../core/schemas/fields.js";
+import { isGivenUp } from "../text/context.js";
+import {
+  after,
+  anyIs,
+  before,
+  clauseAfter,
+  clauseBefore,
+  firstBut,
+  holds,
+  is,
+  quote,
+  until,
+} from "../text/nearby.js";
+import { amountAt } from "../text/numbers.js";
+
+function starsAt(first) {
+  if (is(first, "starSign") && !is(first.previous, "starSign", "number")) {
+    const signs = after(first, 5);
+    const run = [
+      first,
+      ...signs.slice(
+        0,
+        [...signs, null].findIndex((sign) => !is(sign, "starSign")),
+      ),
+    ];
+    return run.length >= 3 ? { first, last: run.at(-1), tier: run.length } : null;
+  }
+  if (!is(first, "number") || first.inDate) return null;
+  const { low, high, last } = amountAt(first);
+  const unit = firstBut(after(last, 2), "dash", "plus");
+  const labelled =
+    is(firstBut(before(first, 2), "colon"), "tierLabel") &&
+    !is(unit, "night", "day", "people", "room", "roomWord");
+  if (!is(unit, "star") && !labelled) return null;
+  const isUpgrade = is(first.previous, "from") && anyIs(clauseBefore(first, 7), "change");
+  return {
+    first,
+    last: is(unit, "star") ? unit : last,
+    tier: isUpgrade ? high : low,
+    isRange: low !== high,
+  };
+}
+
+/** "Budget" and "standard" have other meanings, so they need a hotel beside them, or to stand alone. */
+function gradeAt(token) {
+  if (!is(token, "grade")) return null;
+  const neighbours = [
+    ...until(clauseAfter(token, 2), "linkVerb", "colon", "filler"),
+    ...before(token, 3),
+  ];
+  const isLabel =
+    is(token.next, "colon", "money", "currency", "linkVerb", "about", "per") ||
+    holds(token.clause, "money");
+  const besideHotel = anyIs(neighbours, "hotel", "tierLabel");
+  const standsAlone =
+    token.clause.tokens.length <= 3 &&
+    !is(token.previous, "our", "not", "unknown") &&
+    !is(token.next, "unknown", "roomWord", "room");
+  const fits = is(token, "twoFaced")
+    ? (besideHotel || standsAlone) && !(isLabel && !is(token.previous, "colon"))
+    : !is(token.next, "company");
+  return fits ? { first: token, last: token, tier: token.tags.grade, inWords: true } : null;
+}
+
+/** Each is `{ first, last, tier, place?, forBoat }`. */
+export function findTiers(sentence) {
+  const tiers = [];
+  for (const token of sentence.tokens) {
+    if (token.aside || token.start < tiers.at(-1)?.last.end) continue;
+    const found = starsAt(token) ?? gradeAt(token);
+    if (!found || found.tier > 5) continue;
+    const later = until(clauseAfter(found.last, 6), "number", "grade");
+    const subject = [...later.slice(0, 3), ...clauseBefore(token, 3)].find((word) =>
+      is(word, "hotel", "boat", "vehicle", "notHotel"),
+    );
+    const refused = (!found.isRange && isGivenUp(token)) || anyIs(later, "tooMuch", "dropped");
+    const place = firstBut(later, "hotel", "filler", "at", "dayWord", "boat", "unknown");
+    tiers.push({
+      ...found,
+      counts: !refused && !is(subject, "vehicle", "notHotel"),
+      forBoat: is(subject, "boat"),
+      place: is(place, "place") ? place.tags.place : undefined,
+    });
+  }
+  return tiers.filter(({ counts }) => counts);
+}
+
+/** The tier after this message, given what older messages said. Of several, the lowest. */
+export function readHotelTier(tiers, known) {
+  const narrow = (list, test) => (list.some(test) ? list.filter(test) : list);
+  const forHotels = known
+    ? tiers.filter(({ forBoat }) => !forBoat)
+    : narrow(tiers, ({ forBoat }) => !forBoat);
+  const stated = narrow(forHotels, ({ inWords }) => !inWords);
+  const current = narrow(stated, ({ first }) => first.corrects);
+  const isTurn =
+    current.length > 1 &&
+    current.at(-1).first.sentence !== current[0].first.sentence &&
+    current[0].first.corrects;
+  const candidates = isTurn ? current.slice(-1) : current;
+  const lowest = candidates.reduce((a, b) => (b.tier < a.tier ? b : a), candidates[0]);
+  if (!lowest || (known && lowest.inWords && !holds(lowest.first.sentence, "hotel", "change")))
+    return known;
+  const isRange = lowest.isRange || candidates.some(({ tier }) => tier !== lowest.tier);
+  return {
+    value: Math.max(lowest.tier, HOTEL_TIERS[0]),
+    evidence: [quote(lowest.first, lowest.last)],
+    guess: (lowest.inWords && "fromWords") || (isRange && "lowerEnd"),
+  };
+}

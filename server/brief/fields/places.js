@@ -1,0 +1,165 @@
+// Judges each place that a message names: wanted, ruled out, or no part of the trip.
+import {
+  after,
+  anyIs,
+  before,
+  between,
+  clauseAfter,
+  clauseBefore,
+  firstBut,
+  holds,
+  is,
+  quote,
+  until,
+} from "../text/nearby.js";
+
+const LIST_LINKS = ["and", "or", "comma", "slash", "plus", "nor", "dayWord", "placeWord", "of"];
+const SMALL_WORDS = [
+  "filler",
+  "dayWord",
+  "placeWord",
+  "of",
+  "at",
+  "to",
+  "one",
+  "colon",
+  "present",
+  "boat",
+];
+
+/** Places joined by "and", "or" or commas share their fate: "no Sapa or Hue". */
+function findLists(sentence) {
+  const lists = [];
+  for (const token of sentence.tokens.filter((candidate) => is(candidate, "place"))) {
+    const gap = lists.length > 0 && between(lists.at(-1).at(-1), token, 4);
+    if (gap && gap.every((link) => is(link, ...LIST_LINKS))) lists.at(-1).push(token);
+    else lists.push([token]);
+  }
+  return lists;
+}
+
+function isRefusedBefore(first) {
+  const earlier = before(first, 9);
+  const lead = firstBut(earlier, ...SMALL_WORDS);
+  if (is(lead, "from")) return anyIs(clauseBefore(lead, 5), "change");
+  if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor");
+  if (!is(lead, "not", "drop", "insteadOf", "nor", "cannot")) return false;
+  // "Don't skip Hue" wants it.
+  return !(is(lead, "drop") && is(firstBut(before(lead, 4), ...SMALL_WORDS), "not", "cannot"));
+}
+
+/** "Sapa is out", and further on "they looked at Sapa but ruled it out". */
+function isRefusedAfter(last) {
+  const near = until(clauseAfter(last, 7), "place");
+  const follower = firstBut(near, ...SMALL_WORDS, "linkVerb", "correction");
+  if (
+    anyIs(near, "dropped", "tooMuch") &&
+    !anyIs(until(near, "dropped", "tooMuch"), "not", "maybe")
+  )
+    return true;
+  if (is(follower, "not") && !firstBut(clauseAfter(follower, 4), ...SMALL_WORDS)) return true;
+  if (is(follower, "swapFor") && is(last.previous, "swap")) return true;
+  const rest = after(last, 30);
+  const next = last.sentence.next;
+  const onward = next?.paragraph === last.sentence.paragraph ? next.tokens.slice(0, 12) : [];
+  const wasMooted = holds(last.sentence, "mooted");
+  const later = until([...rest, ...(wasMooted ? onward : [])], "place");
+  return anyIs(later, "droppedIt") || (wasMooted && anyIs(later, "dropped", "tooMuch", "contrast"));
+}
+
+function isIncidental(token) {
+  const lead = firstBut(before(token, 3), "dayWord", "colon");
+  const isPerson = is(token.previous, "title", "greeting") || is(token.next, "company");
+  const isGateway = is(token.next, "airport") || is(firstBut(before(token, 3), "of"), "airport");
+  const passesThrough =
+    anyIs(clauseBefore(token, 3), "transit") ||
+    anyIs(until(clauseAfter(token, 5), "place"), "transit");
+  const goesStraightOn =
+    anyIs(before(token, 4), "arrive", "flight") &&
+    anyIs(until(after(token, 8), "place"), "straight");
+  return isPerson || isGateway || passesThrough || goesStraightOn || is(lead, "origin");
+}
+
+/** Each is `{ name, token, status }` with a status of "wanted", "refused" or "incidental". */
+export function findPlaces(sentence) {
+  return findLists(sentence).flatMap((list) => {
+    const refusedFirst = isRefusedBefore(list[0]);
+    const refusedLast = isRefusedAfter(list.at(-1));
+    const commaAt = (token) => is(token.next, "comma");
+    const isClosed = list.length > 1 && !commaAt(list.at(-2));
+    return list.map((token, index) => {
+      // "No Sapa, Hue instead" and "Hanoi, Hue, Sapa is out" are not lists of refusals.
+      const reaches = index === 0 || (isClosed && !is(list.at(-1).next, "instead", "only"));
+      const refused =
+        (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
+      const aside = token.aside && token.aside !== "formerly";
+      const dropsOld = token.aside === "formerly" && holds(sentence, "contrast", "correction");
+      const status =
+        refused || dropsOld ? "refused" : aside || isIncidental(token) ? "incidental" : "wanted";
+      const isDayTrip = anyIs([...clauseBefore(token, 4), ...clauseAfter(token, 2)], "dayTrip");
+      return { name: token.tags.place, token, status, isDayTrip };
+    });
+  });
+}
+
+function uniqueByName(places) {
+  const seen = new Set();
+  return places.filter(({ name }) => !seen.has(name) && seen.add(name));
+}
+
+/** `{ wanted, refused }` after this message, given what older messages said. */
+export function readPlaces(mentions, known) {
+  const verdicts = new Map();
+  for (const { name, status, token } of mentions) {
+    const staysRefused =
+      verdicts.get(name) === "refused" && !token.corrects && !holds(token.clause, "add");
+    if (status !== "incidental" && !staysRefused) verdicts.set(name, status);
+  }
+  const named = (status) =>
+    mentions.filter(
+      (mention) => mention.status === status && verdicts.get(mention.name) === status,
+    );
+  const [wanted, refused] = [named("wanted"), named("refused")].map(uniqueByName);
+  const old = known?.wanted ?? [];
+  const says = (...tags) => wanted.some(({ token }) => holds(token.sentence, ...tags));
+  const isNew = wanted.some(({ name }) => !old.some((place) => place.name === name));
+  const onlyThese = wanted.some(
+    ({ token }) => is(firstBut(before(token, 3), "filler"), "only") || is(token.next, "only"),
+  );
+  const restates =
+    isNew &&
+    refused.length === 0 &&
+    !says("add") &&
+    (wanted.length > 1 || says("instead", "change", "swap"));
+  const kept =
+    onlyThese || restates ? [] : old.filter(({ name }) => verdicts.get(name) !== "refused");
+  const stillRefused = (known?.refused ?? []).filter(({ name }) => !verdicts.has(name));
+  return { wanted: uniqueByName([...kept, ...wanted]), refused: [...stillRefused, ...refused] };
+}
+
+const isName = (token) => is(token, "unknown") && /^\p{Lu}\p{Ll}/u.test(token.raw);
+
+/** Names listed beside the catalogue's places, or slept in, that the catalogue does not have. */
+export function findUnknownPlaces(sentence) {
+  if (!holds(sentence, "place")) return [];
+  return sentence.tokens.flatMap((first) => {
+    if (!isName(first) || first.aside || isName(first.previous) || !first.previous) return [];
+    const words = after(first, 3);
+    const last =
+      words[words.findIndex((word) => !isName(word)) - 1] ??
+      (words.length > 0 && words.every(isName) ? words.at(-1) : first);
+    const [lead, earlier] = before(first, 2);
+    const [follower, later] = after(last, 2);
+    const links = ["and", "plus", "slash", "dash", "then"];
+    const afterPlace =
+      is(earlier, "place") &&
+      (is(lead, ...links) || (is(lead, "comma") && is(follower, "comma", ...links)));
+    const beforePlace =
+      is(later, "place") &&
+      is(follower, "comma", ...links) &&
+      !is(lead, "from", "origin", "greeting", "title", "at", "filler");
+    const sleptIn = is(lead, "at", "to") && is(earlier, "then", "extend");
+    const endsName = !is(follower, "unknown", "hotel", "people", "colon", "company");
+    return (afterPlace || beforePlace || sleptIn) && endsName ? [quote(first, last)] : [];
+  });
+}

@@ -1,0 +1,113 @@
+// Reads a client's brief. Pure: the day and the catalogue's places arrive as arguments.
+//   1. text/thread.js     splits the thread, and drops headers and signatures
+//   2. text/sentences.js  tags each word from the vocabulary and the catalogue
+//   3. text/context.js    marks what is not about this trip, and what corrects it
+//   4. fields/*           find candidates, judge them, and let each message revise the older ones
+import { nightsBetween } from "../../core/days.js";
+import { findDateMentions } from "./fields/dateMentions.js";
+import { readDates } from "./fields/dates.js";
+import { findDurations } from "./fields/durations.js";
+import { findTiers, readHotelTier } from "./fields/hotelTier.js";
+import { readPax } from "./fields/pax.js";
+import { findPlaces, findUnknownPlaces, readPlaces } from "./fields/places.js";
+import { collectWishes, countOf } from "./fields/wishes.js";
+import { markContext } from "./text/context.js";
+import { is, quote } from "./text/nearby.js";
+import { placeIndex } from "./text/placeNames.js";
+import { readSentences } from "./text/sentences.js";
+import { splitThread } from "./text/thread.js";
+
+const CANDIDATES = ["sentences", "mentions", "durations", "places", "tiers"];
+
+function findCandidates({ text, today, places }) {
+  const messages = splitThread(text.normalize("NFC")).map((message) => ({
+    ...message,
+    sentences: readSentences(message.text, placeIndex(places)),
+  }));
+  markContext(
+    messages.flatMap(({ sentences }) => sentences),
+    today,
+  );
+  return messages.map(({ sentences, isSubject }) => ({
+    isSubject,
+    sentences,
+    // Dates come first: they claim their figures, which the others then leave alone.
+    mentions: sentences.flatMap((sentence) => findDateMentions(sentence, today)),
+    durations: sentences.flatMap(findDurations),
+    places: sentences.flatMap(findPlaces),
+    tiers: sentences.flatMap(findTiers),
+  }));
+}
+
+function reconcile(messages, today) {
+  return messages.reduce(
+    (known, message) => {
+      const places = readPlaces(message.places, known.places);
+      return {
+        places,
+        pax: readPax(message.sentences, known.pax),
+        dates: readDates({ ...message, wanted: places.wanted, today }, known.dates),
+        tier: readHotelTier(message.tiers, known.tier),
+      };
+    },
+    { places: readPlaces([]) },
+  );
+}
+
+/** "20+1" is the trade's way to ask for one free place. */
+function freePlacesOf(sentences, pax) {
+  const [, extra] = pax?.counts ?? [];
+  const isShorthand =
+    extra?.first.previous?.key === "+" &&
+    (extra.kind === "bare" ||
+      is(extra.noun, "free") ||
+      is(extra.first.previous.previous, "number"));
+  return countOf(sentences, (token) => is(token, "free")) ?? (isShorthand ? extra.size : null);
+}
+
+/**
+ * What a brief says. A field that it does not state is null or empty. `evidence` quotes the words
+ * behind each field, and `guesses` names what was assumed to fill it.
+ */
+export function readBrief({ text, today, places: catalogue }) {
+  const messages = findCandidates({ text, today, places: catalogue });
+  const { pax, dates, places, tier } = reconcile(messages, today);
+  const found = Object.fromEntries(
+    CANDIDATES.map((kind) => [kind, messages.flatMap((message) => message[kind])]),
+  );
+  const [startDate, endDate] = [dates?.start ?? null, dates?.end ?? null];
+  const totalNights = startDate && endDate ? nightsBetween(startDate, endDate) : dates?.nights;
+  const hotelTier = tier?.value ?? null;
+  const fields = {
+    pax,
+    dates: (startDate || endDate) && dates,
+    destinations: places.wanted.length > 0 && {
+      evidence: places.wanted.map(({ token }) => quote(token)),
+      guess: places.wanted.some(({ token }) => is(token, "typo")) && "spelling",
+    },
+    hotelTier: tier,
+  };
+  const each = (part) =>
+    Object.fromEntries(
+      Object.entries(fields).flatMap(([name, field]) =>
+        field?.[part] ? [[name, field[part]]] : [],
+      ),
+    );
+  return {
+    pax: pax?.value ?? null,
+    startDate,
+    endDate,
+    nights: totalNights ?? null,
+    destinations: places.wanted.map(({ name }) => name),
+    hotelTier,
+    freePlaces: freePlacesOf(found.sentences, pax),
+    singles: countOf(found.sentences, (token) => token.tags.room === 1),
+    ...collectWishes(found, { startDate, totalNights, hotelTier, places }),
+    unknownPlaces: [...new Set(found.sentences.flatMap(findUnknownPlaces))].slice(0, 10),
+    evidence: each("evidence"),
+    guesses: each("guess"),
+  };
+}
+
+/** The typed wishes in free text, such as a request's notes. */
+export const readWishes = (brief) => readBrief(brief).wishes;

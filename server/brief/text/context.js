@@ -1,0 +1,105 @@
+// Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
+import { after, anyIs, before, clauseBefore, holds, is } from "./nearby.js";
+
+const ASIDES = ["past", "side", "fallback", "absence", "office", "formerly"];
+const FACTS = ["number", "place", "month", "numericDate", "pair"];
+
+function asideOf(token, thisYear) {
+  const { sentence, clause, tags } = token;
+  const isPast = tags.year < thisYear && !is(token.previous, "since", "reference");
+  const stillPast = is(token, "pastTense") && sentence.previous?.endsInPast;
+  const reason = isPast || stillPast ? "past" : ASIDES.find((tag) => is(token, tag));
+  // "The same hotels as last year" brings the past into this trip.
+  if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
+  return reason === "past" && anyIs(clauseBefore(token, 3), "never") ? null : reason;
+}
+
+/** A cue covers its clause, and runs on while the sentence keeps to the same subject. */
+function markAside(cue, reason) {
+  const isResumed = (token) => is(token, "present", "correction");
+  cue.aside = reason;
+  if (reason !== "fallback" && reason !== "formerly") {
+    for (const token of clauseBefore(cue)) {
+      if (isResumed(token) && reason === "past") break;
+      token.aside = reason;
+    }
+  }
+  const opensSentence = before(cue, 3).length < 3;
+  const runsOn = reason !== "office" && (opensSentence || holds(cue.clause, ...FACTS));
+  const inBrackets = is(
+    before(cue).find((token) => is(token, "open", "close")),
+    "open",
+  );
+  for (const token of after(cue, 60)) {
+    if (isResumed(token) && (reason === "past" || token.clause !== cue.clause)) return;
+    if (token.clause !== cue.clause) {
+      const turns = is(token, "contrast", "semicolon") || (inBrackets && is(token, "close"));
+      const isLabel = token.key === ":" && opensSentence;
+      const resumes = holds(token.clause, "present", "correction") && reason !== "side";
+      if ((!runsOn && !isLabel) || turns || resumes) return;
+    }
+    token.aside = reason;
+  }
+}
+
+function markSentence(sentence, thisYear) {
+  const { previous, tokens } = sentence;
+  // "Wait, no." corrects with the sentence that follows it.
+  let corrects = holds(previous, "correction") && !holds(previous, ...FACTS);
+  for (const token of tokens) {
+    const reason = token.aside ? null : asideOf(token, thisYear);
+    if (reason) markAside(token, reason);
+    corrects ||= is(token, "correction");
+    token.corrects = corrects;
+  }
+  sentence.endsInPast = tokens.at(-1).aside === "past" && !holds(sentence, "present");
+}
+
+function optionLabel(token) {
+  if (!is(token, "option")) return null;
+  const { next, previous } = token;
+  if (/^[a-d]$/.test(next?.key) && next.raw !== "a") return next.key.charCodeAt(0) - 96;
+  return next?.tags.number ?? previous?.tags.ordinal ?? previous?.tags.rank ?? null;
+}
+
+/** Where options are laid out and one is then chosen, the others are not the trip. */
+function markOptionsNotChosen(sentences) {
+  const offered = [];
+  let chosen = null;
+  let open = null;
+  for (const sentence of sentences) {
+    if (sentence.paragraph !== sentence.previous?.paragraph) open = null;
+    for (const token of sentence.tokens) {
+      const label = optionLabel(token);
+      const isOffered = label && offered.some((option) => option.label === label);
+      if (label && (isOffered || anyIs(clauseBefore(token), "choose"))) {
+        const refused = anyIs(clauseBefore(token, 4), "not", "drop", "insteadOf");
+        const isChoice = holds(token.clause, "choose") || !chosen;
+        if (isChoice && !refused && !holds(token.clause, "dropped", "tooMuch")) chosen = label;
+        open = null;
+      } else if (label && label < 10) {
+        open = { label, tokens: [] };
+        offered.push(open);
+      }
+      open?.tokens.push(token);
+    }
+  }
+  if (!offered.some(({ label }) => label === chosen)) return;
+  for (const { label, tokens } of offered) {
+    if (label !== chosen) tokens.forEach((token) => (token.aside = "option"));
+  }
+}
+
+/** Takes the sentences of the whole thread, oldest first. */
+export function markContext(sentences, today) {
+  const thisYear = Number(today.slice(0, 4));
+  sentences.forEach((sentence) => markSentence(sentence, thisYear));
+  markOptionsNotChosen(sentences);
+}
+
+/** "22 instead of 26", "not 5 star", "up from 30": the value at this token is the one given up. */
+export function isGivenUp(first) {
+  const lead = before(first, 6).find((token) => !is(token, "filler", "dayWord", "weekday"));
+  const fromOld = is(lead, "from") && anyIs(clauseBefore(lead, 8), "change");
+  return is(lead, "insteadOf", "not", "drop") || (fromOld && anyIs(after(first, 12), "to"));
+}

@@ -1,0 +1,112 @@
+// Stage 2b: decide the language, and look words and phrases up in its vocabulary.
+import { distance } from "fastest-levenshtein";
+import { COMMON, LANGUAGES, phrasesOf } from "../vocabulary/index.js";
+import { nextPiece, scan } from "./scan.js";
+
+/** Agents mix languages, so these are understood in any of them unless the word is taken. */
+const BORROWED = ["month", "people", "member", "child", "leader", "star", "night", "room", "hotel"];
+const BORROWED_FROM_ENGLISH = ["arrive", "depart", "goHome", "total", "countLabel", "paperwork"];
+const STEM_INDEX = 3;
+
+const entriesOf = (vocabulary, tags = Object.keys(vocabulary)) =>
+  tags.flatMap((tag) =>
+    phrasesOf(vocabulary[tag]).map(([phrase, value]) => ({ phrase, tag, value })),
+  );
+
+function buildLexicon(language, spelling) {
+  const root = new Map();
+  const stems = new Map();
+  const months = [];
+  const add = ({ phrase, tag, value }, borrowed) => {
+    const isStem = phrase.length > STEM_INDEX && phrase.includes("*");
+    const pieces = scan(isStem ? phrase.replace("*", "") : phrase);
+    const first = pieces[0][spelling];
+    if (isStem) {
+      const atEnd = phrase.startsWith("*");
+      const index = atEnd ? `*${first.slice(-STEM_INDEX)}` : first.slice(0, STEM_INDEX);
+      if (!borrowed) stems.set(index, [...(stems.get(index) ?? []), { first, atEnd, tag, value }]);
+      return;
+    }
+    let node = { next: root };
+    for (let index = 0; index < pieces.length; index = nextPiece(pieces, index)) {
+      const word = pieces[index][spelling];
+      node.next ??= new Map();
+      if (!node.next.has(word)) node.next.set(word, {});
+      node = node.next.get(word);
+    }
+    if (borrowed && node.isOwn) return;
+    node.isOwn ||= !borrowed;
+    node.tags = { ...node.tags, [tag]: value };
+    if (tag === "month" && !borrowed && first.length > 5) months.push({ name: first, value });
+  };
+  [COMMON, LANGUAGES[language]].flatMap((own) => entriesOf(own)).forEach((own) => add(own, false));
+  for (const [other, vocabulary] of Object.entries(LANGUAGES)) {
+    if (other === language) continue;
+    entriesOf(vocabulary, other === "en" ? [...BORROWED, ...BORROWED_FROM_ENGLISH] : BORROWED)
+      .filter(({ phrase }) => phrase.length > 4 || other === "en")
+      .forEach((entry) => add(entry, true));
+  }
+  return { root, stems, months, spelling };
+}
+
+const lexicons = new Map();
+
+/** Where accents tell words apart they are matched exactly, unless the writer typed none. */
+export function lexiconFor(language, pieces) {
+  const accented = pieces.filter(({ key, lower }) => key !== lower).length > pieces.length / 6;
+  const spelling = language === "vi" && accented ? "lower" : "key";
+  const name = `${language} ${spelling}`;
+  if (!lexicons.has(name)) lexicons.set(name, buildLexicon(language, spelling));
+  return lexicons.get(name);
+}
+
+const MARKERS = Object.entries(LANGUAGES).map(([language, { marker }]) => ({
+  language,
+  words: new Set(phrasesOf(marker).map(([word]) => scan(word)[0].key)),
+}));
+
+/** The language with the most common words in the text, or `usual` when too few tell. */
+export function languageOf(pieces, usual, needed) {
+  const votes = MARKERS.map(({ language, words }) => ({
+    language,
+    count: pieces.filter(({ key }) => words.has(key)).length + (language === usual ? 0.5 : 0),
+  }));
+  const best = votes.reduce((a, b) => (b.count > a.count ? b : a));
+  return best.count >= needed ? best.language : usual;
+}
+
+function stemTags({ stems }, word) {
+  const candidates = [
+    ...(stems.get(word.slice(0, STEM_INDEX)) ?? []),
+    ...(stems.get(`*${word.slice(-STEM_INDEX)}`) ?? []),
+  ];
+  const found = candidates.filter(({ first, atEnd }) =>
+    atEnd ? word.endsWith(first) : word.startsWith(first),
+  );
+  return found.length > 0 ? Object.fromEntries(found.map(({ tag, value }) => [tag, value])) : null;
+}
+
+/** One slip of the finger: a letter missing, added, wrong or swapped with its neighbour. */
+export function isTypoOf(typed, word) {
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 1) return false;
+  const edits = distance(typed, word);
+  if (edits !== 2 || typed.length !== word.length) return edits === 1;
+  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
+  return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
+}
+
+/** The longest entry that starts at a piece, as `{ last, tags }`, or null. */
+export function lookUp(lexicon, pieces, first) {
+  let found = null;
+  let branches = lexicon.root;
+  for (let index = first; branches && index < pieces.length; index = nextPiece(pieces, index)) {
+    const node = branches.get(pieces[index][lexicon.spelling]);
+    if (node?.tags) found = { last: index, tags: node.tags };
+    branches = node?.next;
+  }
+  if (found || pieces[first].shape !== "word") return found;
+  const word = pieces[first][lexicon.spelling];
+  const month = lexicon.months.find(({ name }) => isTypoOf(word, name));
+  const tags = month ? { month: month.value } : stemTags(lexicon, word);
+  return tags && { last: first, tags };
+}

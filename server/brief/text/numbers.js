@@ -1,0 +1,128 @@
+// Stage 2d: turn figures and number words into numbers, and set money, times and codes apart.
+import { is } from "./nearby.js";
+
+export const UNITS = ["people", "member", "child", "leader", "couple", "room", "roomWord", "star"];
+export const SPANS = ["night", "day", "week"];
+
+const merged = (first, last, tags) => ({ ...first, end: last.end, tags });
+
+/** "twenty-four", "quatre-vingt-dix", "two dozen", "a hundred and ten". */
+function numberInWords(tokens, first) {
+  let [hundreds, rest, last] = [0, 0, -1];
+  for (let index = first; index < first + 9 && tokens[index]; index += 1) {
+    const { numeral, multiplier, one } = tokens[index].tags;
+    const room = rest === 0 ? 100 : rest % 10 > 0 ? 0 : rest >= 60 ? 20 : 10;
+    if (multiplier >= 100) [hundreds, rest] = [(rest || 1) * multiplier, 0];
+    else if (multiplier && rest < 10) rest = (rest || 1) * multiplier;
+    else if (numeral >= 100 && last < 0) hundreds = numeral;
+    else if (numeral < room) rest += numeral;
+    else if (one && last < 0 && is(tokens[index + 1], "multiplier")) continue;
+    else if (last === index - 1 && last >= 0 && is(tokens[index], "numeralJoin")) continue;
+    else break;
+    // In "twenty four-star rooms" and "thirty and two guides" the second number is its own.
+    const apart = last >= 0 && numeral && is(tokens[index + 1], "star");
+    if (apart || (last >= 0 && tokens[last + 1].key === "and" && !hundreds)) {
+      return { value: hundreds + rest - numeral, last };
+    }
+    last = index;
+  }
+  return last < 0 ? null : { value: hundreds + rest, last };
+}
+
+function figure(token, [earlier, previous], [next, later]) {
+  const value = Number(token.raw.replace(/\D/g, ""));
+  // A currency between two figures belongs to only one of them: "900 USD 24 pax", "24 $900".
+  const opensPrice = later?.glued && /^\d/.test(later.raw);
+  if (
+    (is(previous, "currency") && !is(earlier, "money")) ||
+    (is(next, "currency") && !opensPrice)
+  ) {
+    const scale = next?.key === "k" ? 1000 : 1;
+    return { money: (token.shape === "pair" ? Number(token.raw) : value) * scale };
+  }
+  if (token.shape === "amount") return { money: value };
+  if (is(next, "clock") && (next.glued || token.shape === "pair" || next.key !== "am")) {
+    return { time: true };
+  }
+  if (token.shape === "pair") return { pair: true };
+  const isCode = token.glued && previous?.shape === "word" && isCodePrefix(previous);
+  if (isCode || is(previous, "reference") || token.raw.length > 4) return { code: true };
+  if (token.raw.length === 4)
+    return value > 1900 && value < 2100 ? { year: value } : { code: true };
+  return { number: value };
+}
+
+const isCodePrefix = (word) =>
+  !is(word, "month", "times", "people", "dayNumber", "leader", "room", "weekday", "to", ...SPANS);
+
+function readFigures(tokens) {
+  const read = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    const previous = read.at(-1);
+    const words = token.shape === "word" && numberInWords(tokens, index);
+    if (words && !(is(token, "month") && is(previous, "number", "ordinal"))) {
+      const alone = words.last === index ? token.tags : {};
+      read.push(merged(token, tokens[words.last], { ...alone, number: words.value }));
+      index = words.last;
+    } else if (["digits", "pair", "amount"].includes(token.shape)) {
+      const tags = figure(token, [read.at(-2), previous], tokens.slice(index + 1, index + 3));
+      read.push({ ...token, tags });
+    } else if (token.shape === "numericDate" || token.shape === "time") {
+      read.push({ ...token, tags: { [token.shape]: true } });
+    } else read.push(token);
+  }
+  return read;
+}
+
+/** Joins what belongs to a number: "3rd", "5." in German, "tháng 6", "35/40" before a unit. */
+function attach(tokens, language) {
+  const read = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const [token, next, third] = [tokens[index], tokens[index + 1], tokens[index + 2]];
+    const { number } = token.tags;
+    const dotted = next?.key === "." && next.glued && token.shape !== "word";
+    const goesOn = is(third, "month", "to", "and") || /^\p{Ll}/u.test(third?.raw);
+    const germanDot = language === "de" && is(read.at(-1), "dayWord", "from", "to");
+    if (is(token, "monthWord") && next?.tags.number <= 12) {
+      read.push(merged(token, next, { month: next.tags.number }));
+      index += 1;
+    } else if (is(token, "monthWord") && is(next, "numericDate", "pair")) {
+      read.push(merged(token, next, { code: true }));
+      index += 1;
+    } else if (number <= 31 && is(next, "ordinalMark") && next.glued) {
+      read.push(merged(token, next, { ordinal: number }));
+      index += 1;
+    } else if (number <= 31 && dotted && (is(third, "month", "to") || germanDot)) {
+      read.push(merged(token, goesOn ? next : token, { ordinal: number }));
+      index += goesOn ? 1 : 0;
+    } else if (is(token, "pair") && dotted && goesOn) {
+      read.push(merged(token, next, token.tags));
+      index += 1;
+    } else if (is(token, "pair") && isSlashRange(token, next)) {
+      const [low, high] = token.raw.split("/").map(Number);
+      read.push({ ...token, tags: { number: high, low } });
+    } else if (token.tags.numeral >= 20 && is(next, "ordinal")) {
+      read.push(merged(token, next, { ordinal: number + next.tags.ordinal }));
+      index += 1;
+    } else read.push(token);
+  }
+  return read;
+}
+
+function isSlashRange({ raw }, next) {
+  const [low, high] = raw.split("/").map(Number);
+  return high > low && !/\b0/.test(raw) && is(next, "month", ...UNITS, ...SPANS);
+}
+
+export const readNumbers = (tokens, language) => attach(readFigures(tokens), language);
+
+/** The number that starts at a token, or a range such as "35-40": `{ low, high, last }`. */
+export function amountAt(token) {
+  const { number, low = number } = token.tags;
+  const link = token.next;
+  const linked =
+    is(link, "to", "or", "slash") || (is(link, "and") && is(token.previous, "between"));
+  const high = linked ? link.next?.tags.number : undefined;
+  return high > number ? { low, high, last: link.next } : { low, high: number, last: token };
+}

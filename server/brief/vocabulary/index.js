@@ -1,0 +1,32 @@
+// A vocabulary maps each tag to its phrases, separated by commas; docs/briefs.md explains the tags.
+// A tag with values maps each value to its phrases. "stem*" and "*ending" match parts of words.
+import { foldText } from "../../../core/text.js";
+import de from "./de.js";
+import en from "./en.js";
+import es from "./es.js";
+import fr from "./fr.js";
+import vi from "./vi.js";
+
+export { default as COMMON } from "./common.js";
+
+export const LANGUAGES = { en, fr, de, es, vi };
+
+const split = (list) =>
+  Array.isArray(list) ? list : list.split(",").map((phrase) => phrase.trim());
+
+/** One tag's entry as `[phrase, value]` pairs. */
+export function phrasesOf(entry = []) {
+  if (typeof entry === "string" || Array.isArray(entry)) {
+    return split(entry).map((phrase) => [phrase, true]);
+  }
+  return Object.entries(entry).flatMap(([value, list]) =>
+    split(list).map((phrase) => [phrase, /^\d+$/.test(value) ? Number(value) : value]),
+  );
+}
+
+/** A pattern for a tag's phrases in every language, for the stage that runs before tagging. */
+export const anyOf = (tag) =>
+  Object.values(LANGUAGES)
+    .flatMap((vocabulary) => phrasesOf(vocabulary[tag]))
+    .map(([phrase]) => foldText(phrase).replaceAll("ß", "(?:ß|ss)"))
+    .join("|");
