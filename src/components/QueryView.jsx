@@ -11,7 +11,7 @@ const QueryView = ({ query, skeleton = <Skeleton />, children }) => {
   const { t } = useTranslation();
   const isGone = query.error?.status === 404;
 
-  if (query.data !== undefined && !isGone) return children(query.data);
+  if (query.data !== undefined && !isGone) return children?.(query.data);
   if (query.fetchStatus === "paused") {
     return (
       <EmptyNote icon={WifiOff} title={t("common.notSaved")} text={t("common.notSavedText")} />

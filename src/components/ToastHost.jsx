@@ -27,5 +27,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 13,
     borderRadius: radii.row,
+    // A toast covers the title bar, whose buttons must still work.
+    pointerEvents: "none",
   },
 });

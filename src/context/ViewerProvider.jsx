@@ -19,7 +19,7 @@ const ViewerProvider = ({ children }) => {
 
   return (
     <BareFrame>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} />
     </BareFrame>
   );
 };

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { radii } from "@assets/metrics";
 import AppText from "@components/AppText";
 import CoverPhoto from "@components/CoverPhoto";
+import DemoMark from "@components/DemoMark";
 import FormField from "@components/FormField";
 import FormFrame from "@components/frames/FormFrame";
 import Notice from "@components/Notice";
 import PageIntro from "@components/PageIntro";
 import PillButton from "@components/PillButton";
-import StatusChip from "@components/StatusChip";
 import { signInSchema } from "@core/schemas/accounts";
 import useFit from "@hooks/useFit";
 import useSchemaForm from "@hooks/useSchemaForm";
@@ -42,9 +42,7 @@ const InviteSignIn = ({ navigation }) => {
     <FormFrame
       title={t("auth.appName")}
       subtitle={welcome?.operatorName}
-      action={
-        welcome?.demo && <StatusChip kind="warn" title={t("common.demo")} style={styles.mark} />
-      }
+      action={welcome?.demo && <DemoMark />}
     >
       <CoverPhoto scene="karst" style={[styles.cover, { height: fit(150) }]} />
       <PageIntro title={t("auth.signInTitle")} subtitle={t("auth.signInText")} />
@@ -84,7 +82,6 @@ const InviteSignIn = ({ navigation }) => {
 export default InviteSignIn;
 
 const styles = StyleSheet.create({
-  mark: { alignSelf: "center" },
   cover: { borderRadius: radii.sheet },
   invitation: {
     flexDirection: "row",

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import FormFrame from "@components/frames/FormFrame";
+import PageFrame from "@components/frames/PageFrame";
+import QueryView from "@components/QueryView";
+import Section from "@components/Section";
+import SubmitBar from "@components/SubmitBar";
+import { partnerSchema } from "@core/schemas/accounts";
+import useSchemaForm from "@hooks/useSchemaForm";
+import { useChangePartner, usePartner } from "@hooks/useSetup";
+import { announce } from "@utils/announce";
+import Roster from "../../People/Roster";
+import AgencyFields from "./AgencyFields";
+
+// The cached partner is shown first; the fresh one then replaces the fields not yet touched.
+const keepEdits = { keepDirtyValues: true };
+
+const DetailsForm = ({ partner }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const change = useChangePartner(partner.id);
+  const form = useSchemaForm(partnerSchema, partner, { values: partner, resetOptions: keepEdits });
+
+  const submit = form.submit(change, {
+    onSuccess: ({ companyName }) => {
+      announce(t("setup.partner.saved", { companyName }));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormFrame
+      title={partner.companyName}
+      form={form}
+      footer={<SubmitBar title={t("common.save")} busy={change.busy} onPress={submit} />}
+    >
+      <AgencyFields form={form} />
+      <Section title={t("setup.partner.people")}>
+        <Roster partnerId={partner.id} inviteTitle={t("setup.partner.invite")} />
+      </Section>
+    </FormFrame>
+  );
+};
+
+const PartnerDetails = ({ partnerId }) => {
+  const { t } = useTranslation();
+  const query = usePartner(partnerId);
+  if (query.data) return <DetailsForm partner={query.data} />;
+
+  return (
+    <PageFrame title={t("setup.partner.title")}>
+      <QueryView query={query} />
+    </PageFrame>
+  );
+};
+
+export default PartnerDetails;
