@@ -41,8 +41,15 @@ export const persistence = {
 
 /** Marks everything under these key roots as stale, and fetches what is on screen again. */
 export async function refreshRoots(roots) {
-  const touched = { predicate: ({ queryKey }) => roots.includes(queryKey[0]) };
-  // A first fetch still in flight may predate the news, and invalidating alone would keep it.
-  await queryClient.cancelQueries(touched);
-  await queryClient.invalidateQueries(touched);
+  const touched = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ queryKey }) => roots.includes(queryKey[0]) });
+  const invalidate = (queries) =>
+    queryClient.invalidateQueries({ predicate: (query) => queries.includes(query) });
+  // A first fetch in flight is joined, not restarted, and its answer may predate the news.
+  const firstFetches = touched.filter(
+    ({ state }) => state.fetchStatus === "fetching" && state.data === undefined,
+  );
+  await invalidate(touched);
+  await invalidate(firstFetches);
 }
