@@ -1,0 +1,59 @@
+// From a brief and a catalogue to a priced, checked draft, and every later change to it.
+// Pure, with JSON in and out, so that it can run in a worker.
+import { subtractAmount } from "../../core/money.js";
+import { meetBudget } from "../costing/budget.js";
+import { partyOf } from "../costing/index.js";
+import { priceLines } from "../costing/lines.js";
+import { totalOf } from "../costing/sheet.js";
+import { planTrip } from "../planner/plan.js";
+import { tripOf } from "../planner/trip.js";
+import { compose, describe, NO_CHANGES } from "./compose.js";
+import { EDITS, optionsAt } from "./edits.js";
+
+export { DraftRefusal } from "../planner/refusal.js";
+
+function planWithinBudget(trip, hand) {
+  const plan = planTrip(trip, hand.lodgings);
+  const { days, ...budget } = meetBudget(trip, plan.days, hand);
+  return { ...plan, days, budget };
+}
+
+export function planDraft({ brief, catalogue }) {
+  const trip = tripOf(brief, catalogue);
+  return describe(trip, planWithinBudget(trip, NO_CHANGES), NO_CHANGES);
+}
+
+export const priceDraft = ({ draft, catalogue }) =>
+  compose(tripOf(draft.brief, catalogue), draft.plan, draft.hand);
+
+export const blankDraft = ({ brief, catalogue }) =>
+  compose(tripOf(brief, catalogue), null, NO_CHANGES);
+
+function replan(draft, brief, catalogue) {
+  const trip = tripOf(brief, catalogue);
+  // The hotels that ops chose were chosen for the old tier.
+  const sameTier = brief.hotelTier === draft.brief.hotelTier;
+  const hand = { ...draft.hand, lodgings: sameTier ? draft.hand.lodgings : {} };
+  return compose(trip, planWithinBudget(trip, hand), hand);
+}
+
+export function editDraft({ draft, catalogue, edit: { type, ...fields } }) {
+  if (type === "replan") return replan(draft, fields.brief, catalogue);
+  const trip = tripOf(draft.brief, catalogue);
+  const { plan = draft.plan, hand = draft.hand } = EDITS[type](trip, draft, fields);
+  return compose(trip, plan, hand);
+}
+
+/** What the night of `day`, or its `slot`, can be swapped for, and what each does to the total. */
+export function draftChoices({ draft, catalogue, day, slot }) {
+  const trip = tripOf(draft.brief, catalogue);
+  const linesFor = (days) => priceLines(partyOf(trip), days, draft.hand).lines;
+  const options = optionsAt(trip, draft, { day, slot });
+  const before = totalOf(linesFor(draft.plan.days));
+  return options.map(({ name, detail, current, fits, apply }) => {
+    const lines = linesFor(current ? draft.plan.days : apply());
+    const onRequest = lines.some((line) => line.item === name && line.unit === null);
+    const priceChange = onRequest ? null : subtractAmount(totalOf(lines), before);
+    return { name, detail, current, fits, priceChange };
+  });
+}

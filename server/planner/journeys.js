@@ -1,0 +1,169 @@
+// The best way between two places within a day: overland, or overland to a flight and on.
+import { inClosedSeason } from "./calendar.js";
+import { HOUR, minutesOf } from "./clock.js";
+import { remembered, sortBy, sum } from "./lists.js";
+
+const REST_STOP_MINUTES = 15;
+// What makes a journey worse than its length, in minutes that a group would gladly spend instead.
+const FLIGHT_BOTHER = 60;
+const UNSURE_LINK_BOTHER = 240;
+const CHANGE_BOTHER = 20;
+const TIRING_DRIVE = 5 * HOUR;
+
+const BY_COACH = ["road", "transfer"];
+export const isByCoach = (leg) => BY_COACH.includes(leg.mode);
+
+export const stopMinutes = (limits, pax) =>
+  pax > limits.largeGroupPax ? limits.largeGroupStopMinutes : 0;
+
+const transferAt = (place) => ({
+  mode: "transfer",
+  from: place.name,
+  to: place.name,
+  moving: place.airportMinutes ?? 30,
+});
+
+/** Chains of road, boat and train legs between every pair, by Floyd and Warshall's method. */
+function overlandChains(atlas, links) {
+  const chains = atlas.places.map((from) =>
+    atlas.places.map((to) => (from === to ? { legs: [], effort: 0 } : { effort: Infinity })),
+  );
+  const offer = (from, to, effort, legs) => {
+    if (effort < chains[from][to].effort) chains[from][to] = { effort, legs: legs() };
+  };
+  for (const leg of links.filter(({ mode }) => mode !== "flight")) {
+    const effort = leg.moving + CHANGE_BOTHER + (leg.unsure ? UNSURE_LINK_BOTHER : 0);
+    offer(atlas.place(leg.from).index, atlas.place(leg.to).index, effort, () => [leg]);
+  }
+  for (const through of chains.keys()) {
+    for (const from of chains.keys()) {
+      for (const to of chains.keys()) {
+        const [first, second] = [chains[from][through], chains[through][to]];
+        offer(from, to, first.effort + second.effort, () => [...first.legs, ...second.legs]);
+      }
+    }
+  }
+  return (from, to) => chains[from.index][to.index].legs;
+}
+
+export function journeysFor(atlas, { pax, dates }) {
+  const { limits } = atlas;
+  const links = atlas.links
+    .filter((link) => !dates.some((date) => inClosedSeason(link, date)))
+    .flatMap(({ from, to, mode, hours, confirmFirst }) => {
+      const leg = { mode, moving: minutesOf(hours), unsure: confirmFirst };
+      return [
+        { ...leg, from, to },
+        { ...leg, from: to, to: from },
+      ];
+    });
+  const overland = overlandChains(atlas, links);
+  const flights = links.filter(({ mode }) => mode === "flight");
+  const connections = flights
+    .filter((first) => atlas.place(first.to).hub)
+    .flatMap((first) =>
+      flights
+        .filter((second) => second.from === first.to && second.to !== first.from)
+        .map((second) => [first, second]),
+    );
+  const byAir = [...flights.map((flight) => [flight]), ...connections];
+
+  function timed(legs) {
+    const timedLegs = legs.map(({ mode, from, to, moving }, index) => {
+      const next = legs[index + 1];
+      const stretches = Math.ceil(moving / minutesOf(limits.driveBreakAfterHours));
+      const breaks = mode === "road" ? stretches - (next?.mode === "road" ? 0 : 1) : 0;
+      const landing = next?.mode === "flight" ? 0 : limits.afterFlightMinutes;
+      const waiting =
+        mode === "flight"
+          ? limits.domesticCheckInMinutes + landing
+          : breaks * (REST_STOP_MINUTES + stopMinutes(limits, pax));
+      return { mode, from, to, moving, breaks, minutes: moving + waiting };
+    });
+    const minutes = sum(timedLegs, (leg) => leg.minutes);
+    const driving = sum(legs.filter(isByCoach), (leg) => leg.moving);
+    const flightCount = legs.filter(({ mode }) => mode === "flight").length;
+    const effort =
+      minutes +
+      flightCount ** 2 * FLIGHT_BOTHER +
+      legs.filter((leg) => leg.unsure).length * UNSURE_LINK_BOTHER +
+      Math.max(0, driving - TIRING_DRIVE);
+    return { legs: timedLegs, minutes, driving, flights: flightCount, effort };
+  }
+
+  const withinReach = (legs) =>
+    legs && sum(legs, (leg) => leg.moving) <= limits.maxDriveHours * HOUR;
+  const groundLegs = remembered(
+    (from, to) => {
+      const legs = from === to ? [transferAt(from)] : overland(from, to);
+      return withinReach(legs) ? legs : null;
+    },
+    (from, to) => from.index * atlas.places.length + to.index,
+  );
+
+  const bestLegs = remembered(
+    (from, to) => {
+      if (from === to) return [];
+      const flown = byAir.flatMap((air) => {
+        const before = groundLegs(from, atlas.place(air[0].from));
+        const after = before && groundLegs(atlas.place(air.at(-1).to), to);
+        return after ? [[...before, ...air, ...after]] : [];
+      });
+      const ways = [groundLegs(from, to), ...flown]
+        .filter(Boolean)
+        .map((legs) => ({ legs, journey: timed(legs) }))
+        .filter(({ journey }) => journey.driving <= limits.maxDriveHours * HOUR);
+      return sortBy(ways, ({ journey }) => journey.effort)[0]?.legs;
+    },
+    (from, to) => from.index * atlas.places.length + to.index,
+  );
+
+  /** An end that is at the airport needs no transfer to it, and a tour's only place needs one. */
+  const between = remembered(
+    (from, to, { fromAirport, toAirport } = {}) => {
+      if (from === to) return timed(fromAirport || toAirport ? [transferAt(from)] : []);
+      const legs = bestLegs(from, to);
+      if (!legs) return null;
+      const first = fromAirport && legs[0].mode === "transfer" ? 1 : 0;
+      const last = toAirport && legs.at(-1).mode === "transfer" ? -1 : undefined;
+      return timed(legs.slice(first, last));
+    },
+    (from, to, ends) => `${from.index} ${to.index} ${!ends?.fromAirport} ${!ends?.toAirport}`,
+  );
+
+  function excursion(from, to) {
+    const hours = atlas.link({ mode: "road", from: from.name, to: to.name })?.dayTripHours;
+    const open = links.some((leg) => leg.from === from.name && leg.to === to.name);
+    const leg = { mode: "road", from: from.name, to: to.name, moving: minutesOf(hours) };
+    return hours && open ? timed([leg]) : null;
+  }
+
+  /**
+   * A day's travel: `out` to the place visited on the way (if any) and `on` to where it ends.
+   * `load` counts the shortest visit too. Null when the day would break a limit.
+   */
+  function forDay({ from, via, to, first, last }) {
+    const dayTrip = via && from === to && via !== from;
+    const ends = [{ fromAirport: first }, { toAirport: last }];
+    const [out, on] = !via
+      ? [timed([]), between(from, to, { ...ends[0], ...ends[1] })]
+      : [
+          (dayTrip && excursion(from, via)) || between(from, via, ends[0]),
+          (dayTrip && excursion(via, to)) || between(via, to, ends[1]),
+        ];
+    if (!out || !on) return null;
+    const total = (field) => out[field] + on[field];
+    const load = total("minutes") + (via ? minutesOf(limits.minVisitHours) : 0);
+    // An hour is kept in hand for lunch on the road, and another beside an international flight.
+    const longest = minutesOf(limits.maxDayHours) - HOUR - (first ? HOUR : 0) - (last ? HOUR : 0);
+    const fits =
+      load <= longest &&
+      out.minutes <= 6.5 * HOUR &&
+      total("driving") <= minutesOf(limits.maxDriveHours) &&
+      total("flights") <= (via ? 1 : 2);
+    const [travel, flightCount, effort] = ["minutes", "flights", "effort"].map(total);
+    return fits ? { out, on, load, longest, travel, flights: flightCount, effort } : null;
+  }
+
+  return { between, forDay, hasDayTrip: (from, to) => Boolean(excursion(from, to)) };
+}

@@ -1,0 +1,84 @@
+// What the partner and their client should know beside the program. No prices.
+import { hasBadWeather } from "../calendar.js";
+import { formatTime } from "../clock.js";
+import { shareRooms } from "../group.js";
+import { unique } from "../lists.js";
+import { placesOn } from "../plan.js";
+import { shipsNeeded } from "../suppliers.js";
+import { listOf, plural } from "../words.js";
+
+function flightNote({ days }) {
+  const [arrival, departure] = [days[0].slots[0], days.at(-1).slots.at(-1)];
+  const leaves = Math.ceil(departure.end / 15) * 15;
+  return (
+    `The times assume a flight that lands at ${arrival.place} by ${formatTime(arrival.start)} and ` +
+    `one that leaves ${departure.place} at ${formatTime(leaves)} or later. ` +
+    "The first and last days are adjusted once the flights are known."
+  );
+}
+
+/** Every way in which the group is divided, each as `{ day, message }`. */
+export function splitsIn({ atlas, group }, days) {
+  return days.flatMap((day) => {
+    const shares = day.beds ? shareRooms(atlas, day, group) : [];
+    const ships = day.afloat && shares[0].lodging ? shipsNeeded(shares[0].lodging, group.rooms) : 1;
+    const hotels = listOf(shares.map(({ name, rooms }) => `${name} (${plural(rooms, "room")})`));
+    const turns = day.slots.map((slot) => {
+      const travels = slot.kind === "travel";
+      const entry = travels
+        ? atlas.link(slot)
+        : slot.kind === "visit" && atlas.entry("sights", slot);
+      const count = Math.ceil(group.pax / (entry?.capacity ?? group.pax));
+      if (count === 1) return null;
+      return travels
+        ? `From ${slot.from} to ${slot.to} the group travels on ${plural(count, slot.mode)}.`
+        : `At ${slot.name} the group divides into ${count} parties.`;
+    });
+    return [
+      shares.length > 1 && `In ${day.overnight} the group is split between ${hotels}.`,
+      ships > 1 && `In ${day.overnight} the group sails on ${ships} sister ships.`,
+      ...turns,
+    ]
+      .filter(Boolean)
+      .map((message) => ({ day: day.index + 1, message }));
+  });
+}
+
+/** The places that the tour meets in their bad weather, each with an indoor fallback if it has one. */
+export function weatherIn({ atlas }, days) {
+  const visited = new Set(days.flatMap((day) => day.slots.map((slot) => slot.name)));
+  return days.flatMap((day) =>
+    placesOn(day)
+      .map(atlas.place)
+      .filter((place) => place && hasBadWeather(place, day.date))
+      .map((place) => {
+        const indoors = place.sights.filter((sight) => sight.indoor && sight.cruise !== "aboard");
+        const fallback = indoors.find((sight) => !visited.has(sight.name)) ?? indoors[0];
+        const outlook = `${place.name} at this time of year: ${place.weatherNote ?? "poor weather is likely"}.`;
+        const message = fallback ? `${outlook} The indoor fallback is ${fallback.name}.` : outlook;
+        return { day: day.index + 1, message };
+      }),
+  );
+}
+
+function roomingNote({ brief, group, nights }) {
+  if (nights === 0 || group.singles === (brief.singles ?? 0)) return null;
+  const who =
+    group.freePlaces >= group.singles ? "the guest with the free place" : "one more guest";
+  return `The numbers are odd, so ${who} has a single room, which is in the total.`;
+}
+
+export function writeNotes(trip, plan) {
+  const holidays = trip.atlas.holidays.filter(
+    ({ from, to }) => from <= trip.dates.at(-1) && to >= trip.dates[0],
+  );
+  const notes = [
+    flightNote(plan),
+    ...plan.added.map(({ place, reason }) => `${place} was added to the route. ${reason}`),
+    roomingNote(trip),
+    ...[...splitsIn(trip, plan.days), ...weatherIn(trip, plan.days)].map(({ message }) => message),
+    ...holidays.map(({ name }) => `The tour falls around ${name}, when services fill early.`),
+    "Hotels, ships, flights and venues are on request until the booking is confirmed.",
+  ];
+  return unique(notes.filter(Boolean));
+}

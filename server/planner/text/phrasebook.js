@@ -1,0 +1,121 @@
+// Ways of saying each thing that happens in a program. A tour never uses the same sentence twice.
+import { formatDay } from "../../../core/days.js";
+
+const PHRASES = {
+  arrive: [
+    ({ place, guide }) => `Land at ${place} airport, where ${guide} waiting in the arrivals hall.`,
+  ],
+  toHotel: [({ time }) => `Transfer to the hotel, about ${time} away.`],
+  road: [
+    ({ to, how, time }) => `Travel by road to ${to}${how} (about ${time}).`,
+    ({ to, how, time }) => `Drive to ${to}${how}, a journey of about ${time}.`,
+    ({ from, to, how, time }) => `Leave ${from} for ${to}${how} (about ${time} by coach).`,
+  ],
+  roadOut: [
+    ({ to, how, time }) => `Set out for ${to}${how}, about ${time} away.`,
+    ({ to, how, time }) => `Head out to ${to}${how} for the day (about ${time} each way).`,
+  ],
+  roadBack: [
+    ({ from, to }) => `Drive back from ${from} to ${to}.`,
+    ({ from, to }) => `Leave ${from} and return to the hotel in ${to}.`,
+  ],
+  roadToAirport: [({ from, to, time }) => `Drive from ${from} to ${to} airport (about ${time}).`],
+  flight: [
+    ({ from, to, time }) => `Fly from ${from} to ${to} (${time}).`,
+    ({ from, to, time }) => `Take the flight from ${from} to ${to}, ${time} in the air.`,
+  ],
+  transferAndFlight: [
+    ({ from, to, time }) => `Transfer to ${from} airport for the flight to ${to} (${time}).`,
+    ({ from, to, time }) => `Check out and fly from ${from} to ${to} (${time}).`,
+  ],
+  carrier: [
+    ({ mode, from, to, time }) => `Travel by ${mode} from ${from} to ${to} (about ${time}).`,
+  ],
+  lunchStop: [
+    ({ to }) => `There is a stop for lunch, on own account, on the way to ${to}.`,
+    ({ from, to }) => `Lunch is on own account at a stop between ${from} and ${to}.`,
+  ],
+  checkIn: [
+    ({ name, about }) => `Check in at ${name}${about}.`,
+    ({ name, about }) => `Settle in at ${name}${about}.`,
+    ({ name, about, nights }) => `Your base for ${nights} is ${name}${about}.`,
+  ],
+  checkInAgain: [
+    ({ name }) => `Check in again at ${name}.`,
+    ({ name }) => `Return to ${name} for the night.`,
+  ],
+  lunch: [
+    ({ name, about }) => `Lunch at ${name}${about}.`,
+    ({ name, about }) => `Stop for lunch at ${name}${about}.`,
+    ({ name, about }) => `Lunch is at ${name}${about}.`,
+  ],
+  dinner: [
+    ({ name, about }) => `Dinner at ${name}${about}.`,
+    ({ name, about }) => `This evening's table is at ${name}${about}.`,
+    ({ name, about }) => `Dine at ${name}${about}.`,
+  ],
+  welcomeDinner: [({ name, about }) => `Gather for a welcome dinner at ${name}${about}.`],
+  farewellDinner: [
+    ({ name, about }) => `Close the tour with a farewell dinner at ${name}${about}.`,
+  ],
+  hotelMeal: [
+    ({ meal, name }) => `${meal} is served at ${name}.`,
+    ({ meal, place }) => `${meal} is at the hotel in ${place}.`,
+  ],
+  gala: [({ name, about }) => `Dress for the gala dinner at ${name}${about}.`],
+  conference: [
+    ({ name, about, hours }) => `The conference meets at ${name}${about}, from ${hours}.`,
+    ({ name, hours }) => `Sessions continue at ${name}, from ${hours}.`,
+  ],
+  teamBuilding: [({ name, about }) => `Form teams for ${name}${about}.`],
+  board: [({ name, about }) => `Board ${name}${about}, and sail as lunch is served.`],
+  sail: [
+    ({ place }) => `Wake on the water and sail deeper into ${place}, with every meal on board.`,
+  ],
+  nightAboard: [
+    () => "Dinner is served on board, and the ship anchors for the night.",
+    () => "Watch the sunset from the deck before a second night at anchor.",
+  ],
+  land: [
+    ({ time }) => `Brunch is served as the ship returns to the pier, landing at about ${time}.`,
+  ],
+  free: [
+    ({ part, idea }) => `The ${part} is free to ${idea}.`,
+    ({ part, idea }) => `Keep the ${part} for yourself, perhaps to ${idea}.`,
+    ({ part, idea }) => `Nothing is planned for the ${part}, so there is time to ${idea}.`,
+  ],
+  leisure: [
+    ({ part, place }) => `Spend the ${part} at leisure in ${place}.`,
+    ({ part, place }) => `The ${part} is your own in ${place}.`,
+    ({ part, place }) => `Take the ${part} at your own pace in ${place}.`,
+  ],
+  depart: [({ place }) => `Check in at ${place} airport for the flight home.`],
+  transferAndDepart: [({ place }) => `Transfer to ${place} airport for the flight home.`],
+};
+
+export function phrasebook() {
+  const said = new Set();
+  const turns = new Map();
+
+  /** The next wording of a topic that has not been used, trying each set of facts in turn. */
+  function fresh(topic, factSets) {
+    const wordings = PHRASES[topic];
+    const turn = turns.get(topic) ?? 0;
+    const sentence = factSets
+      .flatMap((facts) =>
+        wordings.map((_, step) => wordings[(turn + step) % wordings.length](facts)),
+      )
+      .find((option) => !said.has(option));
+    if (!sentence) return null;
+    turns.set(topic, turn + 1);
+    said.add(sentence);
+    return sentence;
+  }
+
+  /** When every wording has been used, the date tells the sentence from the earlier ones. */
+  const say = (topic, facts, date) =>
+    fresh(topic, [facts]) ??
+    `${PHRASES[topic].at(-1)(facts).slice(0, -1)} on ${formatDay(date, "dddd D MMMM")}.`;
+
+  return { say, fresh };
+}
