@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
 import { sessionStore } from "@device/sessionStore";
+import { packCache } from "./packCache";
 
 const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -33,7 +34,11 @@ const isWorthStoring = ({ meta, state }) =>
 
 export const persistence = {
   queryClient,
-  persister: createAsyncStoragePersister({ storage: sessionStore, key: "queries" }),
+  persister: createAsyncStoragePersister({
+    storage: sessionStore,
+    key: "queries",
+    serialize: packCache,
+  }),
   maxAge: KEPT_MS,
   buster: CACHE_VERSION,
   dehydrateOptions: { shouldDehydrateQuery: isWorthStoring, shouldDehydrateMutation: () => false },

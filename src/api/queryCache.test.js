@@ -1,4 +1,5 @@
 import { dehydrate, QueryObserver } from "@tanstack/react-query";
+import { packCache } from "./packCache";
 import { NEVER_STORED, persistence, queryClient, refreshRoots } from "./queryCache";
 
 const DAY_MS = 86_400_000;
@@ -39,4 +40,19 @@ test("news that arrives during a first fetch is not lost", async () => {
   await refreshRoots(["requests"]);
   expect(queryClient.getQueryData(["requests"])).toBe("review");
   stop();
+});
+
+test("a cache too big for Android keeps the viewer, the newest answers and a list's first pages", () => {
+  queryClient.setQueryData(["viewer"], { name: "Linh" }, { updatedAt: 1 });
+  for (const age of [1, 2, 3]) {
+    queryClient.setQueryData([age], "ầ".repeat(250_000), { updatedAt: 100 - age });
+  }
+  const pages = [1, 2, 3, 4, 5, 6, 7];
+  queryClient.setQueryData(["messages"], { pages, pageParams: pages });
+
+  const packed = packCache({ clientState: dehydrate(queryClient) });
+  const { queries } = JSON.parse(packed).clientState;
+  expect(Buffer.byteLength(packed)).toBeLessThan(2_000_000);
+  expect(queries.map(({ queryKey }) => queryKey[0])).toEqual(["viewer", "messages", 1, 2]);
+  expect(queries[1].state.data.pages).toEqual([1, 2, 3, 4, 5]);
 });

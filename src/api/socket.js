@@ -37,6 +37,7 @@ export function openSocket({ token, onConnect, onTurnedAway }) {
     // The client retries a lost link by itself, with backoff, but not one that the server ended.
     if (opened.active) return probeServer();
     onTurnedAway();
+    clearTimeout(rejoinTimer);
     rejoinTimer = setTimeout(() => opened.connect(), REJOIN_MS);
   };
 

@@ -25,6 +25,8 @@ export default function useAction(send, { refresh = [], done, onSuccess } = {}) 
       if (done) announce(done);
     },
     onError: (error) => {
+      // The user has now been told that the first try was saved, so another is deliberate.
+      if (error.code === "key_reused") key.current = null;
       // A conflict means that the screen is out of date.
       if (error.status === 409) refreshChanged();
     },

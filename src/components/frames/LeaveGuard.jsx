@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import ConfirmSheet from "../ConfirmSheet";
@@ -10,11 +10,18 @@ const LeaveGuard = ({ form }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
+  const confirmedAction = useRef(null);
 
   usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
     if (BACKWARDS.includes(action.type) && !form.isSaved()) setHeldAction(action);
     else navigation.dispatch(action);
   });
+
+  // iOS cannot pop a screen that is presenting a sheet, so the sheet goes first.
+  const discard = () => {
+    confirmedAction.current = heldAction;
+    setHeldAction(null);
+  };
 
   return (
     <ConfirmSheet
@@ -25,7 +32,8 @@ const LeaveGuard = ({ form }) => {
       cancelTitle={t("common.keepEditing")}
       danger
       needsServer={false}
-      onConfirm={() => navigation.dispatch(heldAction)}
+      onConfirm={discard}
+      onHidden={() => confirmedAction.current && navigation.dispatch(confirmedAction.current)}
       onClose={() => setHeldAction(null)}
     />
   );
