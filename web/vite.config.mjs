@@ -15,7 +15,7 @@ const appEntryAsJsx = {
 };
 
 const demoServer = { target: `http://127.0.0.1:${process.env.PORT ?? 4000}`, ws: true };
-const allButViteFiles = "^/(?!$|@|node_modules/|[\\w-]+\\.(js|css|svg|html))";
+const allButViteFiles = "^/(?!$|[?@]|node_modules/|[\\w-]+\\.(js|css|svg|html))";
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL(".", import.meta.url)),
