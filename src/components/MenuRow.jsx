@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import colors from "@assets/colors";
 import { radii } from "@assets/metrics";
-import AppText from "./AppText";
 import Glyph from "./Glyph";
+import RowWords from "./RowWords";
 import Tap from "./Tap";
 
 /** A grey row, tappable when given `onPress`. */
@@ -24,16 +24,7 @@ const MenuRow = ({
     <Box style={[styles.row, style]} {...rest}>
       {icon && <Glyph icon={icon} tone={tone} />}
       {leading}
-      <View style={styles.words}>
-        <AppText variant="label" tone={tone}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="meta" tone="slate" numberOfLines={3}>
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <RowWords title={title} detail={detail} variant="label" tone={tone} detailLines={3} />
       {trailing}
       {rest.onPress && chevron && <Glyph icon={ChevronRight} size={18} tone="slate" />}
     </Box>
@@ -53,5 +44,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.stone,
   },
-  words: { flex: 1, gap: 1 },
 });

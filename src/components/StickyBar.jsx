@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { column } from "@assets/metrics";
 import useFit from "@hooks/useFit";
-import AppText from "./AppText";
+import RowWords from "./RowWords";
 
 /** A frame's footer. With a `figure`, the price stands at the left and the button at the right. */
 const StickyBar = ({ figure, caption, children }) => {
@@ -11,14 +11,7 @@ const StickyBar = ({ figure, caption, children }) => {
   return (
     <View style={styles.bar}>
       <View style={[styles.content, figure && styles.split, { paddingHorizontal: gutter }]}>
-        {figure ? (
-          <View style={styles.words}>
-            <AppText variant="price">{figure}</AppText>
-            <AppText variant="meta" tone="slate">
-              {caption}
-            </AppText>
-          </View>
-        ) : null}
+        {figure ? <RowWords title={figure} detail={caption} variant="price" /> : null}
         {children}
       </View>
     </View>
@@ -31,5 +24,4 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.paper },
   content: { ...column, gap: 10, paddingVertical: 10 },
   split: { flexDirection: "row", alignItems: "center" },
-  words: { flex: 1 },
 });

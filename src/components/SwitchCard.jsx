@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
-import AppText from "./AppText";
 import Card from "./Card";
+import RowWords from "./RowWords";
 
 /** The whole card is the switch, which makes a larger target than the platform's control. */
 const SwitchCard = ({ label, hint, value, onChange, disabled }) => (
@@ -15,14 +15,7 @@ const SwitchCard = ({ label, hint, value, onChange, disabled }) => (
     onPress={() => onChange(!value)}
     style={styles.card}
   >
-    <View style={styles.words}>
-      <AppText variant="strong">{label}</AppText>
-      {hint ? (
-        <AppText variant="meta" tone="slate">
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+    <RowWords title={label} detail={hint} variant="strong" />
     <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
       <View style={[styles.knob, value && styles.knobOn]} />
     </View>
@@ -33,7 +26,6 @@ export default SwitchCard;
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 12 },
-  words: { flex: 1, gap: 2 },
   track: {
     width: 48,
     height: 28,

@@ -2,18 +2,12 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { formatAmount } from "@core/money";
 import AppText from "../AppText";
+import RowWords from "../RowWords";
 
 /** `text` stands in for an amount, such as "On request". A `total` row is large, under a rule. */
 export const LedgerRow = ({ label, detail, amount, text, tone = "ink", total = false }) => (
   <View accessible style={[styles.row, total && styles.total]}>
-    <View style={styles.words}>
-      <AppText variant={total ? "heading" : "body"}>{label}</AppText>
-      {detail ? (
-        <AppText variant="meta" tone="slate">
-          {detail}
-        </AppText>
-      ) : null}
-    </View>
+    <RowWords title={label} detail={detail} variant={total ? "heading" : "body"} />
     <AppText variant={total ? "price" : "label"} tone={tone} style={styles.amount}>
       {text ?? formatAmount(amount)}
     </AppText>
@@ -40,6 +34,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  words: { flex: 1 },
   amount: { textAlign: "right", fontVariant: ["tabular-nums"] },
 });
