@@ -10,12 +10,19 @@ import { listRequests } from "../requests/listing.js";
 
 const itemsOf = async (page) => (await page).items;
 
-const getHome = async (ctx, viewer) => ({
-  requests: await itemsOf(listRequests(ctx, viewer, { inProgress: true, limit: 5 })),
-  tours: await itemsOf(listBookings(ctx, viewer, { segment: "upcoming", limit: 3 })),
-  unreadThreads: await itemsOf(listThreads(ctx, viewer, { unread: true, limit: 5 })),
-  packages: await itemsOf(listPackages(ctx, viewer, { limit: 8 })),
-});
+async function getHome(ctx, viewer) {
+  const requests = await itemsOf(listRequests(ctx, viewer, { inProgress: true, limit: 5 }));
+  const anyRequests = requests.length
+    ? requests
+    : await itemsOf(listRequests(ctx, viewer, { limit: 1 }));
+  return {
+    requests,
+    hasRequests: anyRequests.length > 0,
+    tours: await itemsOf(listBookings(ctx, viewer, { segment: "upcoming", limit: 3 })),
+    unreadThreads: await itemsOf(listThreads(ctx, viewer, { unread: true, limit: 5 })),
+    packages: await itemsOf(listPackages(ctx, viewer, { limit: 8 })),
+  };
+}
 
 const getStanding = async (ctx, viewer) => ({
   yearToDate: await sumYearToDate(ctx, viewer),
@@ -29,6 +36,7 @@ export const overviewRoutes = [
     summary: "All that Home shows, in one answer",
     answer: z.object({
       requests: z.array(requestCardAnswer),
+      hasRequests: z.boolean(),
       tours: z.array(bookingCardAnswer),
       unreadThreads: z.array(threadAnswer),
       packages: z.array(packageCardAnswer),
