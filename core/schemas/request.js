@@ -43,3 +43,5 @@ export const withBriefRules = (fields, today) =>
     if (freePlaces >= pax) refuse("freePlaces", "At least one traveller must pay.");
     if (singles > pax) refuse("singles", "Single rooms cannot outnumber the travellers.");
   });
+
+export const extractionSchema = z.object({ text: optionalText("the email", MAX_BRIEF_CHARS) });

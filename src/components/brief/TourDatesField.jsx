@@ -1,0 +1,28 @@
+import { useController } from "react-hook-form";
+import { addDays } from "@core/days";
+import useToday from "@hooks/useToday";
+import { translateMessage } from "@locales/setup";
+import DateRangeField from "../DateRangeField";
+
+/** Binds one calendar to the form's `startDate` and `endDate`. */
+const TourDatesField = ({ form: { control } }) => {
+  const today = useToday();
+  const start = useController({ control, name: "startDate" });
+  const end = useController({ control, name: "endDate" });
+
+  const change = ({ startDate, endDate }) => {
+    start.field.onChange(startDate);
+    end.field.onChange(endDate);
+  };
+
+  return (
+    <DateRangeField
+      value={{ startDate: start.field.value, endDate: end.field.value }}
+      onChange={change}
+      minDay={addDays(today, 1)}
+      error={translateMessage((start.fieldState.error ?? end.fieldState.error)?.message)}
+    />
+  );
+};
+
+export default TourDatesField;
