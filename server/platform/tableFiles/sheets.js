@@ -1,0 +1,112 @@
+// The parsers are loaded on first use, which keeps them out of the server's start.
+import { text as readAll } from "node:stream/consumers";
+import { MAX_UPLOAD_BYTES } from "../../../core/limits.js";
+import { invalid, tooLarge } from "../errors.js";
+
+const MB = 1024 * 1024;
+const MAX_UNZIPPED_BYTES = 40 * MB;
+const MAX_LINES = 100_000;
+const MAX_COLUMNS = 200;
+const DELIMITERS = [",", ";", "\t", "|"];
+const SAVE_AGAIN = "Save it as .xlsx or CSV and try again.";
+
+function toCell(value) {
+  if (value === null || typeof value === "number") return value;
+  if (value instanceof Date) {
+    const moment = new Date(Math.round(value / 1000) * 1000).toJSON() ?? "#DATE";
+    // A cell that holds only a time of day is dated on the spreadsheet's day zero.
+    return moment < "1900" ? moment.slice(11, 16) : moment.slice(0, 10);
+  }
+  const text = String(value)
+    .normalize("NFC")
+    .replace(/[\u200b-\u200d\u2060\ufeff]/g, "")
+    .replace(/\s+/g, " ")
+    .trim();
+  // Spreadsheets keep text from being recalculated with ="007" or a leading apostrophe.
+  return text.replace(/^="(.*)"$/, "$1").replace(/^'(?=[=+\-@\d])/, "") || null;
+}
+
+const toRows = (grid) =>
+  grid
+    .map((cells, index) => ({
+      number: index + 1,
+      cells: cells.slice(0, MAX_COLUMNS).map(toCell),
+    }))
+    .filter(({ cells }) => cells.some((cell) => cell !== null));
+
+async function readWorkbook(bytes) {
+  const [{ unzipSync }, { default: readExcelFile }] = await Promise.all([
+    import("fflate"),
+    import("read-excel-file/universal"),
+  ]);
+  const damaged = () => {
+    throw invalid(`This workbook is damaged. ${SAVE_AGAIN}`);
+  };
+  let unzippedBytes = 0;
+  const countOnly = ({ originalSize }) => {
+    unzippedBytes += originalSize;
+    return false;
+  };
+  await Promise.resolve(bytes)
+    .then((zip) => unzipSync(zip, { filter: countOnly }))
+    .catch(damaged);
+  if (unzippedBytes > MAX_UNZIPPED_BYTES) {
+    throw tooLarge(`This workbook holds more than ${MAX_UNZIPPED_BYTES / MB} MB once unpacked.`);
+  }
+  const sheets = await readExcelFile(new Uint8Array(bytes).buffer).catch(damaged);
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: toRows(data) }));
+}
+
+async function readDelimited(bytes) {
+  const [{ default: Decoder }, { default: Papa }] = await Promise.all([
+    import("autodetect-decoder-stream"),
+    import("papaparse"),
+  ]);
+  const decoding = { defaultEncoding: "windows-1252", minConfidence: 0.9, consumeSize: 1e6 };
+  const decoded = (await readAll(new Decoder(decoding).end(bytes))).replace(/\r\n?/g, "\n");
+  if (decoded.includes("\0")) throw invalid(`This file is not a table. ${SAVE_AGAIN}`);
+
+  // Excel's "sep=;" line is not a row. Titles above the header mislead Papa's own guess, so
+  // take the delimiter that gives the most cells in the widest early row.
+  const [sepLine = "", declared] = decoded.match(/^"?sep=(.)"?.*\n/i) ?? [];
+  const text = decoded.slice(sepLine.length);
+  const wordsInWidestRow = (delimiter) =>
+    Math.max(
+      ...Papa.parse(text, { delimiter, preview: 30 }).data.map(
+        (cells) => cells.filter((cell) => /^\D+$/.test(cell) && !/[;\t]/.test(cell)).length,
+      ),
+    );
+  const delimiter =
+    declared ?? DELIMITERS.toSorted((a, b) => wordsInWidestRow(b) - wordsInWidestRow(a))[0];
+
+  const { data, errors } = Papa.parse(text, { delimiter, preview: MAX_LINES + 1 });
+  if (data.length > MAX_LINES) {
+    throw tooLarge(`This file has more than ${MAX_LINES.toLocaleString("en-US")} lines.`);
+  }
+  const broken = errors.find(({ type }) => type === "Quotes");
+  if (broken) {
+    throw invalid(`Row ${broken.row + 1} has a quotation mark (") that is not closed properly.`);
+  }
+  return [{ name: null, rows: toRows(data) }];
+}
+
+/**
+ * Every sheet of a file, as `{ name, rows: [{ number, cells }] }` without the empty rows. A cell
+ * is null, tidied text or, in a workbook, a number; date cells arrive as YYYY-MM-DD text.
+ */
+export async function readSheets(bytes) {
+  if (bytes.length === 0) throw invalid("This file is empty.");
+  if (bytes.length > MAX_UPLOAD_BYTES) {
+    throw tooLarge(`A file can be at most ${MAX_UPLOAD_BYTES / MB} MB.`);
+  }
+  const { fileTypeFromBuffer } = await import("file-type");
+  const { ext } = (await fileTypeFromBuffer(bytes).catch(() => null)) ?? {};
+  if (["xlsx", "xlsm", "zip"].includes(ext)) return readWorkbook(bytes);
+  if (ext === "cfb") {
+    throw invalid(`This is an old .xls or a password-protected workbook. ${SAVE_AGAIN}`);
+  }
+  if (["pdf", "docx", "ods", "png", "jpg", "heic"].includes(ext)) {
+    throw invalid(`A .${ext} file cannot be read as a table. ${SAVE_AGAIN}`);
+  }
+  return readDelimited(bytes);
+}
