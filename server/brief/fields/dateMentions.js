@@ -39,6 +39,7 @@ function numericPoint(token) {
   if (parts[0] > 1900) return { ...point, year: parts[0], month: parts[1], day: parts[2] };
   const [day, month, year] = parts;
   if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || token.raw === "24/7") return null;
+  if (!year && month > 12 && token.raw.includes(".")) return null;
   return { ...point, day, month, year: year < 100 ? 2000 + year : year, swappable: true };
 }
 

@@ -21,7 +21,9 @@ function upToDate(tokens) {
 }
 
 const roleIn = (tokens) => {
-  const cue = tokens.find((token) => is(token, ...ROLES));
+  const [nearest, next] = tokens.filter((token) => is(token, ...ROLES));
+  // In "end date" and "the tour starts", the other word is the one that tells.
+  const cue = is(nearest, "tripWord") && is(next, "goHome", "arrive", "depart") ? next : nearest;
   return ROLES.find((role) => is(cue, role));
 };
 
@@ -37,9 +39,8 @@ function roleOfDay({ first, last }) {
   }
   if (travels && anyIs(clauseBefore(first, 8), "paperwork") && !anyIs(earlier.slice(0, 4), role))
     return "other";
-  if (!first.sentence.tokens.slice(0, 5).includes(first) || !first.sentence.startsLine) {
-    if (is(lead, "to") && role !== "paperwork" && !anyIs(earlier, "change")) return "goHome";
-  }
+  const runsTo = is(lead, "to") && !is(lead, "dash") && role !== "paperwork";
+  if (runsTo && !anyIs(earlier, "change")) return "goHome";
   if (travels) return role === "arrive" && anyIs(earlier.slice(0, 5), "home") ? "goHome" : role;
   if (is(lead, "inward")) return role === "paperwork" ? "other" : "arrive";
   if (is(lead, "outward")) return "goHome";

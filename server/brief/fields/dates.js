@@ -190,7 +190,14 @@ function surroundings(sentences, today) {
         { day: 1, month: named.tags.month },
         is(named, "month") ? `${earliest.slice(0, 7)}-01` : tomorrow,
       );
-  return { earliest, month };
+  return { earliest, month, named };
+}
+
+/** "The same dates, but in June". */
+function inMonth(known, month, named) {
+  const start = dayFrom({ day: Number(known.start.slice(8)) }, month);
+  const end = known.end && addDays(start, nightsBetween(known.start, known.end));
+  return { ...known, start, end, evidence: [...known.evidence, quote(named)] };
 }
 
 function adjusted(known, durations) {
@@ -204,7 +211,7 @@ function adjusted(known, durations) {
 
 /** `{ start, end, evidence, guess }` after this message, given what older messages said. */
 export function readDates({ sentences, mentions, durations, wanted, today }, known) {
-  const { earliest, month } = surroundings(sentences, today);
+  const { earliest, month, named } = surroundings(sentences, today);
   const judged = judgeDates(mentions.slice(0, MOST_MENTIONS)).map((mention) => ({
     ...mention,
     month,
@@ -217,6 +224,9 @@ export function readDates({ sentences, mentions, durations, wanted, today }, kno
   );
   if (!opening && !closing) {
     if (sentences.some((sentence) => holds(sentence, "datesOpen")) && known?.start) return null;
+    const isMoved = known?.start && named && month.slice(0, 7) !== known.start.slice(0, 7);
+    if (isMoved && holds(named.sentence, "same")) return inMonth(known, month, named);
+    if (isMoved && holds(named.clause, "change", "later")) return null;
     const changed = adjusted(known, durations);
     if (changed || !length || (known?.end && durations.some(({ place }) => place)))
       return changed ?? known;

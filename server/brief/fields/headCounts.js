@@ -35,12 +35,13 @@ function labelBefore(first) {
   const lead = firstBut(earlier, ...PADDING, "to", "times", "filler");
   if (is(lead, "groupOf", "countLabel", "weAre")) return lead;
   const labelled = anyIs(earlier.slice(0, 2), "colon", "times", "open", "dash", "linkVerb");
-  if (kindOf(lead) && (labelled || lead === earlier[0]) && !is(lead.previous, "number"))
-    return lead;
+  const isTaken = is(lead?.previous, "number") && !kindOf(lead.previous.previous);
+  if (kindOf(lead) && (labelled || lead === earlier[0]) && !isTaken) return lead;
   const colon = earlier.findIndex((token) => is(token, "colon"));
   if (colon >= 0 && earlier.slice(0, colon).every((token) => is(token, ...PADDING))) {
     return earlier.slice(colon).find((token) => is(token, "countLabel") || kindOf(token));
   }
+  if (holds(first.clause, "change")) return earlier.find((token) => is(token, "countLabel"));
   const above = first.sentence.previous;
   if (lead || !above || holds(above, "number") || above.tokens.length > 9) return null;
   return above.tokens.find((token) => is(token, "countLabel", "people"));
@@ -54,9 +55,12 @@ function countAt(first) {
   const count = { first, last: noun ?? last, size: high, low, isRange: low !== high };
   if (isArticle) return is(noun, "leader", "couple", "child") ? sized(count, noun) : null;
   const label = labelBefore(first);
-  const trailer = firstBut(after(last, 2), "comma");
+  const trailer = firstBut(after(noun ?? last, 2), "comma", "linkVerb");
   const isDate = is(last.next, "to", "and") && is(last.next.next?.next, "month");
   const announced = !isDate && (label || is(trailer, "ofUs", "total") || isTotalled(first));
+  count.travels = is(trailer, "ofUs");
+  const ownsLabel = kindOf(label) && label === first.previous && is(noun?.next, "number");
+  if (ownsLabel) return sized({ ...count, first: label, last, announced }, label);
   if (kindOf(noun)) return sized({ ...count, announced }, noun);
   if (announced)
     return sized(
@@ -99,8 +103,11 @@ function isSomethingElse({ first, last, kind, announced }) {
   const later = until(clauseAfter(last, 6), "number", "and", "plus");
   if (anyIs(earlier, "capacity", "per") || is(last.next, "per")) return true;
   if (kind === "room") return false;
-  const perRoom = anyIs(before(first, 4), "each", "room", "roomWord") && first.tags.number <= 4;
-  if (perRoom && kind === "people") return true;
+  const perRoom =
+    first.tags.number <= 4 &&
+    (anyIs(later, "sharing") ||
+      (kind === "people" && anyIs(before(first, 4), "each", "room", "roomWord")));
+  if (perRoom) return true;
   return !announced && anyIs(later.slice(0, 4), "diet", "mobility", "staysHome");
 }
 

@@ -62,9 +62,10 @@ function unnumbered(counts) {
     );
     const isSubject = is(token.next, "linkVerb", "included", "present") && !anyIs(link, "plus");
     const isOne = is(token, "leader") && !is(token, "hired") && !token.key.endsWith("s");
+    const brings = is(token, "spouses") && (joined || anyIs(link, "with", "alsoComing", "each"));
+    if (brings && index < 6 && !anyIs(link, "maybe")) extra += counts.at(-1).size;
     if (!joined || isSubject || anyIs(after(token, 2), "included")) return;
     if (is(token, "self") || isOne) extra += token.tags.self ?? 1;
-    if (is(token, "spouses") && index < 4) extra += counts.at(-1).size;
   });
   return extra;
 }
@@ -103,7 +104,9 @@ function findParties(sentences) {
     const gap = previous && (between(previous.last, count.first) ?? []);
     const leavesBreakdown = link === "adds" && anyIs(gap, "close", "plus") && group.breakdown;
     const fits = group && sum(group.parts ?? []) + count.size <= sum(group.counts);
-    if (link === "within" && fits) group.parts = [...(group.parts ?? []), count];
+    if (link === "within" && count.travels && count.size > 9)
+      groups.splice(-1, 1, { counts: [count] });
+    else if (link === "within" && fits) group.parts = [...(group.parts ?? []), count];
     else if (link === "adds" && group.breakdown && fits && !anyIs(gap, "close"))
       group.parts.push(count);
     else if (link === "adds" && (!group.breakdown || leavesBreakdown)) group.counts.push(count);
@@ -140,7 +143,7 @@ function comesOnTop(party, main) {
 
 function pickMain(parties, isReply) {
   const usable = parties.filter(({ strength, size, first }) => {
-    const restated = isReply && anyIs(before(first, 3), "correction", "change");
+    const restated = isReply && anyIs(clauseBefore(first, 6), "correction", "change");
     return strength > 1 || (size > 5 && (strength === 1 || restated || first.corrects));
   });
   const rank = ({ strength, size, isFinal }) => (size > 5 ? strength + (isFinal ? 1 : 0) : 0);

@@ -32,7 +32,12 @@ function findLists(sentence) {
   const lists = [];
   for (const token of sentence.tokens.filter((candidate) => is(candidate, "place"))) {
     const gap = lists.length > 0 && between(lists.at(-1).at(-1), token, 4);
-    if (gap && gap.every((link) => is(link, ...LIST_LINKS))) lists.at(-1).push(token);
+    if (
+      gap &&
+      !(anyIs(gap, "comma") && is(lists.at(-1).at(-1).previous, "and")) &&
+      gap.every((link) => is(link, ...LIST_LINKS))
+    )
+      lists.at(-1).push(token);
     else lists.push([token]);
   }
   return lists;
@@ -85,6 +90,8 @@ export function findPlaces(sentence) {
   return findLists(sentence).flatMap((list) => {
     const refusedFirst = isRefusedBefore(list[0]);
     const refusedLast = isRefusedAfter(list.at(-1));
+    const isOffice =
+      is(firstBut(before(list[0], 4), ...SMALL_WORDS), "office") || is(list.at(-1).next, "office");
     const commaAt = (token) => is(token.next, "comma");
     const isClosed = list.length > 1 && !commaAt(list.at(-2));
     return list.map((token, index) => {
@@ -92,7 +99,7 @@ export function findPlaces(sentence) {
       const reaches = index === 0 || (isClosed && !is(list.at(-1).next, "instead", "only"));
       const refused =
         (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
-      const aside = token.aside && token.aside !== "formerly";
+      const aside = isOffice || (token.aside && token.aside !== "formerly");
       const dropsOld = token.aside === "formerly" && holds(sentence, "contrast", "correction");
       const status =
         refused || dropsOld ? "refused" : aside || isIncidental(token) ? "incidental" : "wanted";

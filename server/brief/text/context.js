@@ -1,7 +1,7 @@
 // Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
 import { after, anyIs, before, clauseBefore, holds, is } from "./nearby.js";
 
-const ASIDES = ["past", "side", "fallback", "absence", "office", "formerly"];
+const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
 const FACTS = ["number", "place", "month", "numericDate", "pair"];
 
 function asideOf(token, thisYear) {
@@ -25,7 +25,7 @@ function markAside(cue, reason) {
     }
   }
   const opensSentence = before(cue, 3).length < 3;
-  const runsOn = reason !== "office" && (opensSentence || holds(cue.clause, ...FACTS));
+  const runsOn = opensSentence || holds(cue.clause, ...FACTS);
   const inBrackets = is(
     before(cue).find((token) => is(token, "open", "close")),
     "open",

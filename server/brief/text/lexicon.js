@@ -1,5 +1,6 @@
 // Stage 2b: decide the language, and look words and phrases up in its vocabulary.
 import { distance } from "fastest-levenshtein";
+import { foldText } from "../../../core/text.js";
 import { COMMON, LANGUAGES, phrasesOf } from "../vocabulary/index.js";
 import { nextPiece, scan } from "./scan.js";
 
@@ -60,19 +61,32 @@ export function lexiconFor(language, pieces) {
   return lexicons.get(name);
 }
 
-const MARKERS = Object.entries(LANGUAGES).map(([language, { marker }]) => ({
-  language,
-  words: new Set(phrasesOf(marker).map(([word]) => scan(word)[0].key)),
-}));
+let tellingWords;
+
+/** Each language's commonest words, and the longer words that only its vocabulary has. */
+function listTellingWords() {
+  const languagesOf = new Map();
+  const note = (word, language) =>
+    languagesOf.set(word, new Set(languagesOf.get(word)).add(language));
+  for (const [language, vocabulary] of Object.entries(LANGUAGES)) {
+    for (const { phrase, tag } of entriesOf(vocabulary)) {
+      const word = foldText(phrase).replace("*", "");
+      if (tag === "marker" || /^[a-z]{6,}$/.test(word)) note(word, language);
+    }
+  }
+  return languagesOf;
+}
 
 /** The language with the most common words in the text, or `usual` when too few tell. */
 export function languageOf(pieces, usual, needed) {
-  const votes = MARKERS.map(({ language, words }) => ({
-    language,
-    count: pieces.filter(({ key }) => words.has(key)).length + (language === usual ? 0.5 : 0),
-  }));
-  const best = votes.reduce((a, b) => (b.count > a.count ? b : a));
-  return best.count >= needed ? best.language : usual;
+  tellingWords ??= listTellingWords();
+  const votes = { [usual]: 0.5 };
+  for (const { key } of pieces) {
+    for (const language of tellingWords.get(key) ?? [])
+      votes[language] = (votes[language] ?? 0) + 1;
+  }
+  const [best, count] = Object.entries(votes).reduce((a, b) => (b[1] > a[1] ? b : a));
+  return count >= needed ? best : usual;
 }
 
 function stemTags({ stems }, word) {

@@ -14,7 +14,10 @@ function tagPieces(pieces, lexicon, places) {
     const place =
       piece.shape === "word" &&
       (findPlace(places, pieces, index) ?? findMistypedPlace(places, pieces, index, isKnown));
-    const found = place && !(phrase?.last > place.last) ? place : phrase;
+    // "my son" is also the name of a sight, which is written with capitals.
+    const isPlainWords =
+      phrase?.tags.neutral && pieces[phrase.last].raw === pieces[phrase.last].lower;
+    const found = place && !(phrase?.last > place.last) && !isPlainWords ? place : phrase;
     index = found?.last ?? index;
     const tags = found?.tags ?? (piece.shape === "word" ? { unknown: true } : {});
     tokens.push({ ...piece, end: pieces[index].end, tags });
@@ -33,7 +36,9 @@ function isIdle(token, previous, next) {
   if (token.key !== "." || !token.glued) return false;
   const goesOn = next && (/^[\p{Ll}\d]/u.test(next.raw) || is(next, "to", "comma"));
   const isShort = is(previous, "month", "weekday") && previous.raw.length <= 4;
-  const numberedSentence = is(next, "number") && !next.glued && !is(previous, "shortened");
+  const numberedSentence =
+    is(next, "number") &&
+    (!is(previous, "shortened") || is(previous.previous, "number", "ordinal"));
   return is(previous, "abbreviation") || (isShort && goesOn && !numberedSentence);
 }
 
@@ -46,7 +51,8 @@ function startsClause(token, previous, next) {
     const isRange = is(next, "number", "ordinal", "pair", "numericDate", "month", "weekday");
     return !isRange && !(is(previous, "place") && is(next, "place")) && token.shape === "mark";
   }
-  if (is(token, "comma")) return !(is(previous, "place") && is(next, "place")) && !is(next, "year");
+  const inList = is(previous, "place") && is(next, "place") && !is(previous.previous, "and");
+  if (is(token, "comma")) return !inList && !is(next, "year");
   return is(token, "pause", "contrast", "because", "open", "close");
 }
 

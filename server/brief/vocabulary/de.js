@@ -80,7 +80,7 @@ export default {
   thatIs: "also, bestehend aus, d.h",
   including: "davon, darunter, inklusive, inkl, einschließlich",
   included: "eingerechnet, inbegriffen, mitgezählt, eingeschlossen",
-  alsoComing: "dazu, hinzu, zuzüglich, zzgl, sowie, begleitet, außerdem, zusätzlich",
+  alsoComing: "dazu, hinzu, sowie, begleitet, außerdem, zusätzlich",
   more: "mehr, weitere, weiteren, zusätzliche, länger",
   joined: "dazugekommen, hinzugekommen, nachgemeldet",
   dropOut: "weniger, abgesagt, abgesprungen, storniert, absagen, stornierungen",
@@ -176,6 +176,7 @@ export default {
   only: "nur, ausschließlich",
   maybe: "vielleicht, eventuell, evtl, falls, wenn, könnten",
   neutral: "nicht nur, ein paar, nicht unter, landprogramm, landarrangement, landleistungen, land",
+  plus: "zzgl, zuzüglich",
 
   // Places
   transit: "umstieg, umsteigen, zwischenstopp, via",
