@@ -116,6 +116,7 @@ export default [
       globals: {
         ...globals["shared-node-browser"],
         __DEV__: false,
+        FileReader: false,
         require: false,
         process: false,
       },

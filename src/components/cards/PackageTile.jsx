@@ -1,10 +1,71 @@
+import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import colors from "@assets/colors";
+import { radii } from "@assets/metrics";
+import { formatAmount } from "@core/money";
+import useFit from "@hooks/useFit";
 import AppText from "../AppText";
-import Card from "../Card";
+import Tap from "../Tap";
+import PackageCover from "./PackageCover";
 
-const PackageTile = ({ item, onPress }) => (
-  <Card onPress={onPress}>
-    <AppText>{item.id}</AppText>
-  </Card>
-);
+const PackageTile = ({ item, onPress }) => {
+  const { t } = useTranslation();
+  const { fit } = useFit();
+  const length = t("common.days", { count: item.days });
+  const stars = t("packages.stars", { count: item.hotelTier });
+  const price = formatAmount(item.netPerPax);
+
+  return (
+    <Tap
+      label={t("packages.tile", { title: item.title, length, stars, price })}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <PackageCover item={item} style={[styles.cover, { height: fit(120) }]}>
+        <View style={styles.tag}>
+          <AppText variant="tagBold">{`${length} · ${stars}`}</AppText>
+        </View>
+        {item.kind !== "tour" && (
+          <View style={[styles.tag, styles.kind]}>
+            <AppText variant="tagBold" tone="paper">
+              {t(`packages.kind.${item.kind}`)}
+            </AppText>
+          </View>
+        )}
+      </PackageCover>
+      <AppText variant="strong" numberOfLines={2}>
+        {item.title}
+      </AppText>
+      <AppText variant="meta" tone="slate" numberOfLines={1}>
+        {item.cities.join(" · ")}
+      </AppText>
+      <View style={styles.price}>
+        <AppText variant="heading">{price}</AppText>
+        <AppText variant="meta" tone="slate">
+          {t("packages.netPerPax")}
+        </AppText>
+      </View>
+    </Tap>
+  );
+};
 
 export default PackageTile;
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: "flex-start", gap: 2 },
+  cover: {
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    marginBottom: 6,
+    padding: 8,
+    borderRadius: radii.field,
+  },
+  tag: {
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.paper,
+  },
+  kind: { backgroundColor: colors.ink },
+  price: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 5 },
+});
