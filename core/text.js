@@ -5,3 +5,6 @@ export const foldText = (text) =>
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
     .replace(/đ/g, "d");
+
+/** The lines of a text, without the blank ones. */
+export const linesOf = (text) => (text ?? "").split("\n").filter((line) => line.trim() !== "");

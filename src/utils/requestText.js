@@ -1,6 +1,7 @@
 // The wording of a request's state, shared by its card, its stepper and its screens.
 import i18next from "i18next";
 import moment from "moment";
+import { formatDayRange } from "@core/days";
 import { compareAmounts, formatAmount } from "@core/money";
 
 const MINUTES_IN_HOUR = 60;
@@ -31,3 +32,11 @@ export const describeGroup = ({ pax, freePlaces }) =>
   freePlaces
     ? i18next.t("requests.paxWithFree", { pax, freePlaces })
     : i18next.t("common.pax", { count: pax });
+
+/** "3–9 Mar 2027 · 24 pax · 4-star hotels". */
+export const describeTrip = (trip) =>
+  [
+    formatDayRange(trip.startDate, trip.endDate),
+    describeGroup(trip),
+    describeStars(trip.hotelTier),
+  ].join(" · ");

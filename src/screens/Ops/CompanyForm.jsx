@@ -6,12 +6,11 @@ import FormFrame from "@components/frames/FormFrame";
 import Section from "@components/Section";
 import SubmitBar from "@components/SubmitBar";
 import { operatorSchema } from "@core/schemas/accounts";
+import { linesOf } from "@core/text";
 import useSchemaForm from "@hooks/useSchemaForm";
 import { useChangeOperator } from "@hooks/useSetup";
 import useViewer from "@hooks/useViewer";
 import { announce } from "@utils/announce";
-
-const linesOf = (text) => text.split("\n").filter((line) => line.trim() !== "");
 
 const formSchema = operatorSchema.extend({
   otherNames: z.string().transform(linesOf).pipe(operatorSchema.shape.otherNames),

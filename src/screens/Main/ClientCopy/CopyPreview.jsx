@@ -1,0 +1,72 @@
+import { Image, StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { radii } from "@assets/metrics";
+import AppText from "@components/AppText";
+import Card from "@components/Card";
+import CostingSheet from "@components/cards/CostingSheet";
+import DayPlan from "@components/cards/DayPlan";
+import PriceLedger from "@components/cards/PriceLedger";
+import CoverPhoto from "@components/CoverPhoto";
+import FactRow from "@components/FactRow";
+import FoldPanel from "@components/FoldPanel";
+import { coverFacts, printedHeadPrices } from "@utils/printing/facts";
+import { describeWorking } from "@utils/proposalFigures";
+
+/** The PDF's cover, prices and days, drawn from the same copy that is printed. */
+const CopyPreview = ({ copy, logo, variant }) => {
+  const { t } = useTranslation();
+  const { issuer, lines, days, costing } = copy;
+
+  return (
+    <Card role="region" aria-label={t("proposal.copy.preview")} style={styles.paper}>
+      <View style={styles.issuer}>
+        {logo ? <Image source={{ uri: logo }} resizeMode="contain" style={styles.logo} /> : null}
+        <AppText variant="heading" style={styles.name}>
+          {issuer.name}
+        </AppText>
+      </View>
+      <CoverPhoto scene={copy.scene} variant={variant} style={styles.scene} />
+      <AppText variant="title">{copy.title}</AppText>
+      <View>
+        {[...coverFacts(copy), ...printedHeadPrices(copy)].map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+      </View>
+      <PriceLedger rows={[{ label: t("proposal.pdf.total"), amount: copy.total, total: true }]} />
+      <View>
+        <FoldPanel title={t("proposal.pdf.days")} detail={t("common.days", { count: days.length })}>
+          <DayPlan days={days} />
+        </FoldPanel>
+        {lines.length > 0 && (
+          <FoldPanel title={t("proposal.pdf.breakdown")}>
+            <PriceLedger
+              rows={lines.map((line) => ({
+                label: line.label,
+                detail: describeWorking(line),
+                amount: line.total,
+              }))}
+            />
+          </FoldPanel>
+        )}
+        {costing && (
+          <FoldPanel title={t("proposal.pdf.costing")}>
+            <CostingSheet costing={costing} />
+          </FoldPanel>
+        )}
+      </View>
+      <AppText variant="meta" tone="slate">
+        {issuer.contacts.join(" · ")}
+      </AppText>
+    </Card>
+  );
+};
+
+export default CopyPreview;
+
+const styles = StyleSheet.create({
+  paper: { gap: 12 },
+  issuer: { flexDirection: "row", alignItems: "center", gap: 12 },
+  logo: { width: 96, height: 40 },
+  name: { flex: 1 },
+  scene: { aspectRatio: 16 / 10, borderRadius: radii.row },
+});
