@@ -14,6 +14,15 @@ export function offerProblems({ active, closedDates }, startDate) {
   return { startDate: `This package is closed ${period}. Choose another start date.` };
 }
 
+const placesOf = (day) => [...new Set([day.city, day.overnight].filter(Boolean))];
+
+/** The group goes home on the last day, so that day keeps no overnight. */
+export const numberDays = (dayPlan) =>
+  dayPlan.map((given, index) => {
+    const day = index < dayPlan.length - 1 ? given : { ...given, overnight: null, hotel: null };
+    return { ...day, day: index + 1, places: placesOf(day) };
+  });
+
 export const dateDays = (dayPlan, startDate) =>
   dayPlan.map((day, index) => ({ ...day, date: addDays(startDate, index) }));
 

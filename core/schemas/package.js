@@ -9,26 +9,28 @@ import {
   positiveAmountField,
   requiredText,
 } from "./fields.js";
-import { placeField } from "./wishes.js";
 
 export const PACKAGE_KINDS = ["tour", "incentive", "meeting"];
 export const PACKAGE_SORTS = ["listed", "cheapest", "dearest", "shortest", "longest"];
 export const DAY_MEALS = ["breakfast", "lunch", "dinner"];
 export const MAX_COVER_MB = 2;
+export const MAX_PACKAGE_TITLE = 120;
 
 const MAX_PRICE_PER_PAX = 100_000;
 const MAX_LINES = 30;
 const MAX_CLOSED_PERIODS = 200;
 
+/** Typed one to a line, so blank lines are dropped. */
 const lines = (what) =>
   z
-    .array(requiredText("each line", 500), `Enter ${what}.`)
+    .array(optionalText("each line", 500), `Enter ${what}.`)
+    .overwrite((typed) => typed.filter(Boolean))
     .max(MAX_LINES, `Use at most ${MAX_LINES} lines.`);
 
 const emptyAsNull = (field) => field.nullish().transform((text) => text || null);
 
-export const packageDaySchema = z.object({
-  city: placeField,
+const packageDaySchema = z.object({
+  city: requiredText("the day's place", 80),
   heading: requiredText("the day's heading"),
   items: lines("what happens").min(1, "Say what happens on this day."),
   meals: z
@@ -51,7 +53,7 @@ const dayPlan = z
   });
 
 /** Both ends count. A group cannot start on these days; it may still be travelling through them. */
-export const closedPeriodSchema = z
+const closedPeriodSchema = z
   .object({ from: dayField("the first closed day"), to: dayField("the last closed day") })
   .refine(({ from, to }) => from <= to, {
     path: ["to"],
@@ -59,7 +61,7 @@ export const closedPeriodSchema = z
   });
 
 export const packageSchema = z.object({
-  title: requiredText("the title"),
+  title: requiredText("the title", MAX_PACKAGE_TITLE),
   kind: z.enum(PACKAGE_KINDS, "Choose tour, incentive or meeting."),
   summary: requiredText("the summary", 1000),
   hotelTier: hotelTierField,

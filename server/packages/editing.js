@@ -1,6 +1,7 @@
 import { EVENTS } from "../../core/events.js";
 import { amountToCents } from "../../core/money.js";
-import { MAX_COVER_MB } from "../../core/schemas/package.js";
+import { numberDays } from "../../core/packages.js";
+import { MAX_COVER_MB, MAX_PACKAGE_TITLE } from "../../core/schemas/package.js";
 import { foldText } from "../../core/text.js";
 import { conflict, invalidField, notFound } from "../platform/errors.js";
 import { deleteFile, IMAGE_TYPES, loadFile, storeFile } from "../platform/files.js";
@@ -9,16 +10,6 @@ import { replaceCities } from "./cities.js";
 import { findPackageRow, getPackage } from "./reading.js";
 
 const COPY_MARK = " (copy)";
-const MAX_TITLE = 120;
-
-const placesOf = (day) => [...new Set([day.city, day.overnight].filter(Boolean))];
-
-/** The group goes home on the last day, so that day keeps no overnight. */
-const numberDays = (dayPlan) =>
-  dayPlan.map((given, index) => {
-    const day = index < dayPlan.length - 1 ? given : { ...given, overnight: null, hotel: null };
-    return { ...day, day: index + 1, places: placesOf(day) };
-  });
 
 function toRow({ title, kind, hotelTier, pricePerPax, scene, ...details }) {
   const { summary, inclusions, exclusions } = details;
@@ -68,7 +59,7 @@ export async function copyPackage(ctx, viewer, sourceId, key) {
   const creation = { key, action: "package copy", input: sourceId };
   const id = await createOnce(ctx, viewer, creation, async (ctx, id) => {
     const source = await getPackage(ctx, viewer, sourceId);
-    const title = source.title.slice(0, MAX_TITLE - COPY_MARK.length) + COPY_MARK;
+    const title = source.title.slice(0, MAX_PACKAGE_TITLE - COPY_MARK.length) + COPY_MARK;
     const coverFileId =
       source.coverFileId && (await storeCover(ctx, await loadFile(ctx, source.coverFileId)));
     await insertPackage(ctx, { ...source, title }, { id, active: 0, coverFileId });

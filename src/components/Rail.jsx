@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import useFit from "@hooks/useFit";
 
 /** A row that scrolls sideways, out to the page's edges. */
-const Rail = ({ gap = 10, children }) => {
+const Rail = ({ gap = 10, children, ...rest }) => {
   const { gutter } = useFit();
 
   return (
@@ -12,6 +12,7 @@ const Rail = ({ gap = 10, children }) => {
       keyboardShouldPersistTaps="handled"
       style={[styles.rail, { marginHorizontal: -gutter }]}
       contentContainerStyle={{ gap, paddingHorizontal: gutter, paddingBottom: 6 }}
+      {...rest}
     >
       {children}
     </ScrollView>
