@@ -71,7 +71,10 @@ function freePlacesOf(sentences, pax) {
  */
 export function readBrief({ text, today, places: catalogue }) {
   const messages = findCandidates({ text, today, places: catalogue });
-  const { pax, dates, places, tier } = reconcile(messages, today);
+  const { pax, places, tier, dates: stated } = reconcile(messages, today);
+  // One day in an email with nothing else about a trip is about something else.
+  const isBrief = pax || tier || places.wanted.length > 0 || (stated?.start && stated.end);
+  const dates = isBrief ? stated : null;
   const found = Object.fromEntries(
     CANDIDATES.map((kind) => [kind, messages.flatMap((message) => message[kind])]),
   );

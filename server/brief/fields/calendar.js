@@ -29,7 +29,7 @@ export const isTourLength = (start, end) =>
   !!start && !!end && end >= start && nightsBetween(start, end) <= MAX_TOUR_DAYS;
 
 /** A range takes its missing month and year from whichever end has them. */
-export function rangeFrom({ from, to }, earliest, monthFirst) {
+function rangeFrom({ from, to }, earliest, monthFirst) {
   const endLeads = (!from.month && to.month) || (!from.year && to.year);
   if (!endLeads) {
     const start = dayFrom(from, earliest, monthFirst);
@@ -40,4 +40,46 @@ export function rangeFrom({ from, to }, earliest, monthFirst) {
   if (!end) return { start: null, end };
   const starts = [27, 30, 300].map((back) => dayFrom(from, addDays(end, -back), monthFirst));
   return { start: starts.find((start) => start && start <= end) ?? null, end };
+}
+
+const hasMonth = ({ from, to }) => from.month || to?.month;
+
+/**
+ * Gives each mention a `start`, and a range its `end`. A day with no year is the next to come, and
+ * one with no month lies near the dates around it. Past and impossible dates are left out.
+ */
+export function placeOnCalendar(mentions, { today, earliest, monthStart, knownStart, monthFirst }) {
+  const resolve = (mention, from) =>
+    mention.to
+      ? rangeFrom(mention, from, monthFirst)
+      : { start: dayFrom(mention.from, from, monthFirst) };
+  const startOf = (mention) => mention && resolve(mention, earliest).start;
+  const withYear = startOf(
+    mentions.find(({ from, to }) => (from.year || to?.year) && !from.isRelative),
+  );
+  const withMonth = startOf(mentions.find(hasMonth));
+  let anchor = null;
+
+  const nearAnchor = (mention) => {
+    const near = anchor ?? withYear ?? knownStart;
+    const close = near && resolve(mention, addDays(near, -60));
+    const fits = close?.start >= earliest && nightsBetween(near, close.start) < 120;
+    return fits ? close : resolve(mention, earliest);
+  };
+  const inSameMonth = (mention) => {
+    const near = anchor ?? knownStart;
+    if (!near) return resolve(mention, withMonth ? addDays(withMonth, -27) : monthStart);
+    const isLeaving =
+      ["goHome", "depart", "until"].includes(mention.role) && !mention.first.corrects;
+    return resolve(mention, isLeaving || !mention.from.day ? near : addDays(near, -10));
+  };
+
+  const placed = mentions.map((mention) => {
+    const days = hasMonth(mention) ? nearAnchor(mention) : inSameMonth(mention);
+    if (hasMonth(mention) || mention.role === "listed" || !anchor) anchor = days.start ?? anchor;
+    return { ...mention, ...days };
+  });
+  return placed.filter(
+    ({ start, end, to }) => (end ?? start) >= today && (to ? isTourLength(start, end) : start),
+  );
 }

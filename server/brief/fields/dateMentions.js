@@ -76,7 +76,8 @@ function areLinked(from, to) {
     firstBut([from.first.previous, from.first.previous?.previous], "dayWord"),
     "between",
   );
-  if (is(links[0], "and") && !opensBetween) return false;
+  const isNextDay = !from.month && to.day === from.day + 1;
+  if (is(links[0], "and") && !opensBetween && !isNextDay) return false;
   if (from.month && to.month) return true;
   // A lone figure beside a dash may be anything, as in "pax 24 - 3 March" or "3 March - 24".
   const lone = from.month ? to : from;
@@ -91,6 +92,17 @@ function areLinked(from, to) {
     !(isPlain && from.day >= to.day && !links[0].glued) &&
     !(isLabelled && isPlain && !links[0].glued)
   );
+}
+
+/** The 10 in "10, 11 and 12 May". */
+function firstOfRun(points, index) {
+  const [earlier, point] = [points[index - 1], points[index]];
+  const runs =
+    earlier &&
+    !earlier.month &&
+    earlier.day === point.day - 1 &&
+    earlier.last.next?.next === point.first;
+  return runs ? firstOfRun(points, index - 1) : point;
 }
 
 const isMarkedDay = ({ first }) =>
@@ -119,7 +131,8 @@ export function findDateMentions(sentence, today) {
     const yields = !from.month && third && to.first.next?.glued && areLinked(to, third);
     if (to && !yields && areLinked(from, to)) {
       const end = to.month ? to : withYear(to, clock.thisYear);
-      mentions.push({ first: from.first, last: end.last, from, to: end });
+      const start = firstOfRun(points, index);
+      mentions.push({ first: start.first, last: end.last, from: start, to: end });
       index += 1;
     } else if (from.month || from.weekday !== undefined || isMarkedDay(from)) {
       mentions.push({ first: from.first, last: from.last, from });

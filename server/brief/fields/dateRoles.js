@@ -6,9 +6,9 @@ import {
   before,
   clauseAfter,
   clauseBefore,
-  firstBut,
   holds,
   is,
+  until,
 } from "../text/nearby.js";
 import { SPANS } from "../text/numbers.js";
 
@@ -28,9 +28,11 @@ const roleIn = (tokens) => {
 };
 
 function roleOfDay({ first, last }) {
-  const lead = firstBut(before(first, 4), ...SMALL_WORDS);
+  const lead = before(first, 4).find((token) => !is(token, ...SMALL_WORDS) && token.key !== "on");
   const earlier = upToDate(before(first, 14));
-  const own = roleIn(upToDate(clauseBefore(first, 14))) ?? roleIn(upToDate(clauseAfter(last, 6)));
+  const own =
+    roleIn(upToDate(clauseBefore(first, 14))) ??
+    roleIn(until(upToDate(clauseAfter(last, 6)), "and", "then"));
   const role = own ?? roleIn(earlier);
   const travels = ["goHome", "arrive", "depart"].includes(role);
   if (is(lead, "deadline") && !(travels && anyIs(before(lead, 3), role))) {
@@ -40,7 +42,8 @@ function roleOfDay({ first, last }) {
   if (travels && anyIs(clauseBefore(first, 8), "paperwork") && !anyIs(earlier.slice(0, 4), role))
     return "other";
   const runsTo = is(lead, "to") && !is(lead, "dash") && role !== "paperwork";
-  if (runsTo && !anyIs(earlier, "change")) return "goHome";
+  if (runsTo && !anyIs(earlier, "change"))
+    return travels || is(first.previous, "colon") ? "goHome" : "until";
   if (travels) return role === "arrive" && anyIs(earlier.slice(0, 5), "home") ? "goHome" : role;
   if (is(lead, "inward")) return role === "paperwork" ? "other" : "arrive";
   if (is(lead, "outward")) return "goHome";

@@ -32,8 +32,14 @@ function durationAt(first, placeComesFirst) {
     last: figure,
   } = isCounted ? amountAt(first) : { low: 1, high: 1, last: first };
   const unit = firstBut(after(figure, 2), "describing", "more");
-  if (!is(unit, ...SPANS) || is(first.previous, "half", "per")) return null;
-  const nights = is(unit, "week") ? high * 7 * unit.tags.week : is(unit, "day") ? high - 1 : high;
+  if (
+    !is(unit, ...SPANS) ||
+    (is(unit, "dayTrip") && high === 1) ||
+    is(first.previous, "half", "per")
+  )
+    return null;
+  const inDays = is(unit, "day") && !is(unit.next, "later");
+  const nights = is(unit, "week") ? high * 7 * unit.tags.week : high - (inDays ? 1 : 0);
   const duration = { first, last: unit, nights, count: high, isVague: low !== high };
   // "7D6N" says the same thing twice; its nights are the surer half.
   const second = firstBut(after(unit, 2), "slash", "comma", "and", "dash", "open");
@@ -46,7 +52,7 @@ function durationAt(first, placeComesFirst) {
     const both = { last: second.next, nights: Math.min(high, second.tags.number), isWhole: true };
     return { ...duration, ...both, place: placeOf(first, second.next, placeComesFirst) };
   }
-  return { ...duration, inDays: is(unit, "day"), place: placeOf(first, unit, placeComesFirst) };
+  return { ...duration, inDays, place: placeOf(first, unit, placeComesFirst) };
 }
 
 /** Each is `{ first, last, nights, place? }`, where `place` is the token that it is spent in. */
@@ -86,6 +92,10 @@ const isAboutStay = ({ first, last, isWhole }) =>
     anyIs(clauseBefore(first, 2), ...NOT_THE_STAY)
   );
 
+/** "Arriving 14 May and leaving a week later". */
+const countsFromArrival = ({ first, last }) =>
+  is(last.next, "later") && before(first, 8).some((token) => token.inDate);
+
 const touchesDate = ({ first, last }) =>
   [...until(after(last, 4), "place"), ...until(before(first, 3), "place")].some(
     (token) => token.inDate,
@@ -104,7 +114,7 @@ function sumOfLegs(durations, wanted) {
   const sentences = new Set(placed.map(({ first }) => first.sentence));
   const legs = durations.filter(
     ({ place, first, last }) =>
-      place || (sentences.has(first.sentence) && anyIs(after(last, 4), "boat", "at")),
+      place || (sentences.has(first.sentence) && anyIs(after(last, 4), "boat", "at", "then")),
   );
   if (placed.length === 0 || legs.some(({ isVague }) => isVague)) return null;
   const stays = wanted.filter(({ isDayTrip }) => !isDayTrip).length;
@@ -114,8 +124,14 @@ function sumOfLegs(durations, wanted) {
   if (legs.length < stays && !(hasList && legs.length === 1 && legs[0].nights >= stays))
     return null;
   const nights = legs.reduce((total, leg) => total + (leg.inDays ? leg.count : leg.nights), 0);
-  return toLength(legs, nights - (legs.every(({ inDays }) => inDays) ? 1 : 0));
+  return { ...toLength(legs, nights - (legs.every(({ inDays }) => inDays) ? 1 : 0)), isSum: true };
 }
+
+const isNotALeg = (duration) =>
+  duration.isWhole ||
+  (touchesDate(duration) &&
+    !anyIs(before(duration.first, 2), "including", "with") &&
+    !anyIs(after(duration.place, 3), "then"));
 
 /** "Day 1 … Day 8". */
 function numberedDays(sentences) {
@@ -131,7 +147,7 @@ function numberedDays(sentences) {
 /** `{ nights, evidence }` for the whole trip, or null when the message does not tell. */
 export function readLength(sentences, allDurations, wanted) {
   const durations = allDurations.filter(
-    (duration) => isAboutStay(duration) && !adjustmentOf(duration),
+    (duration) => isAboutStay(duration) && (!adjustmentOf(duration) || countsFromArrival(duration)),
   );
   const each = durations.find(({ last }) => anyIs(after(last, 2), "each"));
   const legs = each
@@ -143,7 +159,7 @@ export function readLength(sentences, allDurations, wanted) {
       duration !== each &&
       !duration.isVague &&
       duration.nights > (touchesDate(duration) ? 0 : 1) &&
-      (!duration.place || (placed.length === 1 && (duration.isWhole || touchesDate(duration)))),
+      (!duration.place || (placed.length === 1 && isNotALeg(duration))),
   );
   const longest = whole.reduce((a, b) => (b.nights > a.nights ? b : a), whole[0]);
   const stated =

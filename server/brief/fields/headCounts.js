@@ -5,7 +5,55 @@ import { amountAt, SPANS } from "../text/numbers.js";
 
 const KINDS = ["couple", "leader", "child", "people", "member", "room"];
 const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
-const PADDING = ["about", "linkVerb", "colon", "open", "change", "correction", "total", "between"];
+const PADDING = [
+  "slash",
+  "about",
+  "linkVerb",
+  "colon",
+  "open",
+  "change",
+  "correction",
+  "total",
+  "between",
+];
+
+const ENDS_NOUN = [
+  "deadline",
+  "coming",
+  "verb",
+  "number",
+  "place",
+  "and",
+  "or",
+  "to",
+  "with",
+  "at",
+  "from",
+  "filler",
+  "linkVerb",
+  "contrast",
+  "because",
+  "plus",
+  "times",
+  "ofUs",
+  "total",
+  "dayWord",
+  "not",
+  "maybe",
+  "present",
+  "including",
+  "insteadOf",
+  "arrive",
+  "depart",
+  "dropOut",
+  "joined",
+  "per",
+  "each",
+  "hotel",
+  "weekday",
+  "correction",
+  "alsoComing",
+];
 
 const kindOf = (token) => KINDS.find((kind) => is(token, kind));
 
@@ -19,9 +67,10 @@ function nounAfter(last) {
     else if (is(token, ...NOT_PEOPLE)) return guess ? { noun: guess } : { isThing: true };
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
-    else if (is(token, "unknown", "likelyPeople", "interest", "describing", "of", "more", "our")) {
+    else if (token.shape === "word" && (is(token, "of", "our") || !is(token, ...ENDS_NOUN))) {
       const isPlural = is(token, "likelyPeople") || (is(token, "unknown") && /s$/.test(token.key));
-      if (isPlural && !is(guess, "likelyPeople")) guess = token;
+      const isOne = is(token, "likelyPerson") && last.tags.number === 1;
+      if ((isPlural || isOne) && !is(guess, "likelyPeople")) guess = token;
       if (guess && is(token, "of")) break;
     } else if (token.key !== "-" || !token.glued) break;
     if (noun && (noun.key.endsWith("s") || is(noun, "room"))) break;
@@ -32,9 +81,19 @@ function nounAfter(last) {
 /** What announces a count: "Pax:", "group of", "we are", or the question on the line above. */
 function labelBefore(first) {
   const earlier = before(first, 8);
-  const lead = firstBut(earlier, ...PADDING, "to", "times", "filler");
+  const lead = earlier.find(
+    (token) => is(token, "weAre") || !is(token, ...PADDING, "to", "times", "filler"),
+  );
   if (is(lead, "groupOf", "countLabel", "weAre")) return lead;
-  const labelled = anyIs(earlier.slice(0, 2), "colon", "times", "open", "dash", "linkVerb");
+  const labelled = anyIs(
+    earlier.slice(0, 2),
+    "colon",
+    "times",
+    "open",
+    "dash",
+    "linkVerb",
+    "slash",
+  );
   const isTaken = is(lead?.previous, "number") && !kindOf(lead.previous.previous);
   if (kindOf(lead) && (labelled || lead === earlier[0]) && !isTaken) return lead;
   const colon = earlier.findIndex((token) => is(token, "colon"));
@@ -51,24 +110,51 @@ function countAt(first) {
   const isArticle = !is(first, "number");
   const { low, high, last } = isArticle ? { low: 1, high: 1, last: first } : amountAt(first);
   const { noun, isThing } = nounAfter(last);
-  if (isThing || is(first.previous, "month", "age", "dayNumber", "option", "roomWord")) return null;
+  // "39 seats sold" and "so 23 beds" count people, and "a coach with 45 seats" does not.
+  const standsIn =
+    is(last.next, "berth") &&
+    (is(first.previous, "thatIs", "total") || is(last.next.next, "sold", "ofUs"));
+  if (standsIn && high > 7)
+    return { first, last: last.next, size: high, kind: "people", isTotal: true };
+  if (isThing || is(first.previous, "age", "dayNumber", "option", "roomWord")) return null;
   const count = { first, last: noun ?? last, size: high, low, isRange: low !== high };
   if (isArticle) return is(noun, "leader", "couple", "child") ? sized(count, noun) : null;
   const label = labelBefore(first);
   const trailer = firstBut(after(noun ?? last, 2), "comma", "linkVerb");
-  const isDate = is(last.next, "to", "and") && is(last.next.next?.next, "month");
+  const isDate =
+    is(last.next, "to", "and") &&
+    is(last.next.next, "number", "ordinal") &&
+    is(last.next.next?.next, "month");
   const announced = !isDate && (label || is(trailer, "ofUs", "total") || isTotalled(first));
   count.travels = is(trailer, "ofUs");
   const ownsLabel = kindOf(label) && label === first.previous && is(noun?.next, "number");
   if (ownsLabel) return sized({ ...count, first: label, last, announced }, label);
   if (kindOf(noun)) return sized({ ...count, announced }, noun);
-  if (announced)
-    return sized(
-      { ...count, announced, first: label?.sentence === first.sentence ? label : first },
-      label,
-    );
-  if (noun) return { ...count, kind: is(noun, "likelyPeople") ? "member" : "unsure" };
-  return isDate ? null : { ...count, kind: "bare" };
+  if (announced) {
+    const whole = {
+      ...count,
+      announced,
+      first: label?.sentence === first.sentence ? label : first,
+    };
+    return noun ? { ...whole, kind: "member" } : sized(whole, label);
+  }
+  // "An offsite for 36, …" has no noun, and little else that it could be counting.
+  const lead = firstBut(before(first, 3), "about");
+  const isForPlace =
+    !lead && is(last.next, "forWhom", "to", "comma", "at") && holds(first.sentence, "place");
+  const endsClause =
+    clauseAfter(last, 3).length < 2 && !is(first.previous, "unknown", "to", "dayWord");
+  const besideTrip =
+    endsClause &&
+    holds(first.sentence, "place") &&
+    holds(first.sentence, "month", "pair", "numericDate");
+  const isFor =
+    isForPlace ||
+    besideTrip ||
+    holds(first.clause, "countLabel") ||
+    (is(lead, "forWhom") && !is(last.next, "unknown", "to"));
+  if (is(noun, "likelyPeople")) return { ...count, kind: "member", isGuessed: true };
+  return isDate ? null : { ...count, kind: noun || (isFor && high > 9) ? "unsure" : "bare" };
 }
 
 const isTotalled = (first) =>

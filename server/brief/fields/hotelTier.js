@@ -33,7 +33,24 @@ function starsAt(first) {
   const labelled =
     is(firstBut(before(first, 2), "colon"), "tierLabel") &&
     !is(unit, "night", "day", "people", "room", "roomWord");
-  if (!is(unit, "star") && !labelled) return null;
+  // "No need for 5 star, 3 is fine" leaves the second "star" out.
+  const leads = is(
+    first.previous,
+    "comma",
+    "to",
+    "contrast",
+    "correction",
+    "insteadOf",
+    "filler",
+    "pause",
+  );
+  const trails =
+    !last.next ||
+    is(last.next, "comma", "acceptable", "instead") ||
+    is(last.next.next, "acceptable");
+  const isShort =
+    low >= 3 && leads && trails && (holds(first.sentence, "star") || holds(first.clause, "hotel"));
+  if (!is(unit, "star") && !labelled && !isShort) return null;
   const isUpgrade = is(first.previous, "from") && anyIs(clauseBefore(first, 7), "change");
   return {
     first,
@@ -72,14 +89,16 @@ export function findTiers(sentence) {
     const found = starsAt(token) ?? gradeAt(token);
     if (!found || found.tier > 5) continue;
     const later = until(clauseAfter(found.last, 6), "number", "grade");
-    const subject = [...later.slice(0, 3), ...clauseBefore(token, 3)].find((word) =>
-      is(word, "hotel", "boat", "vehicle", "notHotel"),
-    );
+    const noun = firstBut(later.slice(0, 3), "place", "night", "describing");
+    const subject =
+      [noun, ...clauseBefore(token, 3)].find((word) => is(word, "hotel", "boat", "vehicle")) ??
+      noun;
     const refused = (!found.isRange && isGivenUp(token)) || anyIs(later, "tooMuch", "dropped");
     const place = firstBut(later, "hotel", "filler", "at", "dayWord", "boat", "unknown");
     tiers.push({
       ...found,
-      counts: !refused && !is(subject, "vehicle", "notHotel"),
+      counts:
+        !refused && !is(noun, "vehicle", "notHotel") && !(found.inWords && is(subject, "vehicle")),
       forBoat: is(subject, "boat"),
       place: is(place, "place") ? place.tags.place : undefined,
     });

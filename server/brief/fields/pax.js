@@ -39,7 +39,7 @@ function linkBetween(left, right) {
     return addsPeople || (guestsAlone && !is(right.last.next, "roomWord")) ? "adds" : null;
   }
   if (isPlus) return isNamed(right) || gap.length < 3 ? "adds" : null;
-  if (right.kind === "bare" || left.kind === "bare") return null;
+  if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return null;
   if (right.kind === "unsure" && (gap.length > 2 || left.kind === "people")) return null;
   if (left.kind === "people" && right.kind === "people" && gap.length < 2) return null;
   return anyIs(gap, "and", "with", "comma", "slash") || gap.length === 0 ? "adds" : null;
@@ -70,7 +70,8 @@ function unnumbered(counts) {
   return extra;
 }
 
-const saysTotal = ({ first, last }) =>
+const saysTotal = ({ first, last, isTotal }) =>
+  isTotal ||
   anyIs(until(before(first, 4), "number", "comma"), "total") ||
   anyIs(until(clauseAfter(last, 2), "number"), "total");
 
@@ -85,7 +86,8 @@ function toParty(counts, breakdown) {
   const size = total + (closed ? 0 : unnumbered(counts));
   const sure = counts.some((count) => count.announced || count.kind === "people");
   const named = counts.some(isNamed) || (rest.length > 0 && head.size > 5);
-  const strength = head.kind === "room" ? 2 : sure || named ? 3 : head.kind === "unsure" ? 1 : 0;
+  const isWeaker = head.kind === "room" || (!sure && head.isGuessed && rest.length === 0);
+  const strength = isWeaker ? 2 : sure || named ? 3 : head.kind === "unsure" ? 1 : 0;
   const last = counts.findLast(
     ({ last }) => last.sentence.source === head.first.sentence.source,
   ).last;
@@ -98,8 +100,10 @@ function findParties(sentences) {
   for (const count of sentences.flatMap(findHeadCounts)) {
     if (count.givenUp) continue;
     const group = groups.at(-1);
-    const hired = is(count.noun, "hired") && !anyIs(before(count.first, 2), "plus");
-    if (hired) continue;
+    // Guides, drivers and coaches are ours to hire, unless they are listed among the travellers.
+    const isListed =
+      previous?.kind !== "people" && previous && between(previous.last, count.first, 1);
+    if (is(count.noun, "hired") && !isListed && !anyIs(before(count.first, 2), "plus")) continue;
     const link = previous && !changeOf(count) && linkBetween(previous, count);
     const gap = previous && (between(previous.last, count.first) ?? []);
     const leavesBreakdown = link === "adds" && anyIs(gap, "close", "plus") && group.breakdown;
@@ -122,11 +126,29 @@ function findParties(sentences) {
 function changeOf({ first, last, isRange, kind }) {
   const earlier = until(clauseBefore(first, 4), "number");
   const later = until(clauseAfter(first, 8), "number");
-  if (isRange || is(earlier[0], "to") || kind === "room" || saysTotal({ first, last })) return 0;
+  if (
+    isRange ||
+    kind === "unsure" ||
+    !is(first, "number", "one") ||
+    is(earlier[0], "to") ||
+    kind === "room" ||
+    saysTotal({ first, last })
+  )
+    return 0;
   if (anyIs(later, "dropOut") || anyIs(earlier.slice(0, 2), "lose")) return -1;
   const isMore =
-    anyIs(later.slice(0, 3), "more") ||
-    (anyIs(earlier.slice(0, 2), "more", "add") && !anyIs(earlier, "plus"));
+    later
+      .slice(0, 3)
+      .some(
+        (token) =>
+          is(token, "more") &&
+          !(
+            is(token, "plus") && is(token.next, "number", "dayWord", "one", "our", "self", "leader")
+          ),
+      ) ||
+    (anyIs(earlier.slice(0, 2), "more", "add") &&
+      !anyIs(earlier, "plus") &&
+      (kind !== "bare" || !is(last.next, "unknown", "interest", "event", "spare")));
   return isMore || (anyIs(later, "joined") && first.tags.number < 10) ? 1 : 0;
 }
 
@@ -142,11 +164,27 @@ function comesOnTop(party, main) {
 }
 
 function pickMain(parties, isReply) {
-  const usable = parties.filter(({ strength, size, first }) => {
-    const restated = isReply && anyIs(clauseBefore(first, 6), "correction", "change");
-    return strength > 1 || (size > 5 && (strength === 1 || restated || first.corrects));
-  });
-  const rank = ({ strength, size, isFinal }) => (size > 5 ? strength + (isFinal ? 1 : 0) : 0);
+  // "Our club has 300 members" gives way to a much smaller party that is said to travel.
+  const isWholeBody = (party) =>
+    party.kind === "member" &&
+    !party.announced &&
+    anyIs(before(party.first, 3), "possesses") &&
+    parties.some(
+      (other) =>
+        other.size > 9 &&
+        other.size < party.size * 0.6 &&
+        (other.announced || other.kind === "people"),
+    );
+  const usable = parties
+    .filter((party) => !isWholeBody(party))
+    .filter(({ strength, size, first }) => {
+      const restated = isReply && anyIs(clauseBefore(first, 6), "correction", "change");
+      return (
+        (strength > 1 && !is(first, "one")) ||
+        (size > 5 && (strength === 1 || restated || first.corrects))
+      );
+    });
+  const rank = ({ strength, size, isFinal }) => (size > 7 ? strength + (isFinal ? 1 : 0) : 0);
   const best = usable.reduce(
     (a, b) => ((rank(b) - rank(a) || b.size - a.size) > 0 ? b : a),
     usable[0],
@@ -159,6 +197,16 @@ function pickMain(parties, isReply) {
   );
   return corrected ?? best;
 }
+
+const isIffy = ({ first, last }) => holds(first.clause, "maybe") || anyIs(after(last, 2), "maybe");
+
+/** "I'll be travelling with them as well", in a sentence of its own. */
+const writerJoins = (sentences) =>
+  sentences.find(
+    (sentence) =>
+      holds(sentence, "writerJoins") &&
+      !holds(sentence, "number", "not", "maybe", "including", "included"),
+  );
 
 const evidenceOf = ({ first, last }) => quote(first, last);
 
@@ -174,9 +222,11 @@ export function readPax(sentences, known) {
   const base = main ?? { size: known.value, counts: [{ kind: "people" }] };
   const isLater = (party) => !main || parties.indexOf(party) > parties.indexOf(main);
   const applied = [
-    ...changes.filter((party) => isLater(party) && !holds(party.first.clause, "maybe", "not")),
+    ...changes.filter((party) => isLater(party) && party.size < base.size && !isIffy(party)),
     ...candidates.filter((party) => party !== main && comesOnTop(party, base)),
   ].filter((party) => !(main?.isFinal && party.first.sentence === main.first.sentence));
+  const writer = !main?.isFinal && writerJoins(sentences);
+  if (writer) applied.push({ first: writer.tokens[0], last: writer.tokens.at(-1), size: 1 });
   if (!main && applied.length === 0) return known;
   const value = applied.reduce(
     (size, party) => size + (changeOf(party) || 1) * party.size,

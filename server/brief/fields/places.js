@@ -45,7 +45,14 @@ function findLists(sentence) {
 
 function isRefusedBefore(first) {
   const earlier = before(first, 9);
-  const lead = firstBut(earlier, ...SMALL_WORDS);
+  // One unknown word may be the verb in "they don't fancy Sapa", but not in "no seafood in Sapa".
+  const [nearest, further] = earlier.filter(
+    (token) => is(token, "not") || !is(token, ...SMALL_WORDS),
+  );
+  const lead =
+    is(nearest, "unknown") && is(further, "not") && !is(earlier[0], "at", "unknown")
+      ? further
+      : nearest;
   if (is(lead, "from")) return anyIs(clauseBefore(lead, 5), "change");
   if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor");
   if (!is(lead, "not", "drop", "insteadOf", "nor", "cannot")) return false;
@@ -56,13 +63,14 @@ function isRefusedBefore(first) {
 /** "Sapa is out", and further on "they looked at Sapa but ruled it out". */
 function isRefusedAfter(last) {
   const near = until(clauseAfter(last, 7), "place");
-  const follower = firstBut(near, ...SMALL_WORDS, "linkVerb", "correction");
+  const follower = firstBut(near, ...SMALL_WORDS, "linkVerb", "correction", "add");
   if (
     anyIs(near, "dropped", "tooMuch") &&
     !anyIs(until(near, "dropped", "tooMuch"), "not", "maybe")
   )
     return true;
-  if (is(follower, "not") && !firstBut(clauseAfter(follower, 4), ...SMALL_WORDS)) return true;
+  if (is(follower, "not", "outward", "off") && !firstBut(clauseAfter(follower, 4), ...SMALL_WORDS))
+    return true;
   if (is(follower, "swapFor") && is(last.previous, "swap")) return true;
   const rest = after(last, 30);
   const next = last.sentence.next;
@@ -74,6 +82,7 @@ function isRefusedAfter(last) {
 
 function isIncidental(token) {
   const lead = firstBut(before(token, 3), "dayWord", "colon");
+  const isStreet = isName(token.previous) && is(token.previous.previous, "number");
   const isPerson = is(token.previous, "title", "greeting") || is(token.next, "company");
   const isGateway = is(token.next, "airport") || is(firstBut(before(token, 3), "of"), "airport");
   const passesThrough =
@@ -82,7 +91,7 @@ function isIncidental(token) {
   const goesStraightOn =
     anyIs(before(token, 4), "arrive", "flight") &&
     anyIs(until(after(token, 8), "place"), "straight");
-  return isPerson || isGateway || passesThrough || goesStraightOn || is(lead, "origin");
+  return isPerson || isStreet || isGateway || passesThrough || goesStraightOn || is(lead, "origin");
 }
 
 /** Each is `{ name, token, status }` with a status of "wanted", "refused" or "incidental". */
@@ -93,17 +102,20 @@ export function findPlaces(sentence) {
     const isOffice =
       is(firstBut(before(list[0], 4), ...SMALL_WORDS), "office") || is(list.at(-1).next, "office");
     const commaAt = (token) => is(token.next, "comma");
-    const isClosed = list.length > 1 && !commaAt(list.at(-2));
+    const isClosed = list.length > 1 && (!commaAt(list.at(-2)) || is(list[0].previous, "colon"));
+    const lostOut = is(list[0].previous, "compared") && holds(sentence, "choose");
     return list.map((token, index) => {
       // "No Sapa, Hue instead" and "Hanoi, Hue, Sapa is out" are not lists of refusals.
       const reaches = index === 0 || (isClosed && !is(list.at(-1).next, "instead", "only"));
       const refused =
         (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
-      const aside = isOffice || (token.aside && token.aside !== "formerly");
+      const aside = isOffice || lostOut || (token.aside && token.aside !== "formerly");
       const dropsOld = token.aside === "formerly" && holds(sentence, "contrast", "correction");
       const status =
         refused || dropsOld ? "refused" : aside || isIncidental(token) ? "incidental" : "wanted";
-      const isDayTrip = anyIs([...clauseBefore(token, 4), ...clauseAfter(token, 2)], "dayTrip");
+      const isDayTrip = [...clauseBefore(token, 4), ...clauseAfter(token, 2)].some(
+        (word) => is(word, "dayTrip") && !(word.previous?.tags.number > 1),
+      );
       return { name: token.tags.place, token, status, isDayTrip };
     });
   });

@@ -1,5 +1,6 @@
-// "Tomorrow", "next Friday", "in two weeks": chrono-node reads these, a few words at a time.
+// "Next Friday", "in two weeks": chrono-node reads these, a few words at a time.
 import { createRequire } from "node:module";
+import { addDays } from "../../../core/days.js";
 import { after, before, firstBut, is, quote } from "../text/nearby.js";
 
 // A locale is loaded when first needed, since most briefs have no such words.
@@ -17,7 +18,10 @@ function parseDay(first, last, today) {
 
 /** The day that relative words at this token mean. A weekday alone is left for the caller. */
 export function relativeDayAt(token, today) {
-  if (is(token, "relativeDay")) return parseDay(token, token, today);
+  if (is(token, "relativeDay")) {
+    const [year, month, day] = addDays(today, token.tags.relativeDay).split("-").map(Number);
+    return { first: token, last: token, isRelative: true, year, month, day };
+  }
   if (is(token, "fromToday") && is(token.next, "number") && is(token.next.next, "day", "week")) {
     return is(token.previous, "arrive", "depart") ? parseDay(token, token.next.next, today) : null;
   }

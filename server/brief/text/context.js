@@ -1,5 +1,5 @@
 // Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
-import { after, anyIs, before, clauseBefore, holds, is } from "./nearby.js";
+import { after, anyIs, before, clauseBefore, firstBut, holds, is } from "./nearby.js";
 
 const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
 const FACTS = ["number", "place", "month", "numericDate", "pair"];
@@ -8,7 +8,11 @@ function asideOf(token, thisYear) {
   const { sentence, clause, tags } = token;
   const isPast = tags.year < thisYear && !is(token.previous, "since", "reference");
   const stillPast = is(token, "pastTense") && sentence.previous?.endsInPast;
-  const reason = isPast || stillPast ? "past" : ASIDES.find((tag) => is(token, tag));
+  // "We did Hanoi" is past, and "we did a poll" is not.
+  const wasDone =
+    is(token, "didAlready") &&
+    is(firstBut(after(token, 4), "dayWord", "our", "unknown"), "place", "number");
+  const reason = isPast || stillPast || wasDone ? "past" : ASIDES.find((tag) => is(token, tag));
   // "The same hotels as last year" brings the past into this trip.
   if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
   return reason === "past" && anyIs(clauseBefore(token, 3), "never") ? null : reason;
@@ -31,7 +35,11 @@ function markAside(cue, reason) {
     "open",
   );
   for (const token of after(cue, 60)) {
-    if (isResumed(token) && (reason === "past" || token.clause !== cue.clause)) return;
+    if (
+      isResumed(token) &&
+      (reason === "past" || reason === "formerly" || token.clause !== cue.clause)
+    )
+      return;
     if (token.clause !== cue.clause) {
       const turns = is(token, "contrast", "semicolon") || (inBrackets && is(token, "close"));
       const isLabel = token.key === ":" && opensSentence;
@@ -56,8 +64,12 @@ function markSentence(sentence, thisYear) {
 }
 
 function optionLabel(token) {
+  const { next, previous, tags } = token;
+  if (token.opensLine && is(next, "close")) return tags.number ?? token.key.charCodeAt(0) - 96;
+  const rank = tags.rank ?? tags.ordinal;
+  const picksOne = rank < 5 && token.shape === "word" && holds(token.clause, "choose");
+  if (picksOne && !is(next, "option", "month", "of", "night", "day", "week")) return rank;
   if (!is(token, "option")) return null;
-  const { next, previous } = token;
   if (/^[a-d]$/.test(next?.key) && next.raw !== "a") return next.key.charCodeAt(0) - 96;
   return next?.tags.number ?? previous?.tags.ordinal ?? previous?.tags.rank ?? null;
 }
@@ -71,7 +83,8 @@ function markOptionsNotChosen(sentences) {
     if (sentence.paragraph !== sentence.previous?.paragraph) open = null;
     for (const token of sentence.tokens) {
       const label = optionLabel(token);
-      const isOffered = label && offered.some((option) => option.label === label);
+      const isOffered =
+        label && offered.some((option) => option.label === label) && !is(token.next, "close");
       if (label && (isOffered || anyIs(clauseBefore(token), "choose"))) {
         const refused = anyIs(clauseBefore(token, 4), "not", "drop", "insteadOf");
         const isChoice = holds(token.clause, "choose") || !chosen;
@@ -101,5 +114,9 @@ export function markContext(sentences, today) {
 export function isGivenUp(first) {
   const lead = before(first, 6).find((token) => !is(token, "filler", "dayWord", "weekday"));
   const fromOld = is(lead, "from") && anyIs(clauseBefore(lead, 8), "change");
-  return is(lead, "insteadOf", "not", "drop") || (fromOld && anyIs(after(first, 12), "to"));
+  const isOld =
+    is(lead, "wasOnce") && (is(lead.previous, "open") || holds(lead.sentence, "correction"));
+  return (
+    isOld || is(lead, "insteadOf", "not", "drop") || (fromOld && anyIs(after(first, 12), "to"))
+  );
 }

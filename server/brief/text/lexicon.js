@@ -7,6 +7,8 @@ import { nextPiece, scan } from "./scan.js";
 /** Agents mix languages, so these are understood in any of them unless the word is taken. */
 const BORROWED = ["month", "people", "member", "child", "leader", "star", "night", "room", "hotel"];
 const BORROWED_FROM_ENGLISH = ["arrive", "depart", "goHome", "total", "countLabel", "paperwork"];
+/** Beside a figure, a typo in a month or in one of these is put right. */
+const CORRECTED = ["people", "member", "child", "night", "star"];
 const STEM_INDEX = 3;
 
 const entriesOf = (vocabulary, tags = Object.keys(vocabulary)) =>
@@ -17,7 +19,7 @@ const entriesOf = (vocabulary, tags = Object.keys(vocabulary)) =>
 function buildLexicon(language, spelling) {
   const root = new Map();
   const stems = new Map();
-  const months = [];
+  const correctable = [];
   const add = ({ phrase, tag, value }, borrowed) => {
     const isStem = phrase.length > STEM_INDEX && phrase.includes("*");
     const pieces = scan(isStem ? phrase.replace("*", "") : phrase);
@@ -38,7 +40,10 @@ function buildLexicon(language, spelling) {
     if (borrowed && node.isOwn) return;
     node.isOwn ||= !borrowed;
     node.tags = { ...node.tags, [tag]: value };
-    if (tag === "month" && !borrowed && first.length > 5) months.push({ name: first, value });
+    const isKeyWord =
+      tag === "month" ? first.length > 3 : CORRECTED.includes(tag) && first.length > 4;
+    if (isKeyWord && !borrowed && pieces.length === 1)
+      correctable.push({ name: first, tags: { [tag]: value } });
   };
   [COMMON, LANGUAGES[language]].flatMap((own) => entriesOf(own)).forEach((own) => add(own, false));
   for (const [other, vocabulary] of Object.entries(LANGUAGES)) {
@@ -47,7 +52,7 @@ function buildLexicon(language, spelling) {
       .filter(({ phrase }) => phrase.length > 4 || other === "en")
       .forEach((entry) => add(entry, true));
   }
-  return { root, stems, months, spelling };
+  return { root, stems, correctable, spelling };
 }
 
 const lexicons = new Map();
@@ -71,7 +76,8 @@ function listTellingWords() {
   for (const [language, vocabulary] of Object.entries(LANGUAGES)) {
     for (const { phrase, tag } of entriesOf(vocabulary)) {
       const word = foldText(phrase).replace("*", "");
-      if (tag === "marker" || /^[a-z]{6,}$/.test(word)) note(word, language);
+      const isLong = word.length >= (language === "en" ? 3 : 6) && /^[a-z]+$/.test(word);
+      if (tag === "marker" || isLong) note(word, language);
     }
   }
   return languagesOf;
@@ -118,9 +124,12 @@ export function lookUp(lexicon, pieces, first) {
     if (node?.tags) found = { last: index, tags: node.tags };
     branches = node?.next;
   }
-  if (found || pieces[first].shape !== "word") return found;
   const word = pieces[first][lexicon.spelling];
-  const month = lexicon.months.find(({ name }) => isTypoOf(word, name));
-  const tags = month ? { month: month.value } : stemTags(lexicon, word);
+  if (pieces[first].shape !== "word" || found?.last > first || found?.tags.neutral) return found;
+  if (found) return { last: first, tags: { ...stemTags(lexicon, word), ...found.tags } };
+  const besideFigure = [-2, -1, 1].some((step) => pieces[first + step]?.shape === "digits");
+  const meant =
+    besideFigure && word.length > 3 && lexicon.correctable.find(({ name }) => isTypoOf(word, name));
+  const tags = meant ? meant.tags : stemTags(lexicon, word);
   return tags && { last: first, tags };
 }

@@ -4,6 +4,7 @@ import { nextPiece, scan } from "./scan.js";
 
 const MOST_WORDS = 6;
 const SHORTEST_TYPO = 5;
+const LONG_NAME = 8;
 const indexes = new WeakMap();
 
 function buildIndex(places) {
@@ -58,17 +59,21 @@ export function findPlace({ names, airports, beginnings }, pieces, first) {
 }
 
 /** A name with one slip in it. `isKnown` keeps ordinary words from being read as names. */
-export function findMistypedPlace({ longNames }, pieces, first, isKnown) {
+export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKnown) {
   let key = "";
   let index = first;
   for (let words = 1; words <= MOST_WORDS && pieces[index]?.shape === "word"; words += 1) {
-    if (isKnown(index) && (words > 1 || pieces[first].key.length > 3)) return null;
     key += pieces[index].key;
+    const mayBeName = words > 1 ? beginnings.has(key) : key.length <= 3;
+    if (!mayBeName && isKnown(index)) return null;
     const match =
       key.length >= SHORTEST_TYPO &&
       longNames.find(
         ([name, entry]) =>
-          isTypoOf(key, name) && words <= entry.words && isTelling(key, name, pieces[first]),
+          isTypoOf(key, name) &&
+          words <= entry.words &&
+          (name.length >= LONG_NAME || !isKnown(first)) &&
+          isTelling(key, name, pieces[first]),
       );
     if (match) return { last: index, tags: { place: match[1].name, typo: true } };
     index = nextPiece(pieces, index);
@@ -80,6 +85,6 @@ export function findMistypedPlace({ longNames }, pieces, first, isKnown) {
 function isTelling(typed, name, piece) {
   const letters = (word) => [...new Set(word)].sort().join("");
   if (piece.key !== piece.lower) return false;
-  if (name.length >= 8 || letters(typed) === letters(name)) return true;
+  if (name.length >= LONG_NAME || letters(typed) === letters(name)) return true;
   return name.length >= 6 && piece.raw !== piece.lower;
 }

@@ -9,7 +9,7 @@ const SHAPES = [
   ["pair", /\d\d?[./]\d\d?(?!\d)/],
   ["digits", /\d+/],
   ["word", /[\p{L}\p{M}]+/u],
-  ["mark", /->|=>|\n|[^\s\ufe0f\u20e3]/u],
+  ["mark", /->|=>|\.{4,}|_{3,}|\n|[^\s\ufe0f\u20e3]/u],
 ];
 const PIECE = new RegExp(SHAPES.map(([, shape]) => `(${shape.source})`).join("|"), "gu");
 const SAME_MARK = { "’": "'", "‘": "'", "´": "'", "–": "-", "—": "-", "‑": "-", "−": "-" };
@@ -20,7 +20,8 @@ export function scan(text) {
   const pieces = [];
   for (const match of text.matchAll(PIECE)) {
     const raw = match[0];
-    const lower = SAME_MARK[raw] ?? raw.toLowerCase();
+    // A form may lead from a label to its value with a row of dots.
+    const lower = SAME_MARK[raw] ?? (/^[._]{3}/.test(raw) ? ":" : raw.toLowerCase());
     pieces.push({
       shape: SHAPES[match.indexOf(raw, 1) - 1][0],
       raw,

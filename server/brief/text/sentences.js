@@ -43,7 +43,7 @@ function isIdle(token, previous, next) {
 }
 
 const endsSentence = (token, next) =>
-  token.key === "\n" || (is(token, "stop") && !(next?.glued && next.shape !== "word"));
+  token.key === "\n" || (is(token, "stop") && !(next?.glued && /^\d/.test(next.key)));
 
 /** A comma inside a list of places, or before a year, does not end the clause. */
 function startsClause(token, previous, next) {
@@ -52,7 +52,7 @@ function startsClause(token, previous, next) {
     return !isRange && !(is(previous, "place") && is(next, "place")) && token.shape === "mark";
   }
   const inList = is(previous, "place") && is(next, "place") && !is(previous.previous, "and");
-  if (is(token, "comma")) return !inList && !is(next, "year");
+  if (is(token, "comma")) return !inList && !is(next, "year") && !is(previous, "weekday");
   return is(token, "pause", "contrast", "because", "open", "close");
 }
 

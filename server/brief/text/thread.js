@@ -14,6 +14,9 @@ const DIVIDER = new RegExp(`^[-_=* ]{0,40}(?:${anyOf("mailDivider")})[-_=*: ]{0,
 const WROTE = new RegExp(`\\b(?:${anyOf("wrote")})(?: [^:]{0,90})?:$`);
 const SIGN_OFF = new RegExp(`^(?:--|(?:(?:${anyOf("signOff")})\\b[ ,.!&]{0,3}){1,4}[a-z]{0,12})$`);
 const POSTSCRIPT = new RegExp(`^(?:p\\.? ?){1,3}s\\b|^(?:${anyOf("postscript")})\\b`);
+const FULL_NAME = /^(?:\p{Lu}[\p{L}'’.-]{0,20} ?){1,4}(?:$|[|,])/u;
+const FIRM = new RegExp(`\\b(?:${anyOf("company")})\\b`);
+const HEAD_COUNT = new RegExp(`\\d ?(?:pax|${anyOf("people").replaceAll("*", "")})\\b`);
 const LONGEST_MARKER = 240;
 
 function toLine(raw) {
@@ -56,8 +59,12 @@ function signatureStart(lines) {
   if (signOff) return lines.indexOf(signOff);
   const lastBreak = lines.findLastIndex(({ text }, index) => !text && lines[index + 1]?.text);
   const tail = lines.slice(lastBreak + 1).filter(({ text }) => text);
-  const isCard = tail.length > 1 && isNameLine(tail[0]) && !tail[0].text.includes(":");
-  return lastBreak > 1 && isCard && tail.some(isContactLine) ? lastBreak : lines.length;
+  if (lastBreak < 1 || tail.length < 2 || lastBreak < lines.indexOf(written[0]))
+    return lines.length;
+  const hasContact = isNameLine(tail[0]) && !tail[0].text.includes(":") && tail.some(isContactLine);
+  const isCard =
+    hasContact || (FULL_NAME.test(tail[0].text) && tail.some(({ key }) => FIRM.test(key)));
+  return isCard && !tail.some(({ key }) => HEAD_COUNT.test(key)) ? lastBreak : lines.length;
 }
 
 function bodyOf(lines) {

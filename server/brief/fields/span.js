@@ -1,0 +1,136 @@
+// Picks, among a message's dates, the one that opens the tour and the one that closes it.
+import { nightsBetween } from "../../../core/days.js";
+import { anyIs, before, holds, is } from "../text/nearby.js";
+import { isTourLength } from "./calendar.js";
+
+const DAYS_AROUND = 20;
+const LEAVING = ["goHome", "depart"];
+
+export const lastDay = ({ start, end }) => end ?? start;
+
+const daysApart = (one, other) => Math.abs(nightsBetween(one, other));
+const isCorrection = ({ first }) => first.corrects;
+const earliestOf = (list) => list.reduce((a, b) => (b.start < a.start ? b : a), list[0]);
+const latestOf = (list) => list.reduce((a, b) => (b.start > a.start ? b : a), list[0]);
+
+/** Null when the client has not yet chosen between several. */
+function mainRange(ranges) {
+  const tours = ranges.filter(({ role }) => role === "tour");
+  const pool = tours.length > 0 ? tours : ranges;
+  const chosen =
+    pool.findLast(isCorrection) ?? pool.find(({ first }) => holds(first.clause, "choose"));
+  const isOpen = pool.some(({ first }) => holds(first.sentence, "undecided"));
+  if (chosen || (isOpen && pool.length > 1)) return chosen ?? null;
+  const inPart = (part, ...tags) => pool.find(({ first }) => holds(first[part], ...tags));
+  return (
+    inPart("clause", "place", "tripWord", "arrive") ??
+    inPart("sentence", "place", "tripWord", "people", "arrive") ??
+    pool[0]
+  );
+}
+
+/** Ranges that follow one another are legs of one tour; arrival and departure may widen it. */
+function spanOfRanges(ranges, days) {
+  const main = mainRange(ranges);
+  if (!main) return {};
+  const legs = ranges.filter(
+    ({ first }) =>
+      (first.corrects || !main.first.corrects) &&
+      !anyIs(before(first, 4), "or") &&
+      (holds(first.sentence, "place", "event") || first.opensLine) &&
+      (holds(first.clause, "place", "event") || !holds(main.first.clause, "place")),
+  );
+  let [opening, closing] = [main, main];
+  for (const leg of [...legs, ...legs.toReversed()]) {
+    if (daysApart(leg.start, closing.end) <= 1 && leg.end > closing.end) closing = leg;
+    if (daysApart(leg.end, opening.start) <= 1 && leg.start < opening.start) opening = leg;
+  }
+  const arrival = days.findLast(
+    (day) =>
+      day.role === "arrive" &&
+      daysApart(day.start, opening.start) <= DAYS_AROUND &&
+      (day.start < opening.start || isCorrection(day)),
+  );
+  const leaving = days.findLast(
+    (day) =>
+      LEAVING.includes(day.role) &&
+      daysApart(day.start, closing.end) <= DAYS_AROUND &&
+      day.start > (isCorrection(day) ? opening.start : closing.end),
+  );
+  return { opening: arrival ?? opening, closing: leaving ?? closing };
+}
+
+/** "Departure" opens a tour when it is from home, and closes one that already has a start. */
+function openingDay({ arrive, listed, depart, goHome, plain, event }, length, known) {
+  const arrival = earliestOf([...arrive, ...listed]);
+  if (arrival) return arrival;
+  const [setsOut] = depart;
+  const isAlone = depart.length + goHome.length === 1;
+  const movesEnd =
+    isAlone && known?.start < setsOut?.start && !holds(setsOut.first.sentence, "change");
+  const followsPlain = plain.length > 0 && isTourLength(plain[0].start, setsOut?.start);
+  if (setsOut && !(length ? length.endsOnDate : movesEnd) && !followsPlain) return setsOut;
+  const isOfTrip = ({ first }) =>
+    length ||
+    setsOut ||
+    goHome[0] ||
+    holds(first.sentence, "place", "people", "tripWord", "change");
+  return (
+    plain.findLast(isCorrection) ??
+    plain.find(isOfTrip) ??
+    event.find(({ first }) => length || holds(first.sentence, "sameDay"))
+  );
+}
+
+function spanOfDays(days, length, known) {
+  const current = (role) => {
+    const all = days.filter((day) => day.role === role);
+    return all.some(isCorrection) ? all.filter(isCorrection) : all;
+  };
+  const hasNeighbour = (day) =>
+    days.some((other) => other !== day && daysApart(day.start, other.start) < 15);
+  const byRole = {
+    ...Object.fromEntries(
+      ["arrive", "depart", "goHome", "event"].map((role) => [role, current(role)]),
+    ),
+    listed: days.filter((day) => day.role === "listed" && hasNeighbour(day)),
+    plain: current("plain")
+      .filter(({ from }) => (length || from.month) && (length || !from.isRelative))
+      .filter(({ from }) => from.day),
+  };
+  const opening = openingDay(byRole, length, known);
+  const follows = (day) =>
+    !opening || (day.start > opening.start && isTourLength(opening.start, day.start));
+  const inSameBreath = ({ first }) =>
+    !length && first.sentence === opening?.first.sentence && holds(first.sentence, "and");
+  const sure = [...byRole.goHome, ...byRole.depart, ...byRole.listed].filter(follows);
+  const unsure =
+    opening || known?.start ? [...current("until"), ...byRole.plain.filter(inSameBreath)] : [];
+  const closing = latestOf(sure.length > 0 ? sure : unsure.filter(follows));
+  // A flight to the next city also "departs", so a stated length outweighs a nearer departure.
+  const isInternal =
+    opening &&
+    closing &&
+    closing.role !== "goHome" &&
+    length?.nights > daysApart(opening.start, closing.start) + 1;
+  return { opening, closing: isInternal ? undefined : closing };
+}
+
+/** "Seven nights, some time between 1 and 30 June" gives a window and not the dates. */
+function isWindow({ start, end, first }, length) {
+  const isLoose = holds(first.sentence, "window") || is(first.previous, "between");
+  const spare = length && !length.isSum ? daysApart(start, end) - length.nights : 0;
+  return isLoose && (spare > 2 || holds(first.clause, "window"));
+}
+
+/** `{ opening, closing }`, each one of the `placed` mentions or undefined. */
+export function findSpan(placed, length, known) {
+  const ranges = placed.filter((mention) => mention.to && !isWindow(mention, length));
+  const days = placed.filter(({ to }) => !to);
+  const byDays = spanOfDays(days, length, known);
+  const outranks = (range) =>
+    range.role === "tour" &&
+    (isCorrection(range) || daysApart(range.start, byDays.opening.start) < DAYS_AROUND);
+  const daysWin = byDays.opening && byDays.closing && !ranges.some(outranks);
+  return ranges.length === 0 || daysWin ? byDays : spanOfRanges(ranges, days);
+}
