@@ -34,7 +34,7 @@ function readBothWays(cell) {
 
 /**
  * Reads a column of numbers or amounts as `{ value }` (decimal text, or null when empty) or
- * `{ error }`. "1,250" takes the decimal mark that the column's other cells show.
+ * `{ error }`. "1,250" is read as thousands only if the column's other cells show decimal points.
  */
 export function readNumberColumn(cells) {
   const readings = cells.map(readBothWays);
@@ -50,7 +50,8 @@ export function readNumberColumn(cells) {
         : { error: `"${cell}" is not a number.` };
     }
     if (!point || !comma || point === comma) return { value: point ?? comma };
-    if (showsPoint !== showsComma) return { value: showsPoint ? point : comma };
+    const shown = showsPoint !== showsComma && (showsPoint ? point : comma);
+    if (shown === withoutSigns(cell).replace(/[.,]/, "")) return { value: shown };
     return {
       error: `"${cell}" could mean ${point} or ${comma}. Write it without a thousands mark, and with two decimals at most.`,
     };

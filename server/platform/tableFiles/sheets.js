@@ -57,6 +57,12 @@ async function readWorkbook(bytes) {
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: toRows(data) }));
 }
 
+/** Scores the rows that share one width, favouring many rows over wide ones. */
+function largestBlock(grid) {
+  const rowsAsWide = (width) => grid.filter(({ length }) => length === width).length;
+  return Math.max(0, ...grid.map(({ length }) => (length - 1) * rowsAsWide(length) ** 2));
+}
+
 async function readDelimited(bytes) {
   const [{ default: Decoder }, { default: Papa }] = await Promise.all([
     import("autodetect-decoder-stream"),
@@ -66,18 +72,12 @@ async function readDelimited(bytes) {
   const decoded = (await readAll(new Decoder(decoding).end(bytes))).replace(/\r\n?/g, "\n");
   if (decoded.includes("\0")) throw invalid(`This file is not a table. ${SAVE_AGAIN}`);
 
-  // Excel's "sep=;" line is not a row. Titles above the header mislead Papa's own guess, so
-  // take the delimiter that gives the most cells in the widest early row.
+  // Excel's "sep=;" line is not a row.
   const [sepLine = "", declared] = decoded.match(/^"?sep=(.)"?.*\n/i) ?? [];
   const text = decoded.slice(sepLine.length);
-  const wordsInWidestRow = (delimiter) =>
-    Math.max(
-      ...Papa.parse(text, { delimiter, preview: 30 }).data.map(
-        (cells) => cells.filter((cell) => /^\D+$/.test(cell) && !/[;\t]/.test(cell)).length,
-      ),
-    );
-  const delimiter =
-    declared ?? DELIMITERS.toSorted((a, b) => wordsInWidestRow(b) - wordsInWidestRow(a))[0];
+  // Titles above the header mislead Papa's own guess of the delimiter.
+  const fit = (delimiter) => largestBlock(Papa.parse(text, { delimiter, preview: 30 }).data);
+  const delimiter = declared ?? DELIMITERS.toSorted((a, b) => fit(b) - fit(a))[0];
 
   const { data, errors } = Papa.parse(text, { delimiter, preview: MAX_LINES + 1 });
   if (data.length > MAX_LINES) {

@@ -1,0 +1,1 @@
+export { readDestination } from "./destinationFiles.js";
