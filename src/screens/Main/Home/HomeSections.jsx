@@ -34,7 +34,7 @@ const HomeSections = ({ requests, hasRequests, tours, unreadThreads, packages })
 
   return (
     <>
-      {hasRequests || requests.length > 0 ? (
+      {hasRequests ? (
         <View style={styles.starts}>
           <StartTile main icon={ClipboardPaste} text={t("home.newRequestText")} {...newRequest} />
           <StartTile icon={MapIcon} text={t("home.browseText")} {...browse} />
