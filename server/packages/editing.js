@@ -6,7 +6,7 @@ import { foldText } from "../../core/text.js";
 import { conflict, invalidField, notFound } from "../platform/errors.js";
 import { deleteFile, IMAGE_TYPES, loadFile, storeFile } from "../platform/files.js";
 import { createOnce, transact } from "../platform/transact.js";
-import { replaceCities } from "./cities.js";
+import { cityKeyOf, replaceCities } from "./cities.js";
 import { findPackageRow, getPackage } from "./reading.js";
 
 const COPY_MARK = " (copy)";
@@ -16,7 +16,13 @@ function toRow({ title, kind, hotelTier, pricePerPax, scene, ...details }) {
   const dayPlan = numberDays(details.dayPlan);
   const closedDates = details.closedDates.toSorted((a, b) => a.from.localeCompare(b.from));
   const cities = [...new Set(dayPlan.flatMap((day) => day.places))];
-  const words = [title, kind, ...cities, ...dayPlan.map((day) => day.heading)];
+  const words = [
+    title,
+    kind,
+    ...cities,
+    ...cities.map(cityKeyOf),
+    ...dayPlan.map((day) => day.heading),
+  ];
   const row = {
     title,
     kind,

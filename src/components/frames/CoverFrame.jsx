@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "@assets/colors";
+import { cardShadow, column } from "@assets/metrics";
 import useFit from "@hooks/useFit";
 import useOnline from "@hooks/useOnline";
 import AppText from "../AppText";
@@ -8,17 +10,33 @@ import { BackButton } from "../TitleBar";
 import Page from "./Page";
 import PageColumn from "./PageColumn";
 
-/** A page under a picture. `cover` fills the hero, which runs beneath the status bar. */
+const BAR_HEIGHT = 60;
+
+/**
+ * A page under a picture. `cover` fills the hero, which runs beneath the status bar. Once it has
+ * scrolled away, a plain title bar keeps the text from passing under the buttons.
+ */
 const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
   const { fit, gutter } = useFit();
   const online = useOnline();
   const { top } = useSafeAreaInsets();
+  const [pastHero, setPastHero] = useState(false);
+  const clearance = online ? top : 0;
+  const heroHeight = fit(280);
+
+  const follow = ({ nativeEvent }) =>
+    setPastHero(nativeEvent.contentOffset.y > heroHeight - clearance - 2 * BAR_HEIGHT);
 
   return (
     <Page underStatusBar={online}>
       <View style={styles.fill}>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-          <View style={[styles.hero, { minHeight: fit(280) }]}>
+        <ScrollView
+          tabIndex={0}
+          onScroll={follow}
+          scrollEventThrottle={32}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={[styles.hero, { minHeight: heroHeight }]}>
             <View style={StyleSheet.absoluteFill}>{cover}</View>
             {title ? (
               <View style={styles.strip}>
@@ -33,11 +51,16 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
           </View>
           <PageColumn style={styles.content}>{children}</PageColumn>
         </ScrollView>
-        <View
-          style={[styles.buttons, { top: (online ? top : 0) + 8, marginHorizontal: gutter - 6 }]}
-        >
-          <BackButton />
-          {action}
+        <View style={[styles.bar, pastHero && styles.solid, { paddingTop: clearance }]}>
+          <View style={[styles.buttons, { paddingHorizontal: gutter - 6 }]}>
+            <BackButton />
+            {pastHero && (
+              <AppText aria-hidden variant="header" numberOfLines={1} style={styles.fill}>
+                {title}
+              </AppText>
+            )}
+            {action}
+          </View>
         </View>
       </View>
       {footer}
@@ -53,10 +76,13 @@ const styles = StyleSheet.create({
   strip: { backgroundColor: colors.scrim },
   caption: { gap: 2, paddingTop: 12, paddingBottom: 12 },
   content: { paddingTop: 16 },
+  bar: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
+  solid: { backgroundColor: colors.paper, pointerEvents: "auto", ...cardShadow },
   buttons: {
-    position: "absolute",
-    left: 0,
-    right: 0,
+    ...column,
+    minHeight: BAR_HEIGHT,
+    alignItems: "center",
+    gap: 6,
     flexDirection: "row",
     justifyContent: "space-between",
     pointerEvents: "box-none",

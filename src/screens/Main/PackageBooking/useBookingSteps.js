@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useNavigation } from "@react-navigation/native";
 import { bookingSchema } from "@core/schemas/booking";
 import { useBookPackage } from "@hooks/usePackages";
@@ -13,13 +13,19 @@ import { quoteFor } from "@utils/packageQuote";
  */
 export default function useBookingSteps(offered, pax) {
   const navigation = useNavigation();
-  const schema = bookingSchema({ today: useToday(), offered });
+  const today = useToday();
+  const schema = bookingSchema({ today, offered });
   const blank = { packageId: offered.id, pax, startDate: null, leadName: "" };
-  const form = useSchemaForm(schema, blank);
+  const form = useSchemaForm(schema, blank, { mode: "onChange" });
   const book = useBookPackage();
   const [review, setReview] = useState(null);
   const [reviewing, setReviewing] = useState(false);
   const close = () => setReviewing(false);
+
+  // The chosen day may be closed, or become today, while the form is open.
+  useEffect(() => {
+    if (form.getValues("startDate")) form.trigger("startDate");
+  }, [form, today, offered.closedDates]);
 
   const openReview = form.submit({
     run(order) {

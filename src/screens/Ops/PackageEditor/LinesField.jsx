@@ -7,7 +7,7 @@ const LinesField = ({ value, onChange, ...rest }) => {
 
   return (
     <TextField
-      lines={6}
+      lines={8}
       hint={t("packages.linesHint")}
       value={value.join("\n")}
       onChange={(text) => onChange(text.split("\n"))}
