@@ -1,3 +1,5 @@
+import { startTestServer } from "./testServer.js";
+
 /** An order for the sample package that costs 500.00 a traveller and lasts five days. */
 export async function sampleOrder(server, client, overrides) {
   const { items } = await client.get("/packages?limit=100");
@@ -22,3 +24,11 @@ export const sampleTraveller = (number, overrides) => ({
   roomType: "twin",
   ...overrides,
 });
+
+/** A server with one booking of the gold agency: 10 pax, net 4,700.00, deposit 1,410.00. */
+export async function startWithBooking(t, overrides, options) {
+  const server = await startTestServer(t, options);
+  const [gold, ops] = [await server.as("gold"), await server.as("ops")];
+  const booking = await sampleBooking(server, gold, overrides);
+  return { server, gold, ops, booking, path: `/bookings/${booking.id}` };
+}

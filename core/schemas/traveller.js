@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { dayField, optionalText, requiredText } from "./fields.js";
+
+export const ROOM_TYPES = ["single", "twin", "double"];
+export const DATE_ORDERS = ["dayFirst", "monthFirst"];
+
+const PASSPORT_HINT = "A passport number has 5 to 15 letters and digits, and no other signs.";
+
+// The pattern also keeps a masked number from being saved back.
+export const passportField = optionalText("the passport number", 40)
+  .transform((text) => text.replace(/[\s-]/g, "").toUpperCase() || null)
+  .refine((number) => number === null || /^[A-Z\d]{5,15}$/.test(number), PASSPORT_HINT)
+  .nullable();
+
+export const fullNameField = requiredText("the name as in the passport");
+
+const roomTypeField = z.enum(ROOM_TYPES, "Choose single, twin or double.");
+
+const nationalityField = requiredText("the nationality", 80);
+
+export const travellerFields = z.object({
+  fullName: fullNameField,
+  passportNo: passportField.optional(),
+  nationality: nationalityField,
+  dob: z.iso
+    .date("Enter the date of birth as a real day, such as 1985-03-14.")
+    .pipe(dayField("the date of birth"))
+    .nullish(),
+  roomType: roomTypeField,
+});
+
+/** What is left out stays as it is. */
+export const travellerEditSchema = travellerFields
+  .partial()
+  .extend({ version: z.int32("Name the version that you edited.") });
+
+export const birthProblem = (dob, today) =>
+  dob > today ? "The date of birth cannot be in the future." : undefined;
+
+/** Answers to the questions that a file raised. Room and nationality fill empty cells only. */
+export const importAnswersSchema = z.object({
+  dateOrder: z.enum(DATE_ORDERS, "Choose dayFirst or monthFirst.").optional(),
+  roomType: roomTypeField.optional(),
+  nationality: nationalityField.optional(),
+});
