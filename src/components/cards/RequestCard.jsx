@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
+import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import colors from "@assets/colors";
@@ -9,7 +10,7 @@ import { formatAmount } from "@core/money";
 import { isOverdue, isWaiting } from "@core/requestStages";
 import useNow from "@hooks/useNow";
 import { formatInstant } from "@utils/display";
-import { describeGroup, describeTimeLeft } from "@utils/requestText";
+import { describeGroup, describeStars, describeTimeLeft } from "@utils/requestText";
 import AppText from "../AppText";
 import Card from "../Card";
 import CoverPhoto from "../CoverPhoto";
@@ -46,6 +47,7 @@ const RequestCard = ({ item, onPress, showPartner = false, children }) => {
   const { t } = useTranslation();
   const waiting = isWaiting(item.stage);
   const priced = !waiting && item.stage !== "cancelled";
+  const titleNamesPlaces = item.destinations.every((place) => item.title.includes(place));
   const when = formatDayRange(item.startDate, item.endDate);
 
   return (
@@ -64,7 +66,11 @@ const RequestCard = ({ item, onPress, showPartner = false, children }) => {
           <AppText variant="heading" numberOfLines={2}>
             {item.title}
           </AppText>
-          <IconLine icon={MapPin} text={item.destinations.join(", ")} numberOfLines={1} />
+          {titleNamesPlaces ? (
+            <IconLine icon={BedDouble} text={describeStars(item.hotelTier)} />
+          ) : (
+            <IconLine icon={MapPin} text={item.destinations.join(", ")} numberOfLines={1} />
+          )}
           <IconLine icon={CalendarDays} text={`${when} · ${describeGroup(item)}`} />
         </View>
       </View>

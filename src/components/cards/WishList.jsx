@@ -22,16 +22,20 @@ const Wish = ({ label, status, note }) => {
     <View accessible role="listitem" style={styles.wish}>
       <Glyph icon={icon} size={18} tone={tone} style={styles.icon} />
       <View style={styles.words}>
-        <AppText variant="label">{label}</AppText>
+        <View style={styles.wish}>
+          <AppText variant="label" style={styles.words}>
+            {label}
+          </AppText>
+          <AppText variant="tag" tone={tone} style={styles.icon}>
+            {t(`proposal.wish.${status}`)}
+          </AppText>
+        </View>
         {note ? (
           <AppText variant="meta" tone="slate">
             {note}
           </AppText>
         ) : null}
       </View>
-      <AppText variant="tag" tone={tone} style={styles.icon}>
-        {t(`proposal.wish.${status}`)}
-      </AppText>
     </View>
   );
 };

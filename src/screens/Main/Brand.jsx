@@ -5,10 +5,9 @@ import AppText from "@components/AppText";
 import Card from "@components/Card";
 import FormField from "@components/FormField";
 import FormFrame from "@components/frames/FormFrame";
-import PageFrame from "@components/frames/PageFrame";
+import PendingFrame from "@components/frames/PendingFrame";
 import NumberField from "@components/NumberField";
 import PillButton from "@components/PillButton";
-import QueryView from "@components/QueryView";
 import Section from "@components/Section";
 import SubmitBar from "@components/SubmitBar";
 import { formatAmount } from "@core/money";
@@ -116,11 +115,7 @@ const Brand = ({ navigation }) => {
   const query = useBrand();
   if (query.data) return <BrandForm brand={query.data} onSaved={() => navigation.goBack()} />;
 
-  return (
-    <PageFrame title={t("proposal.brand.title")}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </PageFrame>
-  );
+  return <PendingFrame title={t("proposal.brand.title")} query={query} />;
 };
 
 export default Brand;

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import BriefFields from "@components/brief/BriefFields";
 import FormField from "@components/FormField";
 import FormFrame from "@components/frames/FormFrame";
-import PageFrame from "@components/frames/PageFrame";
+import PendingFrame from "@components/frames/PendingFrame";
 import Notice from "@components/Notice";
-import QueryView from "@components/QueryView";
 import SubmitBar from "@components/SubmitBar";
 import { messageBodyField } from "@core/schemas/messages";
 import { briefFields } from "@core/schemas/request";
@@ -76,11 +75,7 @@ const ChangeRequest = ({ navigation, route }) => {
   if (query.data)
     return <ChangeForm request={query.data} change={change} navigation={navigation} />;
 
-  return (
-    <PageFrame title={t("proposal.askForChanges")}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </PageFrame>
-  );
+  return <PendingFrame title={t("proposal.askForChanges")} query={query} />;
 };
 
 export default ChangeRequest;

@@ -42,9 +42,9 @@ h2, li, tr, .day, .whole { break-inside: avoid; }
 .cover img { max-width: 70mm; max-height: 18mm; }
 .cover .eyebrow { font-size: 10pt; text-align: right; }
 .cover .scene { flex: 1; min-height: 40mm; border-radius: 4mm; }
-h1 { margin-top: 10mm; font-size: 30pt; line-height: 1.12; }
+h1 { margin-top: 10mm; font-size: 30pt; line-height: 1.12; text-wrap: balance; }
 .stops { margin-top: 3mm; font-size: 12pt; color: ${note}; }
-.facts { display: flex; gap: 6mm; justify-content: space-between; }
+.facts { display: flex; gap: 7mm; justify-content: space-between; }
 .facts dd { font-size: 11.5pt; font-weight: 700; }
 .cover .facts { margin: 8mm 0 6mm; padding: 5mm 6mm; border-radius: 3mm; background: ${mist}; }
 .cover footer { color: ${slate}; }
@@ -53,10 +53,8 @@ h1 { margin-top: 10mm; font-size: 30pt; line-height: 1.12; }
 .headline strong { font-size: 18pt; line-height: 1.2; }
 
 .intro { margin-bottom: 6mm; font-size: 11.5pt; white-space: pre-line; }
-.route { display: flex; flex-wrap: wrap; gap: 6mm 3mm; }
-.route li { flex: 0 1 calc(20% - 2.5mm); }
-.route li:first-child:nth-last-child(-n + 4), .route li:first-child:nth-last-child(-n + 4) ~ li { flex-grow: 1; }
-.route .scene { height: 26mm; }
+.route { display: grid; grid-template-columns: repeat(auto-fit, minmax(32mm, 1fr)); gap: 6mm 3mm; }
+.route .scene { width: 100%; max-height: 46mm; aspect-ratio: 4 / 3; }
 .route p { font-size: 9pt; color: ${slate}; }
 .stop { display: flex; align-items: center; margin: 2.5mm 0 1.5mm; }
 .stop span { width: 6mm; border-radius: 3mm; background: ${ink}; color: ${paper}; font-weight: 700; line-height: 6mm; text-align: center; }
@@ -69,6 +67,7 @@ h1 { margin-top: 10mm; font-size: 30pt; line-height: 1.12; }
 .what li, .list li { position: relative; margin-top: 1.2mm; padding-left: 4.5mm; white-space: pre-line; }
 .what li::before, .list li::before { content: ""; position: absolute; top: 1.9mm; left: 0.4mm; width: 1.3mm; height: 1.3mm; border-radius: 1mm; background: ${slate}; }
 .tags { display: flex; flex-wrap: wrap; gap: 1.5mm; margin-top: 3mm; font-size: 8.5pt; }
+.tags b { margin-right: 1mm; }
 .tags p { padding: 1mm 3mm; border-radius: 3mm; background: ${mist}; }
 
 .panel { display: flex; align-items: center; justify-content: space-between; gap: 10mm; padding: 6mm; border-radius: 3mm; background: ${ink}; color: ${paper}; }

@@ -19,12 +19,13 @@ const CopyPreview = ({ copy, logo, variant }) => {
 
   return (
     <Card role="region" aria-label={t("proposal.copy.preview")} style={styles.paper}>
-      <View style={styles.issuer}>
-        {logo ? <Image source={{ uri: logo }} resizeMode="contain" style={styles.logo} /> : null}
-        <AppText variant="heading" style={styles.name}>
+      {logo ? (
+        <Image source={{ uri: logo }} resizeMode="contain" style={styles.logo} />
+      ) : (
+        <AppText variant="heading" style={styles.centred}>
           {issuer.name}
         </AppText>
-      </View>
+      )}
       <CoverPhoto scene={copy.scene} variant={variant} style={styles.scene} />
       <AppText variant="title">{copy.title}</AppText>
       <View>
@@ -55,7 +56,7 @@ const CopyPreview = ({ copy, logo, variant }) => {
         )}
       </View>
       <AppText variant="meta" tone="slate">
-        {issuer.contacts.join(" · ")}
+        {[issuer.name, ...issuer.contacts].join(" · ")}
       </AppText>
     </Card>
   );
@@ -65,8 +66,7 @@ export default CopyPreview;
 
 const styles = StyleSheet.create({
   paper: { gap: 12 },
-  issuer: { flexDirection: "row", alignItems: "center", gap: 12 },
-  logo: { width: 96, height: 40 },
-  name: { flex: 1 },
+  logo: { width: 160, height: 44, alignSelf: "center" },
+  centred: { textAlign: "center" },
   scene: { aspectRatio: 16 / 10, borderRadius: radii.row },
 });

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Share from "lucide-react-native/icons/share";
 import FormFrame from "@components/frames/FormFrame";
-import PageFrame from "@components/frames/PageFrame";
+import PendingFrame from "@components/frames/PendingFrame";
 import PillButton from "@components/PillButton";
 import QueryView from "@components/QueryView";
 import Section from "@components/Section";
@@ -106,11 +106,7 @@ const ClientCopy = ({ route: { params: source } }) => {
   if (brand.data && own.data)
     return <CopyStudio source={source} brand={brand.data} own={own.data} />;
 
-  return (
-    <PageFrame title={t("proposal.copy.title")}>
-      <QueryView query={own.data ? brand : own}>{() => null}</QueryView>
-    </PageFrame>
-  );
+  return <PendingFrame title={t("proposal.copy.title")} query={own.data ? brand : own} />;
 };
 
 export default ClientCopy;

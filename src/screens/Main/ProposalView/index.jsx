@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import CoverPhoto from "@components/CoverPhoto";
 import CoverFrame from "@components/frames/CoverFrame";
-import PageFrame from "@components/frames/PageFrame";
+import PendingFrame from "@components/frames/PendingFrame";
 import MenuRow from "@components/MenuRow";
-import QueryView from "@components/QueryView";
 import { useProposal, useRequest } from "@hooks/useRequests";
 import ROUTES from "@navigation/routeNames";
 import { describeTrip } from "@utils/requestText";
@@ -21,9 +20,7 @@ const ProposalView = ({ navigation, route }) => {
 
   if (!request || !proposal) {
     return (
-      <PageFrame title={t("proposal.title")}>
-        <QueryView query={request ? proposalQuery : requestQuery}>{() => null}</QueryView>
-      </PageFrame>
+      <PendingFrame title={t("proposal.title")} query={request ? proposalQuery : requestQuery} />
     );
   }
 
