@@ -25,7 +25,7 @@ function findCandidates({ text, today, places }) {
     sentences: readSentences(message.text, placeIndex(places)),
   }));
   markContext(
-    messages.flatMap(({ sentences }) => sentences),
+    messages.map(({ sentences }) => sentences),
     today,
   );
   return messages.map(({ sentences, isSubject }) => ({

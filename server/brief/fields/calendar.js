@@ -68,6 +68,7 @@ export function placeOnCalendar(mentions, { today, earliest, monthStart, knownSt
   };
   const inSameMonth = (mention) => {
     const near = anchor ?? knownStart;
+    if (!near && !mention.from.day) return resolve(mention, withMonth ?? today);
     if (!near) return resolve(mention, withMonth ? addDays(withMonth, -27) : monthStart);
     const isLeaving =
       ["goHome", "depart", "until"].includes(mention.role) && !mention.first.corrects;

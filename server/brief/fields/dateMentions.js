@@ -45,6 +45,8 @@ function numericPoint(token) {
 
 function pointAt(token, { today, thisYear }) {
   if (is(token, "numericDate", "pair")) return numericPoint(token);
+  const relative = relativeDayAt(token, today);
+  if (relative) return relative;
   const day = dayOf(token);
   if (day) {
     const month = firstBut(after(token, 2), "of", "slash");
@@ -64,7 +66,7 @@ function pointAt(token, { today, thisYear }) {
     const [month, feastDay] = token.tags.feast.split("-").map(Number);
     return withYear({ first: token, last: token, day: feastDay, month }, thisYear);
   }
-  return relativeDayAt(token, today);
+  return null;
 }
 
 function areLinked(from, to) {
@@ -78,6 +80,7 @@ function areLinked(from, to) {
   );
   const isNextDay = !from.month && to.day === from.day + 1;
   if (is(links[0], "and") && !opensBetween && !isNextDay) return false;
+
   if (from.month && to.month) return true;
   // A lone figure beside a dash may be anything, as in "pax 24 - 3 March" or "3 March - 24".
   const lone = from.month ? to : from;

@@ -30,7 +30,13 @@ const roleIn = (tokens) => {
 function roleOfDay({ first, last }) {
   const lead = before(first, 4).find((token) => !is(token, ...SMALL_WORDS) && token.key !== "on");
   const earlier = upToDate(before(first, 14));
+  // In "3 May arr 8 May dep" each word follows its date.
+  const cueFollows =
+    first.previous?.previous?.inDate &&
+    is(last.next, "depart", "goHome") &&
+    is(first.previous, "arrive");
   const own =
+    (cueFollows ? "goHome" : undefined) ??
     roleIn(upToDate(clauseBefore(first, 14))) ??
     roleIn(until(upToDate(clauseAfter(last, 6)), "and", "then"));
   const role = own ?? roleIn(earlier);
@@ -64,7 +70,7 @@ function roleOfRange({ first, last }) {
 }
 
 function isRefused({ first, last }) {
-  const later = upToDate(clauseAfter(last, 6));
+  const later = until(upToDate(clauseAfter(last, 6)), "and", "place");
   return (
     isGivenUp(first) ||
     anyIs(later, "dropped", "tooMuch") ||
@@ -86,10 +92,12 @@ function opensLine({ first, to }) {
 export function judgeDates(mentions) {
   const kept = mentions.filter((mention) => !mention.first.aside && !isRefused(mention));
   const listed = kept.filter(opensLine);
+  const areFlights =
+    listed.length > 1 && listed.every(({ first }) => holds(first.sentence, "code"));
   return kept
     .map((mention) => {
       const role = mention.to ? roleOfRange(mention) : roleOfDay(mention);
-      const inList = listed.length > 2 && opensLine(mention) && mention.from.day;
+      const inList = (listed.length > 2 || areFlights) && opensLine(mention) && mention.from.day;
       return { ...mention, role: inList && role !== "goHome" ? "listed" : role };
     })
     .filter(({ role }) => role !== "other");

@@ -59,6 +59,15 @@ function moved(known, { shift = 0, stretch = 0, lead = 0 }, words) {
   return { ...known, start, end, evidence: [...known.evidence.slice(-4), words] };
 }
 
+/** "Scrap those dates", "March no longer works", "the trip is postponed". */
+const withdrawsDates = ({ clauses }) =>
+  clauses.some(
+    (clause) =>
+      !holds(clause, "same", "place", "number", "one") &&
+      (holds(clause, "postponed") ||
+        (holds(clause, "datesWord", "month") && holds(clause, "drop", "dropped", "cannot"))),
+  );
+
 /** A message with no date of its own may still move, stretch or withdraw the known ones. */
 function revise(known, { sentences, durations }, { monthToken, monthStart }, length) {
   if (!known?.start) return length ? { ...known, nights: length.nights, evidence: [] } : known;
@@ -72,6 +81,7 @@ function revise(known, { sentences, durations }, { monthToken, monthStart }, len
   const adjusting = durations.find(adjustmentOf);
   if (adjusting)
     return moved(known, adjustmentOf(adjusting), quote(adjusting.first, adjusting.last));
+  if (sentences.some(withdrawsDates)) return null;
   if (!length || (known.end && length.isSum)) return known;
   const evidence = [...known.evidence.slice(-4), ...length.evidence];
   return { ...known, end: addDays(known.start, length.nights), evidence };

@@ -74,10 +74,15 @@ export function findDurations(sentence) {
 /** What a duration does to known dates: `{ shift }` moves the trip, `{ stretch }` its end. */
 export function adjustmentOf({ first, last, count, nights, inDays }) {
   const days = inDays ? count : nights;
-  const around = [...clauseBefore(first, 7), ...clauseAfter(first, 6)];
+  const around = [...until(clauseBefore(first, 7), "and"), ...until(clauseAfter(first, 6), "and")];
   if (holds(first.clause, "paperwork", "maybe")) return null;
   if (anyIs(around, "shorten")) return { stretch: -days };
-  if (anyIs(around, "extend", "more", "add") && !is(first.previous, "to")) return { stretch: days };
+  if (
+    anyIs(around, "extend", "more", "add") &&
+    !anyIs(around, "later", "earlier") &&
+    !is(first.previous, "to")
+  )
+    return { stretch: days };
   const sign = anyIs(around, "earlier") ? -1 : anyIs(around, "later") ? 1 : 0;
   if (sign === 0) return null;
   if (anyIs(around, "goHome") || (anyIs(around, "depart") && !is(last, "week")))

@@ -67,7 +67,10 @@ function nounAfter(last) {
     else if (is(token, ...NOT_PEOPLE)) return guess ? { noun: guess } : { isThing: true };
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
-    else if (token.shape === "word" && (is(token, "of", "our") || !is(token, ...ENDS_NOUN))) {
+    else if (
+      token.shape === "word" &&
+      (is(token, "of", "our", "more") || !is(token, ...ENDS_NOUN))
+    ) {
       const isPlural = is(token, "likelyPeople") || (is(token, "unknown") && /s$/.test(token.key));
       const isOne = is(token, "likelyPerson") && last.tags.number === 1;
       if ((isPlural || isOne) && !is(guess, "likelyPeople")) guess = token;
@@ -152,7 +155,7 @@ function countAt(first) {
     isForPlace ||
     besideTrip ||
     holds(first.clause, "countLabel") ||
-    (is(lead, "forWhom") && !is(last.next, "unknown", "to"));
+    (is(lead, "forWhom", "possesses") && !is(lead, "of") && !is(last.next, "unknown", "to"));
   if (is(noun, "likelyPeople")) return { ...count, kind: "member", isGuessed: true };
   return isDate ? null : { ...count, kind: noun || (isFor && high > 9) ? "unsure" : "bare" };
 }
@@ -187,7 +190,7 @@ function multiplied(count) {
 function isSomethingElse({ first, last, kind, announced }) {
   const earlier = until(before(first, 5), "comma", "number", "pause");
   const later = until(clauseAfter(last, 6), "number", "and", "plus");
-  if (anyIs(earlier, "capacity", "per") || is(last.next, "per")) return true;
+  if (anyIs(earlier, "capacity", "per") || is(last.next, "per", "orMore")) return true;
   if (kind === "room") return false;
   const perRoom =
     first.tags.number <= 4 &&
@@ -201,7 +204,12 @@ function isSomethingElse({ first, last, kind, announced }) {
 export function findHeadCounts(sentence) {
   const counts = [];
   for (const token of sentence.tokens) {
-    if (token.start < counts.at(-1)?.last.end || token.aside || token.inDate) continue;
+    if (
+      token.start < counts.at(-1)?.last.end ||
+      (token.aside && token.aside !== "absence") ||
+      token.inDate
+    )
+      continue;
     const found = is(token, "number", "one") && countAt(token);
     if (!found || isSomethingElse(found)) continue;
     const count = multiplied(found);

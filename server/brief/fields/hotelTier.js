@@ -68,7 +68,7 @@ function gradeAt(token) {
     ...before(token, 3),
   ];
   const isLabel =
-    is(token.next, "colon", "money", "currency", "linkVerb", "about", "per") ||
+    is(token.next, "colon", "money", "number", "currency", "linkVerb", "about", "per") ||
     holds(token.clause, "money");
   const besideHotel = anyIs(neighbours, "hotel", "tierLabel");
   const standsAlone =
@@ -108,11 +108,20 @@ export function findTiers(sentence) {
 
 /** The tier after this message, given what older messages said. Of several, the lowest. */
 export function readHotelTier(tiers, known) {
+  const step = tiers.find(({ tier, last }) => tier === 1 && is(last.next, "higher", "lower"));
+  if (step && known) {
+    const value = known.value + (is(step.last.next, "higher") ? 1 : -1);
+    const evidence = [...known.evidence, quote(step.first, step.last.next)];
+    return HOTEL_TIERS.includes(value) ? { value, evidence } : known;
+  }
   const narrow = (list, test) => (list.some(test) ? list.filter(test) : list);
   const forHotels = known
     ? tiers.filter(({ forBoat }) => !forBoat)
     : narrow(tiers, ({ forBoat }) => !forBoat);
-  const stated = narrow(forHotels, ({ inWords }) => !inWords);
+  const stated = narrow(
+    forHotels.filter(({ tier }) => tier > 1),
+    ({ inWords }) => !inWords,
+  );
   const current = narrow(stated, ({ first }) => first.corrects);
   const isTurn =
     current.length > 1 &&

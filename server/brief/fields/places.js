@@ -55,7 +55,8 @@ function isRefusedBefore(first) {
       : nearest;
   if (is(lead, "from")) return anyIs(clauseBefore(lead, 5), "change");
   if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor");
-  if (!is(lead, "not", "drop", "insteadOf", "nor", "cannot")) return false;
+  if (is(lead, "nor")) return anyIs(before(lead), "not");
+  if (!is(lead, "not", "drop", "insteadOf", "cannot")) return false;
   // "Don't skip Hue" wants it.
   return !(is(lead, "drop") && is(firstBut(before(lead, 4), ...SMALL_WORDS), "not", "cannot"));
 }
@@ -72,7 +73,17 @@ function isRefusedAfter(last) {
   if (is(follower, "not", "outward", "off") && !firstBut(clauseAfter(follower, 4), ...SMALL_WORDS))
     return true;
   if (is(follower, "swapFor") && is(last.previous, "swap")) return true;
+  // "Sapa (too cold)", "Sapa is too remote".
+  const [excess, quality] = after(last, 4).filter(
+    (token) => !is(token, "open", "linkVerb", "dash", "comma", "wasOnce"),
+  );
+  if (is(excess, "excess") && is(quality, "unknown", "describing")) return true;
   const rest = after(last, 30);
+  if (
+    anyIs(before(last), "mooted", "compared") &&
+    rest.some((token) => is(token, "settled") && anyIs(after(token, 4), "place"))
+  )
+    return true;
   const next = last.sentence.next;
   const onward = next?.paragraph === last.sentence.paragraph ? next.tokens.slice(0, 12) : [];
   const wasMooted = holds(last.sentence, "mooted");
@@ -103,13 +114,13 @@ export function findPlaces(sentence) {
       is(firstBut(before(list[0], 4), ...SMALL_WORDS), "office") || is(list.at(-1).next, "office");
     const commaAt = (token) => is(token.next, "comma");
     const isClosed = list.length > 1 && (!commaAt(list.at(-2)) || is(list[0].previous, "colon"));
-    const lostOut = is(list[0].previous, "compared") && holds(sentence, "choose");
+
     return list.map((token, index) => {
       // "No Sapa, Hue instead" and "Hanoi, Hue, Sapa is out" are not lists of refusals.
       const reaches = index === 0 || (isClosed && !is(list.at(-1).next, "instead", "only"));
       const refused =
         (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
-      const aside = isOffice || lostOut || (token.aside && token.aside !== "formerly");
+      const aside = isOffice || (token.aside && token.aside !== "formerly");
       const dropsOld = token.aside === "formerly" && holds(sentence, "contrast", "correction");
       const status =
         refused || dropsOld ? "refused" : aside || isIncidental(token) ? "incidental" : "wanted";
@@ -131,7 +142,7 @@ export function readPlaces(mentions, known) {
   const verdicts = new Map();
   for (const { name, status, token } of mentions) {
     const staysRefused =
-      verdicts.get(name) === "refused" && !token.corrects && !holds(token.clause, "add");
+      verdicts.get(name) === "refused" && !token.corrects && !holds(token.clause, "add", "settled");
     if (status !== "incidental" && !staysRefused) verdicts.set(name, status);
   }
   const named = (status) =>

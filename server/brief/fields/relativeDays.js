@@ -2,9 +2,15 @@
 import { createRequire } from "node:module";
 import { addDays } from "../../../core/days.js";
 import { after, before, firstBut, is, quote } from "../text/nearby.js";
+import { dayFrom } from "./calendar.js";
 
 // A locale is loaded when first needed, since most briefs have no such words.
 const load = createRequire(import.meta.url);
+
+function pointOn(date, first, last) {
+  const [year, month, day] = date.split("-").map(Number);
+  return { first, last, isRelative: true, year, month, day };
+}
 
 function parseDay(first, last, today) {
   const [year, month, day] = today.split("-").map(Number);
@@ -12,20 +18,26 @@ function parseDay(first, last, today) {
   const noon = new Date(year, month - 1, day, 12);
   const [result] = chrono.casual.parse(quote(first, last), noon, { forwardDate: true });
   if (!result) return null;
-  const parts = ["year", "month", "day"].map((unit) => [unit, result.start.get(unit)]);
-  return { first, last, isRelative: true, ...Object.fromEntries(parts) };
+  return pointOn(
+    ["year", "month", "day"].map((unit) => result.start.get(unit)).join("-"),
+    first,
+    last,
+  );
 }
 
 /** The day that relative words at this token mean. A weekday alone is left for the caller. */
 export function relativeDayAt(token, today) {
-  if (is(token, "relativeDay")) {
-    const [year, month, day] = addDays(today, token.tags.relativeDay).split("-").map(Number);
-    return { first: token, last: token, isRelative: true, year, month, day };
+  if (is(token, "relativeDay"))
+    return pointOn(addDays(today, token.tags.relativeDay), token, token);
+  const [unit, since] = after(token, 2);
+  if (is(token, "number", "one") && is(unit, "day", "week") && is(since, "fromNow")) {
+    const days = (token.tags.number ?? 1) * (is(unit, "week") ? 7 : 1);
+    return days < 100 ? pointOn(addDays(today, days), token, since) : null;
   }
   if (is(token, "fromToday") && is(token.next, "number") && is(token.next.next, "day", "week")) {
     return is(token.previous, "arrive", "depart") ? parseDay(token, token.next.next, today) : null;
   }
-  if (!is(token, "weekday") || token.raw.length < 4) return null;
+  if (!is(token, "weekday") || token.end - token.start < 4) return null;
   const follower = firstBut(after(token, 3), "comma", "dayWord", "open");
   const namesDate = is(follower, "ordinal", "month", "pair", "numericDate");
   if (namesDate || (is(follower, "number") && !is(follower.next, "night", "day", "people")))
@@ -40,7 +52,10 @@ export function relativeDayAt(token, today) {
   )
     return null;
   const point = { first: token, last: token, weekday: token.tags.weekday };
-  const [first, last] = is(token.next, "coming") ? [token, token.next] : [token.previous, token];
-  if (!is(first, "coming") && !is(last, "coming")) return point;
-  return { ...point, ...parseDay(first, last, today) };
+  const cue = [token.previous, token.next].find((word) => is(word, "coming", "weekAfter"));
+  if (!cue) return point;
+  const [first, last] = cue === token.next ? [token, cue] : [cue, token];
+  const coming = dayFrom(point, today);
+  const parsed = is(cue, "weekAfter") && parseDay(first, last, today);
+  return parsed || pointOn(is(cue, "weekAfter") ? addDays(coming, 7) : coming, first, last);
 }

@@ -1,9 +1,11 @@
 // Picks, among a message's dates, the one that opens the tour and the one that closes it.
 import { nightsBetween } from "../../../core/days.js";
-import { anyIs, before, holds, is } from "../text/nearby.js";
+import { after, anyIs, before, holds, is } from "../text/nearby.js";
+import { SPANS } from "../text/numbers.js";
 import { isTourLength } from "./calendar.js";
 
 const DAYS_AROUND = 20;
+const CLUSTER_DAYS = 35;
 const LEAVING = ["goHome", "depart"];
 
 export const lastDay = ({ start, end }) => end ?? start;
@@ -11,7 +13,7 @@ export const lastDay = ({ start, end }) => end ?? start;
 const daysApart = (one, other) => Math.abs(nightsBetween(one, other));
 const isCorrection = ({ first }) => first.corrects;
 const earliestOf = (list) => list.reduce((a, b) => (b.start < a.start ? b : a), list[0]);
-const latestOf = (list) => list.reduce((a, b) => (b.start > a.start ? b : a), list[0]);
+const latestOf = (list) => list.reduce((a, b) => (lastDay(b) > lastDay(a) ? b : a), list[0]);
 
 /** Null when the client has not yet chosen between several. */
 function mainRange(ranges) {
@@ -45,6 +47,11 @@ function spanOfRanges(ranges, days) {
     if (daysApart(leg.start, closing.end) <= 1 && leg.end > closing.end) closing = leg;
     if (daysApart(leg.end, opening.start) <= 1 && leg.start < opening.start) opening = leg;
   }
+  const listed = days.filter(
+    ({ role, start }) => role === "listed" && daysApart(start, main.start) <= DAYS_AROUND,
+  );
+  if (listed.length > 0)
+    [opening, closing] = [earliestOf([opening, ...listed]), latestOf([closing, ...listed])];
   const arrival = days.findLast(
     (day) =>
       day.role === "arrive" &&
@@ -54,8 +61,8 @@ function spanOfRanges(ranges, days) {
   const leaving = days.findLast(
     (day) =>
       LEAVING.includes(day.role) &&
-      daysApart(day.start, closing.end) <= DAYS_AROUND &&
-      day.start > (isCorrection(day) ? opening.start : closing.end),
+      daysApart(day.start, lastDay(closing)) <= DAYS_AROUND &&
+      day.start > (isCorrection(day) ? opening.start : lastDay(closing)),
   );
   return { opening: arrival ?? opening, closing: leaving ?? closing };
 }
@@ -63,13 +70,13 @@ function spanOfRanges(ranges, days) {
 /** "Departure" opens a tour when it is from home, and closes one that already has a start. */
 function openingDay({ arrive, listed, depart, goHome, plain, event }, length, known) {
   const arrival = earliestOf([...arrive, ...listed]);
-  if (arrival) return arrival;
+  if (arrival || (length?.endsOnDate && !known)) return arrival;
   const [setsOut] = depart;
   const isAlone = depart.length + goHome.length === 1;
   const movesEnd =
     isAlone && known?.start < setsOut?.start && !holds(setsOut.first.sentence, "change");
   const followsPlain = plain.length > 0 && isTourLength(plain[0].start, setsOut?.start);
-  if (setsOut && !(length ? length.endsOnDate : movesEnd) && !followsPlain) return setsOut;
+  if (setsOut && (length || !movesEnd) && !followsPlain) return setsOut;
   const isOfTrip = ({ first }) =>
     length ||
     setsOut ||
@@ -103,7 +110,9 @@ function spanOfDays(days, length, known) {
     !opening || (day.start > opening.start && isTourLength(opening.start, day.start));
   const inSameBreath = ({ first }) =>
     !length && first.sentence === opening?.first.sentence && holds(first.sentence, "and");
-  const sure = [...byRole.goHome, ...byRole.depart, ...byRole.listed].filter(follows);
+  const anchors =
+    length?.endsOnDate && !opening ? [...byRole.plain, ...byRole.event].slice(0, 1) : [];
+  const sure = [...anchors, ...byRole.goHome, ...byRole.depart, ...byRole.listed].filter(follows);
   const unsure =
     opening || known?.start ? [...current("until"), ...byRole.plain.filter(inSameBreath)] : [];
   const closing = latestOf(sure.length > 0 ? sure : unsure.filter(follows));
@@ -116,6 +125,22 @@ function spanOfDays(days, length, known) {
   return { opening, closing: isInternal ? undefined : closing };
 }
 
+/** Other things "start" too. The tour's days lie close together, and among words about the trip. */
+function likeliestCluster(days) {
+  const weightOf = ({ role, first, last }) =>
+    (role === "plain" || role === "event" ? 0 : 2) +
+    (holds(first.sentence, "place", "people", "member", "ofUs") ? 1 : 0) +
+    (anyIs(after(last, 4), ...SPANS) ? 3 : 0) +
+    (first.corrects ? 3 : 0);
+  const weights = days.map(weightOf);
+  const around = (centre) => days.map((day) => daysApart(day.start, centre.start) <= CLUSTER_DAYS);
+  const scores = days.map((day) =>
+    around(day).reduce((total, near, index) => total + (near ? weights[index] : 0), 0),
+  );
+  const centre = days[scores.indexOf(Math.max(...scores))];
+  return days.filter((day) => daysApart(day.start, centre.start) <= CLUSTER_DAYS);
+}
+
 /** "Seven nights, some time between 1 and 30 June" gives a window and not the dates. */
 function isWindow({ start, end, first }, length) {
   const isLoose = holds(first.sentence, "window") || is(first.previous, "between");
@@ -126,7 +151,7 @@ function isWindow({ start, end, first }, length) {
 /** `{ opening, closing }`, each one of the `placed` mentions or undefined. */
 export function findSpan(placed, length, known) {
   const ranges = placed.filter((mention) => mention.to && !isWindow(mention, length));
-  const days = placed.filter(({ to }) => !to);
+  const days = likeliestCluster(placed.filter(({ to }) => !to));
   const byDays = spanOfDays(days, length, known);
   const outranks = (range) =>
     range.role === "tour" &&

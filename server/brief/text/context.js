@@ -1,5 +1,6 @@
 // Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
 import { after, anyIs, before, clauseBefore, firstBut, holds, is } from "./nearby.js";
+import { markOptionsNotChosen } from "./options.js";
 
 const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
 const FACTS = ["number", "place", "month", "numericDate", "pair"];
@@ -63,51 +64,11 @@ function markSentence(sentence, thisYear) {
   sentence.endsInPast = tokens.at(-1).aside === "past" && !holds(sentence, "present");
 }
 
-function optionLabel(token) {
-  const { next, previous, tags } = token;
-  if (token.opensLine && is(next, "close")) return tags.number ?? token.key.charCodeAt(0) - 96;
-  const rank = tags.rank ?? tags.ordinal;
-  const picksOne = rank < 5 && token.shape === "word" && holds(token.clause, "choose");
-  if (picksOne && !is(next, "option", "month", "of", "night", "day", "week")) return rank;
-  if (!is(token, "option")) return null;
-  if (/^[a-d]$/.test(next?.key) && next.raw !== "a") return next.key.charCodeAt(0) - 96;
-  return next?.tags.number ?? previous?.tags.ordinal ?? previous?.tags.rank ?? null;
-}
-
-/** Where options are laid out and one is then chosen, the others are not the trip. */
-function markOptionsNotChosen(sentences) {
-  const offered = [];
-  let chosen = null;
-  let open = null;
-  for (const sentence of sentences) {
-    if (sentence.paragraph !== sentence.previous?.paragraph) open = null;
-    for (const token of sentence.tokens) {
-      const label = optionLabel(token);
-      const isOffered =
-        label && offered.some((option) => option.label === label) && !is(token.next, "close");
-      if (label && (isOffered || anyIs(clauseBefore(token), "choose"))) {
-        const refused = anyIs(clauseBefore(token, 4), "not", "drop", "insteadOf");
-        const isChoice = holds(token.clause, "choose") || !chosen;
-        if (isChoice && !refused && !holds(token.clause, "dropped", "tooMuch")) chosen = label;
-        open = null;
-      } else if (label && label < 10) {
-        open = { label, tokens: [] };
-        offered.push(open);
-      }
-      open?.tokens.push(token);
-    }
-  }
-  if (!offered.some(({ label }) => label === chosen)) return;
-  for (const { label, tokens } of offered) {
-    if (label !== chosen) tokens.forEach((token) => (token.aside = "option"));
-  }
-}
-
-/** Takes the sentences of the whole thread, oldest first. */
-export function markContext(sentences, today) {
+/** Takes each message's sentences, oldest message first. */
+export function markContext(messages, today) {
   const thisYear = Number(today.slice(0, 4));
-  sentences.forEach((sentence) => markSentence(sentence, thisYear));
-  markOptionsNotChosen(sentences);
+  messages.flat().forEach((sentence) => markSentence(sentence, thisYear));
+  markOptionsNotChosen(messages);
 }
 
 /** "22 instead of 26", "not 5 star", "up from 30": the value at this token is the one given up. */
@@ -117,6 +78,8 @@ export function isGivenUp(first) {
   const isOld =
     is(lead, "wasOnce") && (is(lead.previous, "open") || holds(lead.sentence, "correction"));
   return (
-    isOld || is(lead, "insteadOf", "not", "drop") || (fromOld && anyIs(after(first, 12), "to"))
+    isOld ||
+    is(lead, "insteadOf", "not", "drop", "cannot") ||
+    (fromOld && anyIs(after(first, 12), "to"))
   );
 }

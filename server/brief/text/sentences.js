@@ -27,6 +27,7 @@ function tagPieces(pieces, lexicon, places) {
 
 /** Marks that carry no meaning: the hyphen in "4-star", the dot in "approx.", a list's bullet. */
 function isIdle(token, previous, next) {
+  if (is(token, "quoteMark")) return true;
   if (token.key === "\n") return previous?.key === ":" && !is(next, "bullet");
   if (!previous || previous.key === "\n") return is(token, "bullet") && !is(next, "star");
   if (token.key === "-" && token.glued && next?.glued) {

@@ -9,6 +9,7 @@ export default {
   close: "), ]",
   dash: "-",
   slash: "/, |",
+  quoteMark: '", “, ”, „, «, »',
   apostrophe: "'",
   bullet: "-, *, •, ·, ▪, ●, ◦, ✓, ✔",
   to: "-, ~, →, ->, =>, >, ➡",

@@ -46,8 +46,8 @@ export default {
     "etwa, rund, circa, ungefähr, knapp, bis zu, mindestens, maximal, noch, nur, voraussichtlich, doch",
   abbreviation: "bzw, pers, ggf, evtl, zzgl, z, b",
   age: "alter, klasse, jahrgang, stufe",
-  thing: `jahre, jahren, jährig*, uhr, stunden, monate, plätze, sitze, städte, hotels, flüge, betten,
-    angebote, varianten, termine, mal, sitzer`,
+  thing: `jahre, jahren, jährig*, uhr, stunden, monate, plätze, sitze, städte, hotels, flüge,
+    betten, angebote, varianten, termine, mal, sitzer, grad`,
 
   // People
   people: `personen, person, teilnehmer, teilnehmern, teilnehmende, teilnehmenden,
@@ -108,7 +108,7 @@ export default {
   ),
   feast: { "12-24": "heiligabend" },
   relativeDay: counting(1, "morgen; übermorgen"),
-  coming: "nächsten, kommenden, nächster, diesen",
+  coming: "nächsten, kommenden, nächster, diesen, kommender, dieser",
   fromToday: "in",
   nextMonth: "nächsten monat, nächsten monats",
   nextYear: "nächstes jahr, nächsten jahr, kommenden jahr",
@@ -141,8 +141,10 @@ export default {
 
   // What is, and is not, the trip
   past: `letztes jahr, letzten jahr, vergangenen jahr, vergangenes jahr, vorjahr, voriges jahr,
-    letztes mal, letzten mal, letzte reise, letzten reise, damals, waren, kennen schon, schon gesehen,
-    bereits gesehen, bereits besucht, kennen bereits, kennen sie schon, kennen wir schon, kennen`,
+    letztes mal, letzten mal, letzte reise, letzten reise, damals, waren, kennen schon,
+    schon gesehen, bereits gesehen, bereits besucht, kennen bereits, kennen sie schon,
+    kennen wir schon, kennen, kennt, war schon, bereits bereist, schon bereist, schon besucht,
+    schon gemacht, hatten wir schon`,
   pastTense: "war, hatten",
   never: "nie, noch nicht",
   present: `dieses jahr, diesem jahr, diesmal, dieses mal, jetzt, nun, möchte*, wollen, soll, sollen,
@@ -190,6 +192,13 @@ export default {
   window: "irgendwann, zeitfenster",
   wasOnce: "vorher, war",
   possesses: "hat, zählt, beschäftigt",
+  spouse: "ehefrau, ehemann, meine frau, mein mann",
+  writerJoins: "ich begleite, ich reise mit, ich komme mit, ich fahre mit",
+  bringsOne: "mit partner, mit partnern, mit begleitung, mit ehepartnern, mit begleitperson",
+  excess: "zu",
+  datesWord: "termin, termine, daten, reisetermin",
+  postponed: "verschoben",
+  settled: "entschieden für",
 
   // Places
   transit: "umstieg, umsteigen, zwischenstopp, via",

@@ -53,8 +53,8 @@ export default {
   currency: "dólares, pesos, mxn",
   dollar: "dólares",
   age: "edad, edades",
-  thing:
-    "años, horas, meses, ciudades, vuelos, hoteles, comidas, cenas, opciones, camas, salidas, veces",
+  thing: `años, horas, meses, ciudades, vuelos, hoteles, comidas, cenas, opciones, camas,
+    salidas, veces, grados`,
 
   // People
   people: `personas, persona, pasajeros, viajeros, participantes, asistentes, invitados, turistas,
@@ -148,9 +148,10 @@ export default {
   datesOpen: "sin fechas, fechas por confirmar, fechas por definir",
 
   // What is, and is not, the trip
-  past: `año pasado, pasado, última vez, vez anterior, anterior, ya conocen, ya conocemos, estuvieron,
-    estuvimos, fuimos, fueron, visitaron, visitamos ya, hicimos, hicieron, viajaron, organizaron,
-    organizasteis, ya han estado, ya han visto, ya lo conocen, ya la conocen`,
+  past: `año pasado, pasado, última vez, vez anterior, anterior, ya conocen, ya conocemos,
+    estuvieron, estuvimos, fuimos, fueron, visitaron, visitamos ya, hicimos, hicieron, viajaron,
+    organizaron, organizasteis, ya han estado, ya han visto, ya lo conocen, ya la conocen,
+    ya conoce, ya estuvo, ya hizo, ya vieron, ya lo vieron, ya lo hicieron`,
   pastTense: "era, eran, fue, éramos, encantó",
   never: "nunca",
   present: `este año, esta vez, ahora, quier*, querem*, querr*, gustaría, necesit*, busc*, nuevo,
@@ -195,6 +196,12 @@ export default {
   window: "algún momento",
   wasOnce: "antes, eran, éramos",
   possesses: "tiene, cuenta con, agrupa",
+  spouse: "esposa, esposo, marido, mujer",
+  writerJoins: "yo los acompaño, yo les acompaño, yo también voy, yo también viajo",
+  bringsOne: "con acompañante, con pareja, con su pareja, con sus parejas, con sus acompañantes",
+  datesWord: "fechas, fecha",
+  postponed: "aplazado, pospuesto",
+  settled: "elegido, eligieron, elegimos, nos quedamos con, decidido por",
 
   // Places
   transit: "escala, conexión, tránsito, vía",

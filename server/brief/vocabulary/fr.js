@@ -53,7 +53,7 @@ export default {
   abbreviation: "env, pers, tél",
   age: "âgés de, âge, âges",
   thing: `ans, an, heures, heure, mois, places, villes, repas, étapes, vols, départs, options,
-    hôtels, lits, fois, dîners, déjeuners, propositions, visites, sièges`,
+    hôtels, lits, fois, dîners, déjeuners, propositions, visites, sièges, degrés`,
 
   // People
   people: `personnes, personne, voyageurs, participants, participantes, passagers, invités,
@@ -115,7 +115,7 @@ export default {
     "dimanche, dim; lundi, lun; mardi; mercredi; jeudi; vendredi, ven; samedi, sam",
   ),
   relativeDay: counting(1, "demain; après-demain"),
-  coming: "prochain",
+  coming: "prochain, ce",
   fromToday: "dans",
   nextMonth: "mois prochain",
   nextYear: "l'année prochaine, l'an prochain",
@@ -150,8 +150,9 @@ export default {
   // What is, and is not, the trip
   past: `l'an dernier, l'année dernière, l'an passé, l'année passée, dernier, dernière fois,
     précédent, précédente, déjà fait, déjà vu, déjà visité, déjà allés, connaissent déjà,
-    connaissons déjà, déjà été, avions fait, aviez organisé, avez organisé, sont allés, sommes allés,
-    étions, étaient partis, ont visité, avons visité, ont fait, avons fait`,
+    connaissons déjà, déjà été, avions fait, aviez organisé, avez organisé, sont allés,
+    sommes allés, étions, étaient partis, ont visité, avons visité, ont fait, avons fait,
+    connaît déjà, connaissent, déjà parcouru`,
   pastTense: "était, étaient, avaient, avait, adoré",
   never: "jamais",
   present: `cette année, cette fois, maintenant, souhait*, aimer*, voudr*, veulent, voulons, serons,
@@ -200,6 +201,13 @@ export default {
   undecided: "soit du, hésit*",
   wasOnce: "était",
   possesses: "compte, comptons, regroupe, emploie",
+  spouse: "épouse, femme, mari",
+  writerJoins: "je les accompagne, je les accompagnerai, j'accompagnerai, je serai du voyage",
+  bringsOne: `avec conjoint, avec conjoints, avec leur conjoint, avec leurs conjoints,
+    accompagnés de leur conjoint`,
+  datesWord: "dates, date",
+  postponed: "reporté, reportée",
+  settled: "choisi, retenu, opté pour",
 
   // Places
   origin: "au départ de, expatriés à",

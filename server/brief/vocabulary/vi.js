@@ -63,7 +63,7 @@ export default {
     thứ sáu, thứ 6; thứ bảy, thứ 7`,
   ),
   relativeDay: counting(1, "ngày mai, sáng mai; ngày kia, ngày mốt"),
-  coming: "tuần sau, tuần tới, tuần này, tới",
+  coming: "tuần này, tới, này",
   nextMonth: "tháng sau, tháng tới",
   nextYear: "năm sau, sang năm",
   dayWord: "ngày, mùng, sáng, chiều, tối, hôm",
@@ -119,6 +119,11 @@ export default {
   maybe: "có thể, nếu",
   forWhom: "cho",
   sameDay: "về trong ngày, đi trong ngày",
+  weekAfter: "tuần sau, tuần tới",
+  bringsOne: "mỗi người kèm một, kèm vợ hoặc chồng",
+  datesWord: "lịch",
+  postponed: "hoãn",
+  settled: "chọn, chốt",
 
   // Places
   origin: `từ, khởi hành từ, xuất phát từ, bay từ, đi từ, đón tại, khởi hành tại, về lại, công ty ở,
