@@ -4,7 +4,7 @@ import { TEST_TIME } from "../server/testing/testServer.js";
 import { assertAccessible, screenshot, startApp } from "./harness.js";
 
 const TITLE = "Hanoi and Ha Long Bay";
-const tile = (title) => new RegExp(`^${title},`);
+const tile = (title) => new RegExp(`^${title}`);
 
 /** A partner looking at the 500.00 package, and a way for ops to change it meanwhile. */
 async function openPackage(t, account) {
@@ -153,7 +153,7 @@ test("the catalogue is searched, filtered and sorted", async (t) => {
   await page.tapOn(/^Sort/);
   await page.tapOn("Lowest price", "radio");
   await page
-    .find("button", /net per traveller/)
+    .find("button", /net \/ pax/)
     .first()
     .filter({ hasText: "$770.80" })
     .waitFor();

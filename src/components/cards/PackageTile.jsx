@@ -13,14 +13,23 @@ const PackageTile = ({ item, onPress }) => {
   const { fit } = useFit();
   const length = t("common.days", { count: item.days });
   const stars = t("packages.stars", { count: item.hotelTier });
-  const price = formatAmount(item.netPerPax);
 
   return (
-    <Tap
-      label={t("packages.tile", { title: item.title, length, stars, price })}
-      onPress={onPress}
-      style={styles.tile}
-    >
+    <Tap onPress={onPress} style={styles.tile}>
+      <View style={styles.words}>
+        <AppText variant="strong" numberOfLines={2}>
+          {item.title}
+        </AppText>
+        <AppText variant="meta" tone="slate" numberOfLines={1}>
+          {item.cities.join(" · ")}
+        </AppText>
+        <View style={styles.price}>
+          <AppText variant="heading">{formatAmount(item.netPerPax)}</AppText>
+          <AppText variant="meta" tone="slate">
+            {t("packages.netPerPax")}
+          </AppText>
+        </View>
+      </View>
       <PackageCover item={item} style={[styles.cover, { height: fit(120) }]}>
         <View style={styles.tag}>
           <AppText variant="tagBold">{`${length} · ${stars}`}</AppText>
@@ -33,18 +42,6 @@ const PackageTile = ({ item, onPress }) => {
           </View>
         )}
       </PackageCover>
-      <AppText variant="strong" numberOfLines={2}>
-        {item.title}
-      </AppText>
-      <AppText variant="meta" tone="slate" numberOfLines={1}>
-        {item.cities.join(" · ")}
-      </AppText>
-      <View style={styles.price}>
-        <AppText variant="heading">{price}</AppText>
-        <AppText variant="meta" tone="slate">
-          {t("packages.netPerPax")}
-        </AppText>
-      </View>
     </Tap>
   );
 };
@@ -52,11 +49,12 @@ const PackageTile = ({ item, onPress }) => {
 export default PackageTile;
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: "flex-start", gap: 2 },
+  // The picture is drawn first, but a screen reader starts with the title.
+  tile: { flexDirection: "column-reverse", justifyContent: "flex-end", gap: 8 },
+  words: { gap: 2 },
   cover: {
     alignItems: "flex-start",
     justifyContent: "space-between",
-    marginBottom: 6,
     padding: 8,
     borderRadius: radii.field,
   },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
@@ -46,4 +47,5 @@ const Program = ({ offered }) => {
   );
 };
 
-export default Program;
+// The page renders on every change of pax, and a long day plan would slow the price down.
+export default memo(Program);
