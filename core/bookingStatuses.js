@@ -16,3 +16,17 @@ export const canMoveBooking = (move, status) => BOOKING_MOVES[move].from.include
 
 /** The group's size and manifest can change until the tour is over or called off. */
 export const isBookingOpen = (status) => status !== "completed" && status !== "cancelled";
+
+/** The statuses that ops may set by hand, each from one of the booking's days. */
+export const LIVE_STEPS = {
+  live: { move: "start", from: "startDate" },
+  completed: { move: "complete", from: "endDate" },
+};
+
+/** `{ status, from }` for the step that comes next, if any does. */
+export function nextLiveStatus(booking) {
+  const status = Object.keys(LIVE_STEPS).find((step) =>
+    canMoveBooking(LIVE_STEPS[step].move, booking.status),
+  );
+  return status && { status, from: booking[LIVE_STEPS[status].from] };
+}

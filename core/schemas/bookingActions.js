@@ -20,6 +20,11 @@ export const documentSchema = z.object({
   amount: optionalAmount,
 });
 
+/** In the app, the picked file is one of the form's values. */
+export const documentFormSchema = documentSchema.extend({
+  file: z.custom(Boolean, "Choose a file."),
+});
+
 /** An empty note takes the last one down. */
 export const liveSchema = z
   .object({

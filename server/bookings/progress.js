@@ -1,5 +1,5 @@
 // Status moves that people make. The ones that the calendar makes are in statusJob.js.
-import { canMoveBooking } from "../../core/bookingStatuses.js";
+import { canMoveBooking, LIVE_STEPS } from "../../core/bookingStatuses.js";
 import { formatDay } from "../../core/days.js";
 import { getToday } from "../accounts/operator.js";
 import { invalidField } from "../platform/errors.js";
@@ -13,11 +13,6 @@ import {
   wrongStatus,
 } from "./changes.js";
 
-const LIVE_MOVES = {
-  live: { move: "start", from: "startDate", refusal: "it cannot be set to live" },
-  completed: { move: "complete", from: "endDate", refusal: "it cannot be set to completed" },
-};
-
 export const cancelBooking = (ctx, viewer, id) =>
   changeBooking(ctx, viewer, id, async (ctx, booking) => {
     // The status job may be up to a minute behind midnight.
@@ -28,8 +23,9 @@ export const cancelBooking = (ctx, viewer, id) =>
   });
 
 async function setStatus(ctx, viewer, booking, status) {
-  const { move, from, refusal } = LIVE_MOVES[status];
-  if (!canMoveBooking(move, booking.status)) throw wrongStatus(booking, refusal);
+  const { move, from } = LIVE_STEPS[status];
+  if (!canMoveBooking(move, booking.status))
+    throw wrongStatus(booking, `it cannot be set to ${status}`);
   if (booking[from] > (await getToday(ctx))) {
     throw invalidField("status", `This tour can be ${status} from ${formatDay(booking[from])}.`);
   }

@@ -1,0 +1,24 @@
+import { useEffect, useMemo, useState } from "react";
+import { isFileSaved, openSavedFile, saveFile, shareSavedFile } from "@device/savedFiles";
+import useAction from "./useAction";
+
+/** Opening or sharing downloads the document first, once; after that neither needs the server. */
+export default function useSavedDocument({ id, name, mimeType, fileUrl }) {
+  const file = useMemo(
+    () => ({ id, name, mimeType, path: fileUrl }),
+    [id, name, mimeType, fileUrl],
+  );
+  const [saved, setSaved] = useState(false);
+
+  useEffect(() => {
+    isFileSaved(file).then(setSaved, () => setSaved(false));
+  }, [file]);
+
+  const { run, busy } = useAction(async (show) => {
+    if (!(await isFileSaved(file))) await saveFile(file);
+    setSaved(true);
+    await show(file);
+  });
+
+  return { saved, busy, open: () => run(openSavedFile), share: () => run(shareSavedFile) };
+}
