@@ -96,3 +96,14 @@ export function rowKey(table, row) {
   const parts = CATALOGUE_TABLES[table].key.map((key) => foldText(String(row[key] ?? "")));
   return (table === "links" ? [...parts.slice(0, 2).sort(), ...parts.slice(2)] : parts).join("|");
 }
+
+/** A row's name in a list or a message. */
+export function rowTitle(table, row) {
+  if (table === "links") return `${row.from} – ${row.to}`;
+  if (table === "coaches") return `${row.seats} seats, ${row.service}`;
+  if (table === "guides") return [row.service, row.language].filter(Boolean).join(", ");
+  return row.name;
+}
+
+export const placeColumns = (table) =>
+  CATALOGUE_TABLES[table].columns.filter(({ type }) => type === "place");

@@ -1,1 +1,2 @@
-export { readDestination } from "./destinationFiles.js";
+export { loadDestination, readDestination } from "./destinationFiles.js";
+export { loadCatalogue } from "./store.js";
