@@ -9,7 +9,7 @@ const VERSION_HINT = "Send the number of the version that you saw.";
 const EDIT_COUNT_HINT = "Send the editCount of the draft that you saw.";
 const MAX_COUNT = 1_000_000;
 
-const versionField = z.int(VERSION_HINT).min(1, VERSION_HINT).max(MAX_COUNT, VERSION_HINT);
+export const versionField = z.int(VERSION_HINT).min(1, VERSION_HINT).max(MAX_COUNT, VERSION_HINT);
 
 const editCountField = z
   .int(EDIT_COUNT_HINT)

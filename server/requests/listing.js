@@ -1,1 +1,58 @@
-export const listRequests = async () => ({ items: [], nextCursor: null });
+import { sql } from "kysely";
+import { centsToAmount } from "../../core/money.js";
+import { AUTOMATIC_STAGES, CLOSED_STAGES, PIPELINE_STAGES } from "../../core/requestStages.js";
+import { TIERS } from "../../core/tiers.js";
+import { readPage } from "../platform/paging.js";
+import { inScope } from "../platform/scope.js";
+import { hasWords } from "../platform/search.js";
+import { referenceOf } from "./brief.js";
+
+const tierCases = Object.entries(TIERS).map(
+  ([tier, { rank }]) => sql`when ${sql.lit(tier)} then ${sql.lit(-rank)}`,
+);
+
+/** Sorts the highest tier first, by the tier that the partner has now. */
+export const tierOrder = sql`case partners.tier ${sql.join(tierCases, sql` `)} end`;
+
+export const visibleRequests = (ctx, viewer) =>
+  ctx.db
+    .selectFrom("rfqs")
+    .leftJoin("partners", "partners.id", "rfqs.partnerId")
+    .selectAll("rfqs")
+    .select(["companyName as partnerName", "tier as partnerTier"])
+    .where(inScope(viewer, "rfqs.partnerId"));
+
+const amountOf = (cents) => (cents === null ? null : centsToAmount(cents));
+
+export const presentCard = ({ draftSummary, ...row }) => ({
+  ...row,
+  reference: referenceOf(row.id),
+  destinations: JSON.parse(row.destinations),
+  flagged: row.flagged === 1,
+  totalNet: amountOf(row.totalNetCents),
+  pricePerGuest: amountOf(row.pricePerGuestCents),
+});
+
+/** Newest first. */
+export function listRequests(ctx, viewer, { inProgress, stage, search, ...page }) {
+  const requests = visibleRequests(ctx, viewer)
+    .$if(inProgress !== undefined, (all) =>
+      all.where("stage", "in", inProgress ? PIPELINE_STAGES : CLOSED_STAGES),
+    )
+    .$if(Boolean(stage), (all) => all.where("stage", "=", stage))
+    .$if(Boolean(search), (all) => all.where(hasWords("searchText", search)));
+  const keys = ["rfqs.createdAt", "rfqs.id"];
+  return readPage(requests, page, { keys, direction: "desc", present: presentCard });
+}
+
+/** Requests in review, or with `flagged` those that are stuck before it: by tier, then by SLA. */
+export function listQueue(ctx, viewer, { flagged = false, ...page }) {
+  const waiting = visibleRequests(ctx, viewer)
+    .select(tierOrder.as("tierOrder"))
+    .where("stage", "in", flagged ? AUTOMATIC_STAGES : ["review"])
+    .where("flagged", "=", Number(flagged));
+  return readPage(ctx.db.selectFrom(waiting.as("waiting")).selectAll(), page, {
+    keys: ["tierOrder", "slaDueAt", "id"],
+    present: (row) => ({ ...presentCard(row), draft: JSON.parse(row.draftSummary) }),
+  });
+}

@@ -42,8 +42,8 @@ const DueFigure = ({ request }) => {
   );
 };
 
-/** `showPartner` names the agency and its tier, for ops. `children` go at the foot. */
-const RequestCard = ({ item, onPress, showPartner = false, children }) => {
+/** `showPartner` names the agency and its tier, for ops. `chip` stands in for the stage's. */
+const RequestCard = ({ item, onPress, showPartner = false, chip }) => {
   const { t } = useTranslation();
   const waiting = isWaiting(item.stage);
   const priced = !waiting && item.stage !== "cancelled";
@@ -75,9 +75,7 @@ const RequestCard = ({ item, onPress, showPartner = false, children }) => {
         </View>
       </View>
       <View style={[styles.row, styles.foot]}>
-        <View style={styles.chip}>
-          <StageChip request={item} />
-        </View>
+        <View style={styles.chip}>{chip ?? <StageChip request={item} />}</View>
         {waiting && <DueFigure request={item} />}
         {priced && (
           <Figure
@@ -86,7 +84,6 @@ const RequestCard = ({ item, onPress, showPartner = false, children }) => {
           />
         )}
       </View>
-      {children}
     </Card>
   );
 };

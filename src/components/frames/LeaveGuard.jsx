@@ -1,13 +1,11 @@
 import { useRef, useState } from "react";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import ConfirmSheet from "../ConfirmSheet";
+import DiscardSheet from "../DiscardSheet";
 
 const BACKWARDS = ["GO_BACK", "POP"];
 
 /** Asks before going back from a form with changes that were not saved. */
 const LeaveGuard = ({ form }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   const confirmedAction = useRef(null);
@@ -24,14 +22,8 @@ const LeaveGuard = ({ form }) => {
   };
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       visible={heldAction !== null}
-      title={t("common.discardTitle")}
-      text={t("common.discardText")}
-      confirmTitle={t("common.discard")}
-      cancelTitle={t("common.keepEditing")}
-      danger
-      needsServer={false}
       onConfirm={discard}
       onHidden={() => confirmedAction.current && navigation.dispatch(confirmedAction.current)}
       onClose={() => setHeldAction(null)}

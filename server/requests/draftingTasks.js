@@ -1,0 +1,35 @@
+// What a drafting thread runs. It is given plain data, and touches no database.
+import { readWishes } from "../brief/index.js";
+import {
+  blankDraft,
+  draftChoices,
+  DraftRefusal,
+  editDraft,
+  planDraft,
+  priceDraft,
+} from "../drafting/index.js";
+
+const TASKS = {
+  readWishes: ({ text, today, catalogue }) => readWishes({ text, today, places: catalogue.places }),
+  planDraft,
+  priceDraft,
+  blankDraft,
+  editDraft,
+  draftChoices,
+};
+
+// The same object is reused while the catalogue is unchanged, so its indexes are built once.
+let known = {};
+
+/** An error loses its class between threads, so a refusal travels as `{ refusal }`. */
+export default function runDraftingTask({ task, input, catalogueJson }) {
+  if (known.json !== catalogueJson) {
+    known = { json: catalogueJson, catalogue: JSON.parse(catalogueJson) };
+  }
+  try {
+    return { result: TASKS[task]({ ...input, catalogue: known.catalogue }) };
+  } catch (error) {
+    if (error instanceof DraftRefusal) return { refusal: error.message };
+    throw error;
+  }
+}
