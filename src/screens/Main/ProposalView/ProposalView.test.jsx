@@ -1,0 +1,105 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { addDays } from "@core/days";
+import { formatAmount } from "@core/money";
+import { sellingPrice } from "@core/prices";
+import { exportPdf } from "@device/pdfExport";
+import ROUTES from "@navigation/routeNames";
+import {
+  flaggedRequest,
+  readyRequest,
+  requestInReview,
+} from "../../../../server/testing/requestSteps";
+import { enter, renderApp, startServer, stopServer, tapOn } from "../../../testing/renderApp";
+
+let server, gold, ops;
+
+beforeAll(async () => {
+  const started = await startServer();
+  server = {
+    ...started,
+    dayFromNow: (days) => addDays(new Date().toISOString().slice(0, 10), days),
+  };
+});
+
+beforeEach(async () => {
+  [gold, ops] = [await server.as("gold"), await server.as("ops")];
+});
+
+async function openProposal() {
+  const request = await readyRequest(server, gold);
+  await renderApp(gold, ROUTES.ProposalView, { rfqId: request.id });
+  return request;
+}
+
+test("taking another hotel tier asks for it, and the next version says what changed", async () => {
+  const { id } = await openProposal();
+  await tapOn(/^5-star hotels/);
+  await screen.findByDisplayValue("Please quote this program with 5-star hotels.");
+  await tapOn("Send");
+  await screen.findByText("Revised proposal due");
+  expect((await ops.get(`/rfqs/${id}/proposal`)).hotelTier).toBe(5);
+  expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+
+  await ops.post(`/rfqs/${id}/approve`, { version: 2, overrideReason: "Checked by phone" });
+  await screen.findByText("What changed since version 1");
+  await tapOn("Version 1", "radio");
+  expect(await screen.findByText(/Version 2 has replaced this/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
+
+test("accepting without a lead name books in the user's own", async () => {
+  const { id } = await openProposal();
+  await tapOn("Accept");
+  await tapOn("Accept and book");
+  const accepted = await waitFor(async () => {
+    const request = await gold.get(`/rfqs/${id}`);
+    expect(request.stage).toBe("accepted");
+    return request;
+  });
+  expect((await gold.get(`/bookings/${accepted.bookingId}`)).leadName).toBe(gold.user.name);
+});
+
+test("the export follows the markup and the toggle, and a bad markup holds it back", async () => {
+  const { totalNet } = await openProposal();
+  const lastExport = () => exportPdf.mock.lastCall[0].html;
+  await tapOn(/White-label and export PDF/);
+
+  await enter("Markup", "250");
+  await screen.findByText("The markup can be at most 200%.");
+  expect(screen.getByRole("button", { name: "Export PDF" })).toBeDisabled();
+
+  await enter("Markup", "12,5");
+  await tapOn("Export PDF");
+  expect(lastExport()).toContain(formatAmount(sellingPrice(totalNet, 12.5)));
+  expect(lastExport()).not.toMatch(/Blue Heron|Costing sheet/);
+
+  await tapOn("White-label", "switch");
+  await tapOn("Export PDF");
+  expect(lastExport()).toContain(formatAmount(totalNet));
+  expect(lastExport()).toMatch(/Blue Heron Journeys[^]*Costing sheet/);
+});
+
+test("a request is cancelled only once that is confirmed", async () => {
+  const { id } = await requestInReview(server, gold);
+  await renderApp(gold, ROUTES.RequestView, { rfqId: id });
+  await tapOn("Cancel request");
+  expect((await gold.get(`/rfqs/${id}`)).stage).toBe("review");
+  await tapOn("Yes, cancel it");
+  expect(await screen.findByText("Cancelled")).toBeVisible();
+  expect(screen.queryByText("Proposal due")).toBeNull();
+});
+
+test("a request that could not be drafted is taking longer than usual", async () => {
+  const { id } = await flaggedRequest(server, gold);
+  await renderApp(gold, ROUTES.RequestView, { rfqId: id });
+  expect(await screen.findByText(/Linh Trần has been told/)).toBeVisible();
+  expect(screen.getAllByText("Taking longer than usual")[0]).toBeVisible();
+});
+
+test("offline, the proposal stays readable and cannot be accepted", async () => {
+  const { totalNet } = await openProposal();
+  await screen.findByRole("button", { name: "Accept", disabled: false });
+  await stopServer();
+  await screen.findByRole("button", { name: "Accept", disabled: true });
+  expect(screen.getByText(formatAmount(totalNet))).toBeVisible();
+});
