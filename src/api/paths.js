@@ -12,7 +12,7 @@ const PATHS = {
   users: "/users",
   staff: "/staff",
   places: "/places",
-  catalogue: "/catalogue",
+  rates: "/rates",
   packages: "/packages",
   requests: "/rfqs",
   queue: "/ops/queue",

@@ -1,6 +1,7 @@
 // The one reader and writer of CSV, TSV and xlsx files.
+export { TABLE_FORMATS } from "../../../core/tableFormats.js";
 export { readDayColumn } from "./dayColumn.js";
 export { findTable, readTable } from "./headers.js";
 export { readNumberColumn } from "./numberColumn.js";
 export { readSheets } from "./sheets.js";
-export { TABLE_FORMATS, writeTableFile } from "./writing.js";
+export { writeTableFile } from "./writing.js";

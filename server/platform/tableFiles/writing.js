@@ -1,10 +1,5 @@
 const MAX_COLUMN_WIDTH = 50;
 
-export const TABLE_FORMATS = {
-  csv: "text/csv; charset=utf-8",
-  xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-};
-
 async function writeCsv([{ header, rows }]) {
   const { default: Papa } = await import("papaparse");
   // The byte order mark is what makes Excel read accents properly.
