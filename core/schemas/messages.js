@@ -10,4 +10,6 @@ export const messageSchema = z.object({
   toManager: z.boolean().optional(),
 });
 
+export const MANAGER_MENTION = "@manager";
+
 export const mentionsManager = (body) => /(^|[^\w.])@manager\b/i.test(body);

@@ -1,8 +1,9 @@
 import { EVENTS } from "../../core/events.js";
 import { mentionsManager } from "../../core/schemas/messages.js";
 import { newId } from "../platform/database.js";
+import { notFound } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
-import { isOps } from "../platform/scope.js";
+import { findInScope, isOps } from "../platform/scope.js";
 import { createOnce, transact } from "../platform/transact.js";
 import { clearUnread, findThread, MANAGER_READER } from "./threads.js";
 
@@ -83,11 +84,23 @@ export function postMessage(ctx, draft) {
   });
 }
 
-export async function sendMessage(ctx, viewer, { threadId, body, toManager, clientId }) {
+async function linkToRequest(ctx, viewer, thread, id) {
+  const { partnerId, title } = await findInScope(ctx, viewer, {
+    table: "rfqs",
+    id,
+    what: "request",
+  });
+  // A manager sees several partners' requests, and must not show one to another.
+  if (partnerId !== thread.partnerId) throw notFound("request");
+  return { kind: "request", id, label: title };
+}
+
+export async function sendMessage(ctx, viewer, { threadId, rfqId, body, toManager, clientId }) {
   const thread = await findThread(ctx, viewer, threadId);
+  const links = rfqId ? [await linkToRequest(ctx, viewer, thread, rfqId)] : [];
   const creation = { key: clientId, action: "message", input: { threadId, body } };
   const id = await createOnce(ctx, viewer, creation, (ctx, id) =>
-    postMessage(ctx, { id, threadId, sender: viewer, body, toManager, clientId }),
+    postMessage(ctx, { id, threadId, sender: viewer, body, toManager, links, clientId }),
   );
   const stored = ctx.db.selectFrom("messages").selectAll().where("id", "=", id);
   return presentMessage(await stored.executeTakeFirstOrThrow(), thread);

@@ -44,7 +44,11 @@ export const chatRoutes = [
 export const chatSocketEvents = [
   {
     event: EVENTS.messageSend,
-    body: messageSchema.extend({ threadId: idField, clientId: keyField.optional() }),
+    body: messageSchema.extend({
+      threadId: idField,
+      rfqId: idField.optional(),
+      clientId: keyField.optional(),
+    }),
     handle: (ctx, { viewer, body }) => sendMessage(ctx, viewer, body),
   },
 ];

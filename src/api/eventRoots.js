@@ -3,7 +3,8 @@ import KEYS from "./queryKeys";
 
 /** The key roots that each event from the server makes stale. */
 const EVENT_ROOTS = {
-  [EVENTS.messageNew]: [KEYS.threads, KEYS.messages, KEYS.overview],
+  // The message itself is added to its thread by `adoptMessage`.
+  [EVENTS.messageNew]: [KEYS.threads, KEYS.overview],
   [EVENTS.threadRead]: [KEYS.threads, KEYS.overview],
   [EVENTS.rfqStage]: [KEYS.requests, KEYS.overview],
   [EVENTS.rfqUpdate]: [KEYS.requests, KEYS.overview],

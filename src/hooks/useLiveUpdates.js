@@ -1,7 +1,9 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { onlineManager } from "@tanstack/react-query";
+import { EVENTS } from "@core/events";
 import EVENT_ROOTS from "@api/eventRoots";
+import { adoptMessage } from "@api/messageCache";
 import { refreshRoots } from "@api/queryCache";
 import KEYS from "@api/queryKeys";
 import { probeServer } from "@api/reachability";
@@ -44,6 +46,7 @@ export default function useLiveUpdates(token) {
     });
     const stops = [
       onlineManager.subscribe((online) => online && socket.wake()),
+      onSocketEvent(EVENTS.messageNew, adoptMessage),
       ...Object.entries(EVENT_ROOTS).map(([event, roots]) =>
         onSocketEvent(event, () => markStale(roots)),
       ),

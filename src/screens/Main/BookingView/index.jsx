@@ -3,6 +3,7 @@ import PageFrame from "@components/frames/PageFrame";
 import QueryView from "@components/QueryView";
 import SegmentBar from "@components/SegmentBar";
 import { useBooking } from "@hooks/useBookings";
+import { useUnreadThreads } from "@hooks/useThreads";
 import ChatPane from "./ChatPane";
 import DocumentsPane from "./DocumentsPane";
 import LivePane from "./LivePane";
@@ -25,11 +26,13 @@ const BookingView = ({ route, navigation }) => {
   const query = useBooking(bookingId);
   const booking = query.error?.status === 404 ? undefined : query.data;
   const Pane = PANES[pane];
+  const unread = useUnreadThreads().find((thread) => thread.bookingId === bookingId)?.unread;
 
   const showPane = (chosen) => navigation.setParams({ pane: chosen });
   const options = Object.keys(PANES).map((value) => ({
     value,
     label: t(`bookings.pane.${value}`),
+    count: value === "chat" ? unread : undefined,
   }));
 
   return (
