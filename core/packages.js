@@ -1,4 +1,8 @@
 import { addDays, formatDayRange } from "./days.js";
+import { foldText } from "./text.js";
+
+/** "Hội An", "hoi an" and "Hoian" are one city. */
+export const cityKeyOf = (name) => foldText(name).replace(/[\s-]+/g, "");
 
 export const closedPeriodOn = (closedDates, day) =>
   closedDates.find(({ from, to }) => from <= day && day <= to);

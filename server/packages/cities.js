@@ -1,7 +1,22 @@
-import { foldText } from "../../core/text.js";
+import { cityKeyOf } from "../../core/packages.js";
+import { loadCatalogue } from "../catalogue/index.js";
 
-/** "Hội An", "hoi an" and "Hoian" are one city. */
-export const cityKeyOf = (name) => foldText(name).replace(/[\s-]+/g, "");
+/** The catalogue's name for the place that is meant, such as by "HCMC" or "Sài Gòn", if any. */
+export async function findPlaceName(ctx, typed) {
+  const { places } = await loadCatalogue(ctx);
+  const key = cityKeyOf(typed);
+  return places.find(({ name, localName, aliases }) =>
+    [name, localName, ...aliases].some((known) => known && cityKeyOf(known) === key),
+  )?.name;
+}
+
+/** For `.where(…)` on packages. */
+export const visiting = (city) => (eb) =>
+  eb(
+    "id",
+    "in",
+    eb.selectFrom("packageCities").select("packageId").where("cityKey", "=", cityKeyOf(city)),
+  );
 
 export async function replaceCities(ctx, packageId, cities) {
   await ctx.db.deleteFrom("packageCities").where("packageId", "=", packageId).execute();

@@ -1,12 +1,12 @@
 import { EVENTS } from "../../core/events.js";
 import { amountToCents } from "../../core/money.js";
-import { numberDays } from "../../core/packages.js";
+import { cityKeyOf, numberDays } from "../../core/packages.js";
 import { MAX_COVER_MB, MAX_PACKAGE_TITLE } from "../../core/schemas/package.js";
 import { foldText } from "../../core/text.js";
 import { conflict, invalidField, notFound } from "../platform/errors.js";
 import { deleteFile, IMAGE_TYPES, loadFile, storeFile } from "../platform/files.js";
 import { createOnce, transact } from "../platform/transact.js";
-import { cityKeyOf, replaceCities } from "./cities.js";
+import { replaceCities } from "./cities.js";
 import { findPackageRow, getPackage } from "./reading.js";
 
 const COPY_MARK = " (copy)";

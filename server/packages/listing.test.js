@@ -54,7 +54,16 @@ test("search needs no accents, and treats wildcards as text", async () => {
     assert.deepEqual(await list({ search }), visiting("Hoi An"));
   }
   assert.deepEqual(await list({ search: "halong" }), visiting("Ha Long Bay"));
+  const [found, ...others] = await list({ search: "HUẾ lanterns" });
+  assert.deepEqual([found.title, others], ["Hoi An lanterns and imperial Hue", []]);
   assert.deepEqual(await list({ search: "%" }), []);
+});
+
+test("a place is found by its other names, and every sample city is in the catalogue", async () => {
+  assert.deepEqual(await list({ search: "HCMC" }), visiting("Ho Chi Minh City"));
+  assert.deepEqual(await list({ city: "Sài Gòn" }), visiting("Ho Chi Minh City"));
+  const places = (await gold.get("/places")).items.map(({ name }) => name);
+  for (const city of all.flatMap(({ cities }) => cities)) assert.ok(places.includes(city), city);
 });
 
 test("every order holds across pages, with no package missed or repeated", async () => {

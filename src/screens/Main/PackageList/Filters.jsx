@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Rail from "@components/Rail";
 import { PACKAGE_KINDS, PACKAGE_SORTS } from "@core/schemas/package";
 import { usePackageCities } from "@hooks/usePackages";
-import usePlaceNames from "@hooks/usePlaceNames";
+import usePlaces from "@hooks/usePlaces";
 import FilterChip from "./FilterChip";
 
 export const LENGTHS = {
@@ -14,7 +14,7 @@ export const LENGTHS = {
 
 const Filters = ({ chosen, onChange }) => {
   const { t } = useTranslation();
-  const localName = usePlaceNames();
+  const { places } = usePlaces();
   const cities = usePackageCities();
   const [, ...sorts] = PACKAGE_SORTS;
 
@@ -23,7 +23,7 @@ const Filters = ({ chosen, onChange }) => {
       value: name,
       label: name,
       detail: t("packages.cityCount", { count: packages }),
-      keywords: [localName(name)],
+      keywords: places.find((place) => place.name === name)?.aliases,
     })),
     length: Object.keys(LENGTHS).map((value) => ({ value, label: t(`packages.length.${value}`) })),
     kind: PACKAGE_KINDS.map((value) => ({ value, label: t(`packages.kind.${value}`) })),

@@ -23,6 +23,11 @@ const PackageList = ({ navigation }) => {
   const query = usePackageList({ ...filters, ...LENGTHS[length], search });
   const isNarrowed = Boolean(search || length || filters.city || filters.kind);
 
+  // Once the results of a new search arrive, the list starts again from the top.
+  const wanted = JSON.stringify([chosen, search]);
+  const [shown, setShown] = useState(wanted);
+  if (shown !== wanted && !query.isPlaceholderData) setShown(wanted);
+
   const clear = () => {
     setTyped("");
     setChosen({});
@@ -58,8 +63,7 @@ const PackageList = ({ navigation }) => {
       }
     >
       <PagedList
-        // A new order or filter starts from the top.
-        key={JSON.stringify([chosen, search])}
+        key={shown}
         query={query}
         numColumns={2}
         empty={empty}

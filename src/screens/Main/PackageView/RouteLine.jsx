@@ -3,15 +3,21 @@ import { useTranslation } from "react-i18next";
 import colors from "@assets/colors";
 import AppText from "@components/AppText";
 import Rail from "@components/Rail";
+import { cityKeyOf } from "@core/packages";
 import useFit from "@hooks/useFit";
-import usePlaceNames from "@hooks/usePlaceNames";
+import usePlaces from "@hooks/usePlaces";
 
 const NARROWEST_STOP = 96;
+
+/** "Hội An" helps a foreign agent, but a local name that is another word altogether does not. */
+const withAccents = (name, places) =>
+  places.find(({ localName }) => localName && cityKeyOf(localName) === cityKeyOf(name))
+    ?.localName ?? name;
 
 /** The stays as stops on a line. A long route scrolls sideways. */
 const RouteLine = ({ route }) => {
   const { t } = useTranslation();
-  const localName = usePlaceNames();
+  const { places } = usePlaces();
   const minWidth = Math.max(NARROWEST_STOP, useFit().contentWidth / route.length);
 
   return (
@@ -23,7 +29,7 @@ const RouteLine = ({ route }) => {
             {index < route.length - 1 && <View style={styles.line} />}
           </View>
           <AppText variant="strong" style={styles.place}>
-            {localName(place)}
+            {withAccents(place, places)}
           </AppText>
           <AppText variant="meta" tone="slate">
             {t("packages.nights", { count: nights })}
