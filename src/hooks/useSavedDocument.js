@@ -1,6 +1,10 @@
 import { useEffect, useMemo, useState } from "react";
+import { unreachable } from "@api/http";
 import { isFileSaved, openSavedFile, saveFile, shareSavedFile } from "@device/savedFiles";
 import useAction from "./useAction";
+
+const download = (file) =>
+  saveFile(file).catch((error) => Promise.reject(error.status ? error : unreachable()));
 
 /** Opening or sharing downloads the document first, once; after that neither needs the server. */
 export default function useSavedDocument({ id, name, mimeType, fileUrl }) {
@@ -15,7 +19,7 @@ export default function useSavedDocument({ id, name, mimeType, fileUrl }) {
   }, [file]);
 
   const { run, busy } = useAction(async (show) => {
-    if (!(await isFileSaved(file))) await saveFile(file);
+    if (!(await isFileSaved(file))) await download(file);
     setSaved(true);
     await show(file);
   });

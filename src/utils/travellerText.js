@@ -21,7 +21,7 @@ export const roomOptions = () => ROOM_TYPES.map((value) => ({ value, label: room
 export const describeOrigin = ({ nationality, dob }) =>
   [countryName(nationality), dob && formatDay(dob)].filter(Boolean).join(" · ");
 
-/** "2 in single rooms · 8 in twin rooms" */
+/** "2 in singles · 8 in twins" */
 export const describeRooms = (travellers) =>
   ROOM_TYPES.map((roomType) => [
     roomType,

@@ -18,6 +18,7 @@ export function matchRepeats(manifest, travellers) {
   manifest.forEach((person) => remember(person));
 
   return travellers.map((traveller) => {
+    if (!traveller.fullName) return { verdict: "new" };
     const key = nameKey(traveller.fullName);
     const holder = byPassport.get(traveller.passportNo);
     if (holder && holder.key !== key) return { verdict: "clash", listed: holder.person };

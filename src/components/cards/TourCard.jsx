@@ -39,11 +39,12 @@ const TourCard = ({ item, onPress }) => {
           {item.partnerName ? (
             <IconLine icon={Building2} text={item.partnerName} numberOfLines={1} />
           ) : null}
-          <IconLine icon={Users} text={item.leadName} numberOfLines={1} />
           <IconLine
-            icon={CalendarDays}
-            text={`${formatDayRange(item.startDate, item.endDate)} · ${t("common.pax", { count: item.pax })}`}
+            icon={Users}
+            text={`${t("common.pax", { count: item.pax })} · ${item.leadName}`}
+            numberOfLines={1}
           />
+          <IconLine icon={CalendarDays} text={formatDayRange(item.startDate, item.endDate)} />
         </View>
       </View>
       {item.status === "live" && item.liveNote ? (

@@ -4,7 +4,6 @@ import { describeOrigin, roomName } from "@utils/travellerText";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import Card from "../Card";
-import StatusChip from "../StatusChip";
 
 /** `children` go under the details. */
 const TravellerRow = ({ traveller, onPress, children }) => {
@@ -15,7 +14,16 @@ const TravellerRow = ({ traveller, onPress, children }) => {
     <Card flat onPress={onPress} style={styles.row}>
       <Avatar name={fullName || "?"} />
       <View style={styles.words}>
-        <AppText variant="strong">{fullName}</AppText>
+        <View style={styles.top}>
+          <AppText variant="strong" style={styles.words}>
+            {fullName}
+          </AppText>
+          {roomType ? (
+            <AppText variant="tag" tone="slate">
+              {roomName(roomType)}
+            </AppText>
+          ) : null}
+        </View>
         <AppText variant="meta" tone="slate">
           {describeOrigin(traveller)}
         </AppText>
@@ -26,7 +34,6 @@ const TravellerRow = ({ traveller, onPress, children }) => {
         </AppText>
         {children}
       </View>
-      <View>{roomType ? <StatusChip kind="quiet" title={roomName(roomType)} /> : null}</View>
     </Card>
   );
 };
@@ -35,5 +42,6 @@ export default TravellerRow;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
+  top: { flexDirection: "row", alignItems: "baseline", gap: 8 },
   words: { flex: 1 },
 });

@@ -6,9 +6,18 @@ import PageColumn from "./PageColumn";
 
 /**
  * `pinned` stays under the title and `footer` at the bottom. Turn `scroll` off for a list or a
- * conversation, which then fills the page and brings its own gutters.
+ * conversation, which then fills the page and brings its own gutters. A new `scrollKey` starts
+ * again from the top.
  */
-const PageFrame = ({ pinned, footer, scroll = true, onRefresh, children, ...titleBar }) => {
+const PageFrame = ({
+  pinned,
+  footer,
+  scroll = true,
+  scrollKey,
+  onRefresh,
+  children,
+  ...titleBar
+}) => {
   const pull = usePullToRefresh(onRefresh);
 
   return (
@@ -17,6 +26,7 @@ const PageFrame = ({ pinned, footer, scroll = true, onRefresh, children, ...titl
       {pinned ? <PageColumn style={styles.pinned}>{pinned}</PageColumn> : null}
       {scroll ? (
         <ScrollView
+          key={scrollKey}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...pull} />}

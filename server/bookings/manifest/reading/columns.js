@@ -97,6 +97,7 @@ function columnsOf(headings) {
 /**
  * The row, in any sheet, that names the most of what a manifest needs. Gives its `columns` and
  * `headings` and the `rows` under it, with every cell as text; undefined if no row names a name.
+ * `rival` is another sheet whose headings fit as well.
  */
 export function findList(sheets) {
   let best;
@@ -105,8 +106,11 @@ export function findList(sheets) {
       const headings = asText(row).cells;
       const columns = columnsOf(headings);
       const score = Object.values(columns).filter((indexes) => indexes.length > 0).length;
-      if (columns.name.length === 0 || score <= (best?.score ?? 0)) return;
-      best = { score, columns, headings, rows: sheet.rows.slice(index + 1) };
+      if (columns.name.length === 0) return;
+      const rows = sheet.rows.slice(index + 1);
+      if (score > (best?.score ?? 0)) best = { score, columns, headings, rows, sheet: sheet.name };
+      else if (score === best.score && sheet.name !== best.sheet && rows.length > 0)
+        best.rival = sheet.name;
     });
   }
   return best && { ...best, rows: best.rows.map(asText) };

@@ -30,7 +30,7 @@ const ALSO_KNOWN_AS = {
 
 const lettersOf = (text) =>
   text
-    .normalize("NFC")
+    .normalize("NFKC")
     .toLowerCase()
     .replace(/[^\p{L}\p{M}]/gu, "");
 

@@ -13,7 +13,7 @@ const SCIENTIFIC = /^\d([.,]\d+)?e[+]\d+$|^\d[.,]\d+e\d+$/i;
 const GROUPED_DIGITS = /^\d{1,3}([,.'’]\d{3})+$/;
 const LOST_LETTERS = /[?\ufffd]/;
 const TOTAL = anyOf(
-  "total*, subtotal, sum, summe, gesamt*, totaal, tổng cộng, tổng số, 合计, 合計",
+  "total, totals, totale, totalt, subtotal, summe, gesamt*, totaal, tổng cộng, tổng số, 合计, 合計",
 );
 
 /** The text in the first of these columns that has any. */
@@ -29,7 +29,7 @@ function isPerson({ cells }, { columns, headings }) {
   const details = [columns.dob, columns.passportNo].map((indexes) => textIn(cells, indexes));
   if (details.some((text) => /\d.*\d.*\d.*\d.*\d/.test(text))) return true;
   const isNote = cells.filter(Boolean).length === 1 && /[\d:*#]/.test(name);
-  return Boolean(name) && !isNote && !TOTAL.test(wordsOf(cells.find(Boolean)));
+  return Boolean(name) && !isNote && !TOTAL.test(wordsOf(`${cells.find(Boolean)} ${name}`));
 }
 
 function readPassport(text, fault) {
@@ -56,6 +56,12 @@ export function readManifest(sheets, { today, dateOrder }) {
     throw invalidField(
       "file",
       'No column of names was found. Head the columns, such as "Name", "Passport", "Nationality", "Date of birth" and "Room".',
+    );
+  }
+  if (list.rival) {
+    throw invalidField(
+      "file",
+      `The sheets "${list.sheet}" and "${list.rival}" both hold a list. Put everyone on one sheet, or save each as its own file.`,
     );
   }
   if (list.rows.length > MAX_ROWS) {

@@ -2,7 +2,7 @@ import { foldText } from "../../../../core/text.js";
 
 /** "D.O.B." gives "dob", "roomType" gives "room type" and "Reisepass-Nr." gives "reisepass nr". */
 export const wordsOf = (text) =>
-  foldText(text.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " "))
+  foldText(text.normalize("NFKC").replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " "))
     .replace(/(?<=(?:^|[^\p{L}])\p{L})\.(?=\p{L}(?!\p{L}))/gu, "")
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
     .trim();

@@ -4,10 +4,12 @@ import iso from "i18n-iso-countries/index.js";
 import { countryName, readCountry } from "./countries.js";
 import { readManifest } from "./index.js";
 
-/** Reads lines whose cells are parted by |. */
+/** Rows from lines whose cells are parted by |. */
+const numbered = (lines) =>
+  lines.map((line, index) => ({ number: index + 1, cells: line.split("|") }));
+
 function read(...lines) {
-  const rows = lines.map((line, index) => ({ number: index + 1, cells: line.split("|") }));
-  const { entries, ...rest } = readManifest([{ rows }], { today: "2027-01-06" });
+  const { entries, ...rest } = readManifest([{ rows: numbered(lines) }], { today: "2027-01-06" });
   return { travellers: entries.map(({ traveller }) => traveller), ...rest };
 }
 
@@ -111,4 +113,19 @@ test("a country is not guessed from a look-alike or from two", () => {
   assert.deepEqual(["MY", "Mỹ", "AO", "Áo"].map(readCountry), ["MY", "US", "AO", "AT"]);
   for (const text of ["British/Irish", "Atlantis", "123"])
     assert.equal(readCountry(text), undefined);
+});
+
+test("a workbook's list is found on any sheet, but two lists are not chosen between", () => {
+  const sheet = (name, ...lines) => ({ name, rows: numbered(lines) });
+  const coach = (name) => sheet(name, "Name|Room", "Eva Lind|Single");
+  const options = { today: "2027-01-06" };
+  assert.equal(
+    readManifest([sheet("Notes", "Name", "Spring tour"), coach("Coach 1")], options).entries[0]
+      .traveller.fullName,
+    "Eva Lind",
+  );
+  assert.throws(
+    () => readManifest([coach("Coach 1"), coach("Coach 2")], options),
+    /"Coach 1" and "Coach 2"/,
+  );
 });

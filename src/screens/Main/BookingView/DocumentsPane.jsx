@@ -45,6 +45,17 @@ const DocumentCard = ({ document }) => {
       <View style={styles.row}>
         <IconDisc icon={ICONS[kind]} size={44} fill="mist" />
         <RowWords variant="heading" title={title} detail={facts.filter(Boolean).join(" · ")} />
+        {isOps && (
+          <ConfirmButton
+            button={{ ...named(t("bookings.remove")), kind: "link", style: null }}
+            title={t("bookings.removeNamed", { name: title })}
+            text={t("bookings.documents.removeText")}
+            confirmTitle={t("bookings.remove")}
+            danger
+            action={removal}
+            input={id}
+          />
+        )}
       </View>
       {saved && <IconLine icon={CircleCheck} tone="good" text={t("bookings.documents.saved")} />}
       <View style={[styles.row, styles.buttons]}>
@@ -63,17 +74,6 @@ const DocumentCard = ({ document }) => {
           needsServer={!saved}
           onPress={share}
         />
-        {isOps && (
-          <ConfirmButton
-            button={{ ...named(t("bookings.remove")), kind: "link" }}
-            title={t("bookings.removeNamed", { name: title })}
-            text={t("bookings.documents.removeText")}
-            confirmTitle={t("bookings.remove")}
-            danger
-            action={removal}
-            input={id}
-          />
-        )}
       </View>
     </Card>
   );

@@ -74,19 +74,21 @@ const OverviewPane = ({ booking }) => {
           {isOps && isBookingOpen(status) && <ChangePax booking={booking} />}
         </Card>
       </Section>
-      <FoldPanel title={t("bookings.dayPlan")} detail={length}>
-        <DayPlan days={booking.dayPlan} />
-      </FoldPanel>
-      {["inclusions", "exclusions"]
-        .filter((list) => booking[list].length > 0)
-        .map((list) => (
-          <FoldPanel key={list} title={t(`bookings.list.${list}`)}>
-            {booking[list].map((line, index) => (
-              <AppText key={index}>{line}</AppText>
-            ))}
-          </FoldPanel>
-        ))}
-      <BookingHistory booking={booking} />
+      <View>
+        <FoldPanel title={t("bookings.dayPlan")} detail={length}>
+          <DayPlan days={booking.dayPlan} />
+        </FoldPanel>
+        {["inclusions", "exclusions"]
+          .filter((list) => booking[list].length > 0)
+          .map((list) => (
+            <FoldPanel key={list} title={t(`bookings.list.${list}`)}>
+              {booking[list].map((line, index) => (
+                <AppText key={index}>{line}</AppText>
+              ))}
+            </FoldPanel>
+          ))}
+        <BookingHistory booking={booking} />
+      </View>
       {rfqId && !isOps && (
         <MenuRow
           title={t("bookings.openProposal")}
@@ -113,5 +115,5 @@ const OverviewPane = ({ booking }) => {
 export default OverviewPane;
 
 const styles = StyleSheet.create({
-  cover: { height: 110, marginBottom: 4, borderRadius: radii.row },
+  cover: { aspectRatio: 2.3, marginBottom: 4, borderRadius: radii.row },
 });

@@ -41,6 +41,7 @@ const BookingView = ({ route, navigation }) => {
       subtitle={booking && `${booking.reference} · ${booking.leadName}`}
       pinned={booking && <SegmentBar options={options} value={pane} onChange={showPane} />}
       scroll={!booking || !SCROLLS_ITSELF.includes(pane)}
+      scrollKey={pane}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

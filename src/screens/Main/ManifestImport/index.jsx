@@ -53,11 +53,10 @@ const ManifestImport = ({ route, navigation }) => {
     traveller: travellers[index],
   }));
   const countOf = (verdict) => outcomes.filter((outcome) => outcome.verdict === verdict).length;
-  const counts = {
-    added: countOf("new"),
-    updated: countOf("update"),
-    unchanged: countOf("repeat"),
-  };
+  const summary = ["new", "update", "repeat"]
+    .filter(countOf)
+    .map((verdict) => t(`bookings.import.count.${verdict}`, { count: countOf(verdict) }))
+    .join(", ");
   const isClear = query.isSuccess && questions.length === 0;
   const refusal = query.error?.status >= 400 && query.error.status < 500 ? query.error : null;
 
@@ -87,13 +86,7 @@ const ManifestImport = ({ route, navigation }) => {
         onAnswer={setAnswers}
         threadId={booking?.threadId}
       />
-      {isClear && (
-        <Notice
-          kind="good"
-          title={t("bookings.import.summary", counts)}
-          text={t("bookings.import.check")}
-        />
-      )}
+      {isClear && <Notice kind="good" title={summary} text={t("bookings.import.check")} />}
       {skippedRows.length > 0 && (
         <AppText variant="meta" tone="slate">
           {t("bookings.import.skipped", {
@@ -113,7 +106,7 @@ const ManifestImport = ({ route, navigation }) => {
       footer={
         <SubmitBar
           title={t("bookings.import.confirm")}
-          disabled={!isClear || query.isPlaceholderData || counts.added + counts.updated === 0}
+          disabled={!isClear || query.isPlaceholderData || countOf("repeat") === rows.length}
           busy={importing.busy}
           onPress={() => importing.run({ file, ...answers }, { onSuccess: finish })}
         />
