@@ -71,6 +71,7 @@ export const CATALOGUE_TABLES = {
     columns: [
       required("name", "Name", "text", "Without accents"),
       optional("localName", "Local name", "text", "With accents"),
+      optional("takesThe", 'Takes "the"', "yesNo", 'In a sentence, as in "the Highlands"'),
       optional("aliases", "Aliases", "list", "Other names that clients write"),
       required("region", "Region", "text", "Coaches and guides are hired afresh in each"),
       required(
@@ -130,7 +131,13 @@ export const CATALOGUE_TABLES = {
       name,
       place,
       required("text", "Program text", "text", "A full sentence, printed as it is"),
-      required("rank", "Rank", "choice", "1 is a must, 3 fills a long stay", oneOf([1, 2, 3])),
+      required(
+        "rank",
+        "Rank",
+        "choice",
+        "1 is a must, and the first 1 leads; 3 fills a long stay",
+        oneOf([1, 2, 3]),
+      ),
       required("hours", "Hours", "number", "With any long ride to it and back", range(0.25, 10)),
       optional("opens", "Earliest start", "time", "From 17:00, it is an evening activity"),
       optional("closes", "Latest end", "time", "Empty means by dusk"),

@@ -113,7 +113,7 @@ function routeOf(trip, days) {
   return stays;
 }
 
-function textFindings(plan, hand, days) {
+function textFindings(trip, plan, hand, days) {
   const found = days.map(({ items, byHand }, index) => {
     const written = hand.days[index + 1];
     if (items.length === 0) return blocking("This day has no text yet.", { index });
@@ -123,7 +123,11 @@ function textFindings(plan, hand, days) {
     const stale = written.contents !== fingerprintOf(plan.days[index]).contents;
     return stale && warning("This day changed after its text was written by hand.", { index });
   });
-  return found.filter(Boolean).map((finding) => ({ rule: "text", ...finding }));
+  const outdated =
+    hand.writtenFor &&
+    hand.writtenFor !== writeProgram(trip, plan).title &&
+    warning("The tour changed after its title or introduction was written by hand.");
+  return [...found, outdated].filter(Boolean).map((finding) => ({ rule: "text", ...finding }));
 }
 
 /** The draft as far as the itinerary stage takes it. */
@@ -168,6 +172,6 @@ export function compose(trip, plan, hand) {
     inclusions,
     exclusions,
     wishes,
-    findings: mostSeriousFirst([...findings, ...textFindings(plan, hand, draft.days)]),
+    findings: mostSeriousFirst([...findings, ...textFindings(trip, plan, hand, draft.days)]),
   };
 }

@@ -2,6 +2,7 @@
 import { reroute } from "../planner/plan.js";
 import { DraftRefusal } from "../planner/refusal.js";
 import { activityOptions, isSwappable, lodgingOptions, withoutActivity } from "../planner/swaps.js";
+import { writeProgram } from "../planner/text/programText.js";
 import { fingerprintOf } from "./compose.js";
 
 const MOST_ADDED_LINES = 200;
@@ -122,7 +123,8 @@ export const EDITS = {
     return { hand: { ...draft.hand, days: { ...draft.hand.days, [day]: written } } };
   },
 
-  editProgram(trip, { hand }, text) {
-    return { hand: { ...hand, program: { ...hand.program, ...given(text) } } };
+  editProgram(trip, { hand, plan }, text) {
+    const program = { ...hand.program, ...given(text) };
+    return { hand: { ...hand, program, writtenFor: writeProgram(trip, plan).title } };
   },
 };

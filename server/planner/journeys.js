@@ -11,10 +11,12 @@ const CHANGE_BOTHER = 20;
 const TIRING_DRIVE = 5 * HOUR;
 
 const BY_COACH = ["road", "transfer"];
-export const isByCoach = (leg) => BY_COACH.includes(leg.mode);
+const isByCoach = (leg) => BY_COACH.includes(leg.mode);
 
 export const stopMinutes = (limits, pax) =>
   pax > limits.largeGroupPax ? limits.largeGroupStopMinutes : 0;
+
+const movingTime = (legs) => sum(legs, (leg) => leg.moving);
 
 const transferAt = (place) => ({
   mode: "transfer",
@@ -68,6 +70,8 @@ export function journeysFor(atlas, { pax, dates }) {
     );
   const byAir = [...flights.map((flight) => [flight]), ...connections];
 
+  const pairKey = (from, to) => from.index * atlas.places.length + to.index;
+
   function timed(legs) {
     const timedLegs = legs.map(({ mode, from, to, moving }, index) => {
       const next = legs[index + 1];
@@ -78,10 +82,10 @@ export function journeysFor(atlas, { pax, dates }) {
         mode === "flight"
           ? limits.domesticCheckInMinutes + landing
           : breaks * (REST_STOP_MINUTES + stopMinutes(limits, pax));
-      return { mode, from, to, moving, breaks, minutes: moving + waiting };
+      return { mode, from, to, moving, breaks, minutes: Math.ceil((moving + waiting) / 5) * 5 };
     });
     const minutes = sum(timedLegs, (leg) => leg.minutes);
-    const driving = sum(legs.filter(isByCoach), (leg) => leg.moving);
+    const driving = movingTime(legs.filter(isByCoach));
     const flightCount = legs.filter(({ mode }) => mode === "flight").length;
     const effort =
       minutes +
@@ -91,32 +95,36 @@ export function journeysFor(atlas, { pax, dates }) {
     return { legs: timedLegs, minutes, driving, flights: flightCount, effort };
   }
 
-  const withinReach = (legs) =>
-    legs && sum(legs, (leg) => leg.moving) <= limits.maxDriveHours * HOUR;
-  const groundLegs = remembered(
-    (from, to) => {
-      const legs = from === to ? [transferAt(from)] : overland(from, to);
-      return withinReach(legs) ? legs : null;
-    },
-    (from, to) => from.index * atlas.places.length + to.index,
+  const withinReach = (legs) => legs && movingTime(legs) <= limits.maxDriveHours * HOUR;
+  const groundLegs = remembered((from, to) => {
+    const legs = from === to ? [transferAt(from)] : overland(from, to);
+    return withinReach(legs) ? legs : null;
+  }, pairKey);
+
+  const longestMoving = minutesOf(limits.maxDayHours) - limits.domesticCheckInMinutes - HOUR;
+  const flightsFrom = remembered((from) =>
+    byAir.flatMap((air) => {
+      const before = groundLegs(from, atlas.place(air[0].from));
+      const legs = before && [...before, ...air];
+      const moving = legs && movingTime(legs) + (air.length - 1) * limits.domesticCheckInMinutes;
+      return legs && moving < longestMoving
+        ? [{ legs, moving, lands: atlas.place(air.at(-1).to) }]
+        : [];
+    }),
   );
 
-  const bestLegs = remembered(
-    (from, to) => {
-      if (from === to) return [];
-      const flown = byAir.flatMap((air) => {
-        const before = groundLegs(from, atlas.place(air[0].from));
-        const after = before && groundLegs(atlas.place(air.at(-1).to), to);
-        return after ? [[...before, ...air, ...after]] : [];
-      });
-      const ways = [groundLegs(from, to), ...flown]
-        .filter(Boolean)
-        .map((legs) => ({ legs, journey: timed(legs) }))
-        .filter(({ journey }) => journey.driving <= limits.maxDriveHours * HOUR);
-      return sortBy(ways, ({ journey }) => journey.effort)[0]?.legs;
-    },
-    (from, to) => from.index * atlas.places.length + to.index,
-  );
+  const bestLegs = remembered((from, to) => {
+    if (from === to) return [];
+    const flown = flightsFrom(from).flatMap(({ legs, lands, moving }) => {
+      const after = groundLegs(lands, to);
+      return after && moving + movingTime(after) <= longestMoving ? [[...legs, ...after]] : [];
+    });
+    const ways = [groundLegs(from, to), ...flown]
+      .filter(Boolean)
+      .map((legs) => ({ legs, journey: timed(legs) }))
+      .filter(({ journey }) => journey.driving <= limits.maxDriveHours * HOUR);
+    return sortBy(ways, ({ journey }) => journey.effort)[0]?.legs;
+  }, pairKey);
 
   /** An end that is at the airport needs no transfer to it, and a tour's only place needs one. */
   const between = remembered(
@@ -128,7 +136,7 @@ export function journeysFor(atlas, { pax, dates }) {
       const last = toAirport && legs.at(-1).mode === "transfer" ? -1 : undefined;
       return timed(legs.slice(first, last));
     },
-    (from, to, ends) => `${from.index} ${to.index} ${!ends?.fromAirport} ${!ends?.toAirport}`,
+    (from, to, ends) => pairKey(from, to) * 4 + !ends?.fromAirport * 2 + !ends?.toAirport,
   );
 
   function excursion(from, to) {

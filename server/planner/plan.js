@@ -76,12 +76,11 @@ function explainOmitted(trip, missing) {
       const longest = minutesOf(limits.maxDayHours) / 60;
       return `No route was found that takes it in with under ${longest} hours of travel a day; ${has}.`;
     }
-    if (needed <= dates.length)
-      return `It does not fit around the dates set for the events; ${has}.`;
+    if (needed <= dates.length) return `It could not be fitted around the other wishes; ${has}.`;
     const count = feasible.wanted.length;
     const subject = count === 1 ? "It needs" : `All ${count} places need`;
     const more = plural(needed - dates.length, "more day");
-    return `${subject} at least ${needed} days, and ${has}. It can be included with ${more}.`;
+    return `${subject} ${needed} days, and ${has}. It can be included with ${more}.`;
   };
   return missing.map((place) => ({ place: place.name, reason: reasonFor(place) }));
 }

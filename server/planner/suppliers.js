@@ -34,6 +34,8 @@ export function hotelsFor(trip, place, date, preferred) {
     tierDistance(trip.tierAt(place)),
     (hotel) => !hasRateOn(hotel, date),
     (hotel) => -Math.min(roomsIn(hotel), rooms),
+    // An incentive is a reward, so it gets the best of its tier.
+    (hotel) => (trip.wishes.programType === "incentive" ? -Number(hotel.rate) : 0),
   );
   return ranked.filter((_, index) => roomsInAll(ranked.slice(0, index)) < rooms);
 }
@@ -119,8 +121,10 @@ export function assignSuppliers(trip, timedDays, preferred = {}) {
     }
     if (slot.kind !== "meal" || (slot.table && slot.table !== "hotels")) return slot;
     const restaurant = !slot.table && firstFree(restaurantsFor(trip, slot, day.date));
-    const entry = restaurant || hotelAt(trip, days, day, slot);
-    const table = restaurant ? "restaurants" : "hotels";
+    const hotel = hotelAt(trip, days, day, slot);
+    const outclassed = slot.meals[0] === "dinner" && hotel?.tier - restaurant?.tier > 1;
+    const entry = (!outclassed && restaurant) || hotel;
+    const table = entry === hotel ? "hotels" : "restaurants";
     return entry ? { ...slot, table, name: entry.name, diets: dietsOf(trip) } : ownAccount(slot);
   }
 

@@ -1,3 +1,5 @@
+import { remembered } from "./lists.js";
+
 export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
 export const listOf = (items, last = "and") =>
@@ -28,5 +30,6 @@ export function eventName(kind, days) {
 export const dietName = (kind) =>
   ({ glutenFree: "gluten-free", allergy: "allergy-safe" })[kind] ?? kind;
 
-export const languageName = (code = "en") =>
-  new Intl.DisplayNames("en", { type: "language" }).of(code);
+const languages = new Intl.DisplayNames("en", { type: "language" });
+
+export const languageName = remembered((code) => languages.of(code));

@@ -100,7 +100,8 @@ export function usualDayPrice(limits, { hotelTier, pax }) {
 }
 
 function priceBand({ trip, priced }) {
-  if (trip.nights < 2) return false;
+  // Events take the place of ordinary meals and visits, so no usual price applies.
+  if (trip.nights < 2 || trip.events.length > 0) return false;
   const { low, high } = usualDayPrice(trip.limits, trip.brief);
   const dayPrice = Math.round(dayPriceOf(priced, trip.dates.length));
   return (

@@ -3,7 +3,7 @@ import { at, clamp, DUSK, HOUR, lengthOf, minutesOf } from "../clock.js";
 import { sortBy, sum } from "../lists.js";
 import { cruisesFor } from "../suppliers.js";
 import { travelOf } from "./outline.js";
-import { LUNCH, openSights, sightLog } from "./sightseeing.js";
+import { isSignature, LUNCH, openSights, sightLog } from "./sightseeing.js";
 import { timetable } from "./timetable.js";
 
 const USUAL_START = at("08:30");
@@ -15,7 +15,6 @@ const HALF_DAY = 3.5 * HOUR;
 const SIGHTSEEING = { relaxed: 4.5 * HOUR, standard: 6 * HOUR, packed: 7.5 * HOUR };
 const COMFORTABLE_DAY = { relaxed: 8 * HOUR, standard: 9.5 * HOUR, packed: 10 * HOUR };
 const DAYS_BETWEEN_RESTS = 3;
-const EXCURSIONS_A_DAY = 2;
 
 const toQuarter = (minutes) => Math.floor(minutes / 15) * 15;
 const sessionsOf = (outline) => outline.events.filter(({ kind }) => kind !== "gala");
@@ -37,11 +36,10 @@ function startOf({ outline, travel, ship, landing }) {
   return clamp(toQuarter(aim), EARLY_START, USUAL_START);
 }
 
-function sail({ trip, log, day, outline }, until, meals) {
-  const place =
-    outline.from === outline.to || !meals.includes("breakfast") ? outline.to : outline.from;
-  const room = until > DUSK ? EXCURSIONS_A_DAY + (meals.includes("breakfast") ? 1 : 0) : 1;
+function sail({ trip, log, day, outline }, place, until, meals) {
+  const room = Math.ceil((Math.min(until, DUSK) - day.now) / HALF_DAY);
   const excursions = openSights(trip, log.aboard(place), outline.date)
+    .filter(({ opens, closes, minutes }) => opens + minutes <= until && day.now + minutes <= closes)
     .slice(0, room)
     .map(({ sight }) => sight);
   excursions.forEach(log.mark);
@@ -71,7 +69,10 @@ function lastMorning({ trip, day, outline, travel, pace, fullDaysAhead }) {
   const last = outline.overnight === null;
   const spare = COMFORTABLE_DAY[pace] - travel.load;
   const unhurried = travel.load <= HALF_DAY && fullDaysAhead > 0 && pace !== "relaxed";
-  const only = ({ sight }) => sight.rank <= (unhurried ? 2 : 1);
+  const signature = ({ sight }) => isSignature(trip.atlas, sight);
+  // Today may be the only chance to see what the next place is known for.
+  const awaited = !last && fullDaysAhead === 0 && day.sightsAt(outline.to).some(signature);
+  const only = awaited ? signature : ({ sight }) => sight.rank <= (unhurried ? 2 : 1);
   const budget = Math.min(spare, last ? minutesOf(trip.limits.easyDayHours) : HALF_DAY);
   const until = Math.min(at("13:00"), at("17:15") - travel.load);
   day.tour(outline.from, {
@@ -101,7 +102,8 @@ function visitOnTheWay({ trip, day, outline, travel, pace }) {
 }
 
 /** In a long stay the sights are spread out, and every few days an afternoon is left free. */
-function exploreHere({ trip, day, outline, travel, pace, fullDaysAhead, needsRest }) {
+function exploreHere(context) {
+  const { trip, day, outline, travel, pace, fullDaysAhead, needsRest, touredYesterday } = context;
   const place = outline.to;
   const fullDay = day.slots.length === 0;
   if (outline.index === 0) {
@@ -117,12 +119,16 @@ function exploreHere({ trip, day, outline, travel, pace, fullDaysAhead, needsRes
     });
   }
   const toSee = sum(day.sightsAt(place), ({ minutes, evening }) => (evening ? 0 : minutes));
+  const scarce = toSee < 0.7 * HALF_DAY * fullDaysAhead;
+  if (fullDay && scarce && touredYesterday && outline.index > 1) return;
   const fairShare = Math.max(HALF_DAY, toSee / (fullDaysAhead + 1));
   const spare = COMFORTABLE_DAY[pace] - day.spentOn("travel", "visit", "event");
   const resting = needsRest || outline.events.length > 0;
-  if (!fullDay && resting && fullDaysAhead > 0) return day.lunch(place, { wait: true });
+  const gala = outline.events.length > sessionsOf(outline).length;
+  const timeLater = fullDaysAhead > 0 || (gala && day.spentOn("event") > 0);
+  if (!fullDay && resting && timeLater) return day.lunch(place, { wait: true });
   const budget = Math.min(spare, SIGHTSEEING[pace] - day.spentOn("visit"), fairShare);
-  const until = fullDay && resting ? at("13:00") : DUSK;
+  const until = fullDay && resting ? at("13:00") : DUSK - (gala ? HOUR : 0);
   // Minor sights wait for a full day rather than follow a journey.
   const only = ({ sight }) => fullDay || travel.load < 2 * HOUR || sight.rank < 3;
   day.tour(place, { only, until, budget, longest: fullDay ? 10 * HOUR : spare });
@@ -163,9 +169,9 @@ function fillDay(context) {
     day.lunched = day.now >= LUNCH.from;
     day.add("arrive", IMMIGRATION_MINUTES, { place: from });
   }
-  if (landing && ship) return sail(context, at("21:00"), ["breakfast", "lunch", "dinner"]);
+  if (landing && ship) return sail(context, to, at("21:00"), ["breakfast", "lunch", "dinner"]);
   // The brunch before landing stands in for lunch.
-  if (landing) sail(context, at(landing.lands), ["breakfast", "lunch"]);
+  if (landing) sail(context, from, at(landing.lands), ["breakfast", "lunch"]);
 
   const meets = sessionsOf(outline).length > 0;
   const leaving = outline.index > 0 && (from !== to || overnight === null);
@@ -182,7 +188,7 @@ function fillDay(context) {
   }
   if (ship) {
     day.now = Math.max(day.now, at(ship.boards));
-    return sail(context, at("21:00"), ["lunch", "dinner"]);
+    return sail(context, to, at("21:00"), ["lunch", "dinner"]);
   }
   if (!(via && from === to && outline.index > 0)) exploreHere(context);
   evening(context);
@@ -216,6 +222,9 @@ export function fillDays(trip, outlines, kept = new Map()) {
       pace: trip.wishes.pace ?? (trip.wishes.limitedMobility ? "relaxed" : "standard"),
       needsRest: daysSinceRest >= DAYS_BETWEEN_RESTS,
       lateYesterday: lastNight > DINNER.last,
+      touredYesterday: days
+        .at(-1)
+        ?.slots.some((slot) => slot.kind === "visit" && slot.start < at("12:00")),
       earlyTomorrow: tomorrow && (tomorrow.afloat || travelOf(trip, tomorrow).load > 8 * HOUR),
       fullDaysAhead: outlines
         .slice(index + 1, -1)

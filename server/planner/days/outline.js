@@ -82,7 +82,9 @@ function placeSessions(trip, route, days) {
 
 /** Day trips take a stay's last free days, so that its own sights come first. */
 function placeDayTrips(trip, route, days) {
-  const galaDays = trip.events.filter(({ kind }) => kind === "gala").map(({ day }) => day);
+  const galaDays = trip.events
+    .filter(({ kind }) => kind === "gala")
+    .map(({ day }) => day ?? trip.nights - 1);
   route.stays.forEach(({ trips }, stay) => {
     const free = days.filter((d) => d.stay === stay && isFullDay(trip, d) && hoursTaken(d) === 0);
     // In a long stay they fall on every other day instead.

@@ -6,6 +6,7 @@ import { sortBy } from "../lists.js";
 
 export const LUNCH = { from: at("11:00"), usual: at("12:00"), last: at("13:30"), minutes: HOUR };
 const RANK_WORTH = { 1: 10, 2: 4.5, 3: 2 };
+const ONLY_IF_ASKED = ["golf"];
 const SHORTLIST = 7;
 const MOST_IN_A_ROW = 4;
 const RIDE_MINUTES = 15;
@@ -18,7 +19,10 @@ export function sightLog(trip, days) {
   const seen = new Set();
   const keysOf = (sight) => [`${sight.place}|${sight.name}`, `${sight.place}|${sight.choiceOf}|`];
   const afloatAt = new Set(days.filter((day) => day.afloat).map((day) => day.overnight));
+  const unasked = (interest) =>
+    ONLY_IF_ASKED.includes(interest) && !trip.wishes.interests?.includes(interest);
   const suits = (sight) =>
+    !sight.interests.some(unasked) &&
     !(trip.wishes.limitedMobility && sight.strenuous) &&
     !(sight.cruise === "instead" && afloatAt.has(sight.place)) &&
     !keysOf(sight).some((key) => seen.has(key));
@@ -33,9 +37,15 @@ export function sightLog(trip, days) {
   };
 }
 
+/** What the place is known for: the first of its must-sees that can be seen from the shore. */
+export const isSignature = (atlas, sight) =>
+  atlas.place(sight.place).sights.find(({ rank, cruise }) => rank === 1 && cruise !== "aboard") ===
+  sight;
+
 function worthOf(trip, sight, date) {
   const interests = trip.wishes.interests ?? [];
   const factors = [
+    [isSignature(trip.atlas, sight), 2],
     [sight.interests.some((interest) => interests.includes(interest)), 2.3],
     // Few chances, so take this one.
     [sight.weekdays.length > 0 && sight.weekdays.length <= 3, 1.3],

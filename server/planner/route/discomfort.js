@@ -6,10 +6,10 @@ export const POINTS = {
   missedEvent: 40_000,
   movedEvent: 15_000,
   hotelChange: 40,
-  returnToHub: 110,
-  unrequestedStop: 200,
-  skippedRegion: 400,
-  againstDirection: 30,
+  returnToHub: 30,
+  unrequestedStop: 300,
+  turningBack: 2000,
+  againstDirection: 250,
   earlyGala: 200,
   unseenPlace: 350,
 };
@@ -18,6 +18,10 @@ const NIGHT_BELOW_MINIMUM = 260;
 const NIGHT_AGAINST_WISH = 1500;
 const SPARE_NIGHT = 60;
 const MISSED_CRUISE = 450;
+const FIRST_NIGHT_AWAY = 280;
+const FIRST_DAY_FLIGHT = 100;
+const LAST_NIGHT_AWAY = 260;
+const LAST_DAY_FLIGHT = 350;
 const FULL_DAY = 9 * HOUR;
 const PACE_NIGHTS = { relaxed: 0.5, standard: 0, packed: -0.25 };
 
@@ -26,12 +30,17 @@ const over = (value, limit) => Math.max(0, value - limit);
 /** Whether a day's travel leaves no time to see the place where it ends. */
 export const arrivesLate = (travel, first) => travel.load > (first ? 3 : 6) * HOUR;
 
-export function travelPoints(trip, travel, { first, last }) {
+/** No operator sells two such days in a row, so a route never has them. */
+export const isGruelling = (travel) => travel.load > FULL_DAY;
+
+export function travelPoints(trip, travel, { from, first, last }) {
   const points = travel.effort + over(travel.load, FULL_DAY);
-  if (first) return points + 1.2 * over(travel.load, 2 * HOUR) + 250 * travel.flights;
-  if (!last) return points;
   const tooFar = over(travel.load, trip.limits.lastNightFromAirportMinutes);
-  return points + (tooFar > 0 ? 260 + 1.2 * tooFar : 0) + 350 * travel.flights;
+  if (tooFar === 0 || !(first || last)) return points;
+  if (last) return points + 1.2 * tooFar + LAST_NIGHT_AWAY + LAST_DAY_FLIGHT * travel.flights;
+  const passesBy = trip.wanted.includes(from) ? FIRST_NIGHT_AWAY : 0;
+  const jetLagged = 2 * over(travel.load, 5 * HOUR);
+  return points + 1.2 * tooFar + jetLagged + passesBy + FIRST_DAY_FLIGHT * travel.flights;
 }
 
 /** For seeing a place without sleeping there. */
@@ -49,23 +58,27 @@ export function visitPoints(trip, place, { dayTrip }) {
 /** `busy` counts the days that go to day trips and events. `again` is any stay but the main one. */
 export function stayPoints(trip, { place, nights, busy, late, first, again }) {
   const own = nights - busy;
+  // Moving a large group and its luggage takes half a day.
+  const crowd = Math.min(300, 3 * over(trip.group.pax, trip.limits.largeGroupPax));
+  const moving = POINTS.hotelChange + crowd;
   if (again && !trip.wanted.includes(place)) {
-    return POINTS.unrequestedStop + 1.5 * SPARE_NIGHT * (own - 1);
+    return POINTS.unrequestedStop + crowd + 1.5 * SPARE_NIGHT * (own - 1);
   }
   // Each spare night costs a little more than the last, so they spread over the longer stays.
-  const appeal = place.usualNights ** 2 * (place.scene === "beach" ? 1 : 0.5);
+  const appeal = place.usualNights * (place.hub || place.scene === "beach" ? 2.5 : 1.3);
   const sparePoints = (spare) => SPARE_NIGHT * (spare - appeal * Math.log1p(spare / appeal));
   const wished = trip.nightsWishedAt(place);
-  if (again) return POINTS.returnToHub + sparePoints(own) + (wished ? 2 * SPARE_NIGHT * own : 0);
+  if (again)
+    return POINTS.returnToHub + crowd + sparePoints(own) + (wished ? 2 * SPARE_NIGHT * own : 0);
   if (wished !== undefined) return NIGHT_AGAINST_WISH * Math.abs(nights - wished);
 
   const usual = place.usualNights + PACE_NIGHTS[trip.wishes.pace ?? "standard"];
-  const felt = own - (late ? 0.5 : 0);
+  const felt = own - (late ? 0.5 : 0) - (first ? 0.4 : 0);
   const short = over(usual, felt);
   const noBoarding = place.cruises.length > 0 && own === 1 && (late || first);
   return (
-    POINTS.hotelChange +
-    NIGHT_SHORT * short * (1 + 0.35 * short) +
+    moving +
+    NIGHT_SHORT * (place.hub ? 1.2 : 1) * short * (1 + 0.35 * short) +
     NIGHT_BELOW_MINIMUM * over(place.minNights, nights) +
     sparePoints(over(felt, usual)) +
     (noBoarding ? MISSED_CRUISE : 0)
@@ -73,11 +86,12 @@ export function stayPoints(trip, { place, nights, busy, late, first, again }) {
 }
 
 /** A guess at what the places still to be seen will cost, to compare unfinished routes. */
-export function pointsAhead({ places, usualNights }, nightsLeft) {
+export function pointsAhead({ places, usualNights, travel }, nightsLeft) {
   const crowdedOut = over(places, 1.5 * nightsLeft + 1);
   return (
-    places * 4 * HOUR +
+    travel +
     1.6 * NIGHT_SHORT * over(usualNights, nightsLeft) +
+    0.5 * SPARE_NIGHT * over(nightsLeft, usualNights) +
     400 * over(places, nightsLeft) +
     POINTS.omittedPlace * crowdedOut
   );

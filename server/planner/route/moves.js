@@ -1,8 +1,9 @@
 // The steps that a route can take, worked out once for each place.
 import { remembered, sortBy, subsets, sum, unique } from "../lists.js";
-import { arrivesLate, POINTS, travelPoints, visitPoints } from "./discomfort.js";
+import { arrivesLate, isGruelling, POINTS, travelPoints, visitPoints } from "./discomfort.js";
 
 const MOST_DAY_TRIP_CHOICES = 4;
+const FARTHEST_REACH = 900;
 
 /** Each wanted place is one bit of a route's `done`: seen, or left behind for good. */
 function bitsFor(trip) {
@@ -31,19 +32,36 @@ export function movesFor(trip, needs) {
   // The client's own order says which way to run.
   const direction = Math.sign(regionOf(wanted.at(-1)) - regionOf(wanted[0])) || 1;
 
+  /** For starting in a region: one in the middle means doubling back later. */
+  function startPoints(region) {
+    const [before, after] = [regionBits.slice(0, region), regionBits.slice(region + 1)].map(
+      (side) => side.some((bits) => bits !== 0),
+    );
+    if (before && after) return POINTS.turningBack;
+    return (direction > 0 ? before : after) ? POINTS.againstDirection : 0;
+  }
+
+  /** About what it takes to bring a place into a route: the journey from a near neighbour. */
+  function reachPoints(place) {
+    const efforts = beds
+      .filter((other) => other !== place)
+      .map((other) => journeys.between(other, place)?.effort ?? Infinity);
+    const [nearest = 0, next = nearest] = sortBy(efforts, (effort) => effort);
+    return Math.min((nearest + next) / 2, FARTHEST_REACH) + 2 * POINTS.hotelChange;
+  }
+
   function daysBetween(from, destinations, ends) {
     return destinations.flatMap((to) =>
       vias.flatMap((via) => {
         const pointless = (via === from && !ends.first) || (via === to && !ends.last);
         const travel = !pointless && journeys.forDay({ from, via, to, ...ends });
         if (!travel) return [];
-        const backwards = (regionOf(to) - regionOf(from)) * direction < 0;
+
         const points =
-          travelPoints(trip, travel, ends) +
-          (via ? visitPoints(trip, via, { dayTrip: false }) : 0) +
-          (backwards ? POINTS.againstDirection : 0);
-        const late = arrivesLate(travel, ends.first);
-        return [{ from, via, to, points, late, viaBit: bitOf(via), toBit: bitOf(to) }];
+          travelPoints(trip, travel, { from, ...ends }) +
+          (via ? visitPoints(trip, via, { dayTrip: false }) : 0);
+        const strain = { late: arrivesLate(travel, ends.first), gruelling: isGruelling(travel) };
+        return [{ from, via, to, points, ...strain, viaBit: bitOf(via), toBit: bitOf(to) }];
       }),
     );
   }
@@ -84,6 +102,8 @@ export function movesFor(trip, needs) {
     regionOf,
     regionBits,
     remoteness,
+    startPoints,
+    reachPoints: remembered(reachPoints),
     arrivals: () =>
       trip
         .arrivals()

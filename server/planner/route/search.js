@@ -9,7 +9,7 @@ import { eventNeeds } from "./eventNeeds.js";
 import { movesFor } from "./moves.js";
 
 const BEAM_WIDTH = 300;
-const START = { done: 0, hosted: 0, region: -1, omitted: 0, points: 0, rushed: false };
+const START = { done: 0, hosted: 0, region: -1, omitted: 0, points: 0, rushed: false, worn: false };
 
 function searchSteps(trip) {
   const needs = eventNeeds(trip);
@@ -18,24 +18,31 @@ function searchSteps(trip) {
   const ahead = remembered((done) => {
     const places = trip.wanted.filter((place) => !(done & bitOf(place)));
     const nights = (place) => trip.nightsWishedAt(place) ?? place.usualNights;
-    return { places: places.length, usualNights: sum(places, nights) };
+    return {
+      places: places.length,
+      usualNights: sum(places, nights),
+      travel: sum(places, moves.reachPoints),
+    };
   });
   const countOf = (bits) => ahead(~bits).places;
 
   /** Marks a place as seen. Entering a new region gives up what is left of the old one. */
   function see(state, place) {
     const region = regionOf(place);
-    if (state.region !== region && state.region >= 0) {
+    if (state.region < 0) state.points += moves.startPoints(region);
+    else if (state.region !== region) {
       const left = countOf(regionBits[state.region] & ~state.done);
       const [low, high] = [Math.min(region, state.region), Math.max(region, state.region)];
       const skips = regionBits.slice(low + 1, high).some((bits) => bits & ~state.done);
       state.done |= regionBits[state.region];
       state.omitted += left;
-      state.points += left * POINTS.omittedPlace + (skips ? POINTS.skippedRegion : 0);
+      state.points += left * POINTS.omittedPlace + (skips ? POINTS.turningBack : 0);
     }
     state.region = region;
     state.done |= bitOf(place);
   }
+
+  const allows = (state, move) => !(move.viaBit & state.done) && !(state.worn && move.gruelling);
 
   function travel(state, move, day) {
     const stirs = move.via !== null || move.from !== move.to;
@@ -52,7 +59,7 @@ function searchSteps(trip) {
 
   function arrive(state, move, day) {
     const again = !(move.toBit & ~state.done);
-    if (move.viaBit & state.done || (again && !move.to.hub)) return null;
+    if (!allows(state, move) || (again && !move.to.hub)) return null;
     const next = travel(state, move, day);
     // The visit on the way may have led out of the region of this stay.
     if (!again) see(next, move.to);
@@ -80,6 +87,7 @@ function searchSteps(trip) {
       omitted: arrival.omitted,
       points: arrival.points + points + program.points + dated.points,
       rushed: !again && move.late && nights - busy === 1,
+      worn: move.gruelling && nights === 1,
       at,
       arrival,
       program,
@@ -88,7 +96,7 @@ function searchSteps(trip) {
   }
 
   function depart(state, move, day) {
-    if (move.viaBit & state.done) return null;
+    if (!allows(state, move)) return null;
     const end = travel(state, move, day);
     const left = ahead(end.done).places;
     end.omitted += left;
@@ -108,13 +116,13 @@ function searchSteps(trip) {
 
 function keepBetter(states, state, flags) {
   if (!state) return;
-  const where = ((state.hosted * 32 + state.region + 1) * 256 + state.at.index) * 4 + flags;
+  const where = ((state.hosted * 32 + state.region + 1) * 256 + state.at.index) * 8 + flags;
   const key = where * 2 ** 30 + state.done;
   if (!(states.get(key)?.points <= state.points)) states.set(key, state);
 }
 
 /** Yields, for each day in turn, the finished routes that leave on it. */
-function* finishedRoutes(trip, { nights, stayLengths, keeps, endsOn }) {
+function* finishedRoutes(trip, { nights, stayLengths, keeps, endsOn, guess }) {
   const { needs, moves, ahead, arrive, stay, depart, programsFor } = searchSteps(trip);
   const leaving = Array.from({ length: nights + 1 }, () => new Map());
 
@@ -124,7 +132,7 @@ function* finishedRoutes(trip, { nights, stayLengths, keeps, endsOn }) {
     const scored = all.map((state) => {
       const unhosted = needs.blocks.filter((block) => !(state.hosted & block.bit));
       const nightsLeft = nights - day - sum(unhosted, (block) => block.days);
-      return { state, score: state.points + pointsAhead(ahead(state.done), nightsLeft) };
+      return { state, score: state.points + guess(ahead(state.done), nightsLeft) };
     });
     scored.sort((a, b) => a.score - b.score);
     return scored.slice(0, BEAM_WIDTH).map(({ state }) => state);
@@ -141,14 +149,15 @@ function* finishedRoutes(trip, { nights, stayLengths, keeps, endsOn }) {
     for (const state of day === 0 ? [START] : promising(leaving[day], day)) {
       for (const move of day === 0 ? moves.arrivals() : moves.onward(state.at)) {
         const next = arrive(state, move, day);
-        if (next && keeps(next)) keepBetter(arrivals, next, next.again * 2 + move.late);
+        if (next && keeps(next))
+          keepBetter(arrivals, next, next.again * 4 + move.gruelling * 2 + move.late);
       }
     }
     for (const arrival of promising(arrivals, day)) {
       for (const program of programsFor(arrival)) {
         for (const length of stayLengths(arrival, program, needs)) {
           const next = day + length <= nights && stay(arrival, program, length);
-          if (next) keepBetter(leaving[day + length], next, Number(next.rushed));
+          if (next) keepBetter(leaving[day + length], next, next.worn * 2 + next.rushed);
         }
       }
     }
@@ -202,7 +211,13 @@ export function searchRoute(trip) {
     if (nights - day > most) yield nights - day;
   }
   const endsOn = (day) => day === nights;
-  const [{ ends }] = finishedRoutes(trip, { nights, stayLengths, keeps: () => true, endsOn });
+  const [{ ends }] = finishedRoutes(trip, {
+    nights,
+    stayLengths,
+    keeps: () => true,
+    endsOn,
+    guess: pointsAhead,
+  });
   const best = ends.reduce((a, b) => (b.points < a.points ? b : a), ends[0]);
   return best && toRoute(best);
 }
@@ -216,6 +231,7 @@ export function fewestDays(trip) {
     stayLengths: (_, { busy }) => [busy + 1],
     keeps: (state) => state.omitted === 0,
     endsOn: () => true,
+    guess: ({ places, travel }) => places * POINTS.omittedPlace + 2 * travel,
   });
   for (const { day, ends, needs } of search) {
     const hostsAll = (end) => needs.blocks.every((block) => end.hosted & block.bit);

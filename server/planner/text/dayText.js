@@ -4,13 +4,13 @@ import { coachesFor } from "../group.js";
 import { sortBy, unique } from "../lists.js";
 import { isPaidMeal } from "../suppliers.js";
 import { capitalised, duration, EVENT_NAMES, listOf, plural } from "../words.js";
-import { phrasebook } from "./phrasebook.js";
+import { phrasebook, withArticles } from "./phrasebook.js";
 
 const aside = (entry, mark = ",") => (entry?.phrase ? `${mark} ${entry.phrase}` : "");
 
 function travelText({ trip, day, say }, slot, index) {
   const [before, after] = [day.slots[index - 1], day.slots[index + 1]];
-  const facts = { ...slot, time: duration(slot.moving) };
+  const facts = { ...slot, time: duration(slot.moving), how: aside(trip.atlas.link(slot), "") };
   if (slot.mode === "transfer") {
     return before?.kind === "arrive" && !day.via && day.overnight ? [say("toHotel", facts)] : [];
   }
@@ -22,14 +22,16 @@ function travelText({ trip, day, say }, slot, index) {
   const toAirport = after?.mode === "flight" || after?.kind === "depart";
   const outing = slot.to === day.via ? "roadOut" : "roadBack";
   const topic = toAirport ? "roadToAirport" : dayTrip ? outing : "road";
-  const drive = say(topic, { ...facts, how: aside(trip.atlas.link(slot), "") });
+  const drive = say(topic, facts);
   return slot.lunchStop ? [drive, say("lunchStop", facts)] : [drive];
 }
 
-function mealText({ trip, day, say }, slot) {
+function mealText({ trip, day, say, book }, slot) {
   if (!isPaidMeal(slot)) return [];
   const [meal] = slot.meals;
-  if (slot.table === "hotels") return [say("hotelMeal", { ...slot, meal: capitalised(meal) })];
+  // Said once for each hotel; after that, the day's list of meals is enough.
+  if (slot.table === "hotels")
+    return [book.fresh("hotelMeal", { ...slot, meal: capitalised(meal) })];
   const occasion = { [trip.nights - 1]: "farewellDinner", 0: "welcomeDinner" }[day.index];
   const about = aside(trip.atlas.entry("restaurants", slot), ":");
   return [say((meal === "dinner" && occasion) || meal, { ...slot, about })];
@@ -60,7 +62,7 @@ function freeText({ trip, day, say, book, ideasUsed }, slot, index) {
   const idea = trip.atlas.place(slot.place)?.leisure.find((option) => !ideasUsed.has(option));
   if (!idea) return [say("leisure", { part, place: slot.place })];
   ideasUsed.add(idea);
-  return [book.fresh("free", [{ part, idea }])];
+  return [book.fresh("free", { part, idea })];
 }
 
 function slotText(context, slot, index) {
@@ -74,7 +76,10 @@ function slotText(context, slot, index) {
     ],
     visit: () => [trip.atlas.entry("sights", slot)?.text ?? `Visit ${slot.name}.`],
     event: () => {
-      const about = aside(trip.atlas.entry("venues", slot));
+      const about = aside(
+        trip.atlas.entry("venues", slot),
+        slot.eventKind === "teamBuilding" ? ":" : ",",
+      );
       const hours = `${formatTime(slot.start)} to ${formatTime(slot.end)}`;
       return [say(slot.eventKind, { ...slot, about, hours })];
     },
@@ -92,7 +97,9 @@ function checkInText({ trip, days, day, say, yesterday }) {
   if (day.afloat || sameBed(yesterday)) return [];
   if (days.slice(0, day.index).some(sameBed)) return [say("checkInAgain", { name })];
   const count = days.slice(day.index).findIndex((other) => !sameBed(other));
-  const about = aside(trip.atlas.entry("hotels", { place: day.overnight, name }));
+  const others = day.beds.names.slice(1);
+  const overflow = others.length > 0 ? `; part of the group stays at ${listOf(others)}` : "";
+  const about = aside(trip.atlas.entry("hotels", { place: day.overnight, name })) + overflow;
   return [
     say("checkIn", { name, about, nights: count === 1 ? "the night" : plural(count, "night") }),
   ];
@@ -149,9 +156,12 @@ function headingOf(trip, day) {
     0,
     2 - Math.min(2, events.length),
   );
-  const names = [...visits.filter((s) => highlights.includes(s)).map((s) => s.name), ...events];
-  const joined = names.some((name) => name.includes(" and ")) ? names.join("; ") : listOf(names);
-  return names.length > 0 ? `${to}: ${joined}` : `${to} at leisure`;
+  const names = unique(
+    day.slots
+      .filter((slot) => slot.kind === "event" || highlights.includes(slot))
+      .map((slot) => EVENT_NAMES[slot.eventKind] ?? slot.name),
+  );
+  return names.length > 0 ? `${to}: ${names.map(capitalised).join(" · ")}` : `${to} at leisure`;
 }
 
 /** `{ heading, items }` for each day. */
@@ -164,6 +174,10 @@ export function writeDays(trip, days) {
     const context = { trip, days, day, yesterday: days[day.index - 1], book, say, ideasUsed };
     const paragraphs = day.slots.map((slot, index) => slotText(context, slot, index));
     if (day.beds) paragraphs.splice(checkInPosition(day), 0, checkInText(context));
-    return { heading: headingOf(trip, day), items: paragraphs.flat() };
+    const items = paragraphs
+      .flat()
+      .filter(Boolean)
+      .map((sentence) => withArticles(trip.atlas, sentence));
+    return { heading: withArticles(trip.atlas, headingOf(trip, day)), items };
   });
 }

@@ -29,7 +29,8 @@ const PHRASES = {
     ({ from, to, time }) => `Check out and fly from ${from} to ${to} (${time}).`,
   ],
   carrier: [
-    ({ mode, from, to, time }) => `Travel by ${mode} from ${from} to ${to} (about ${time}).`,
+    ({ mode, from, to, how, time }) =>
+      `Travel by ${mode} from ${from} to ${to}${how} (about ${time}).`,
   ],
   lunchStop: [
     ({ to }) => `There is a stop for lunch, on own account, on the way to ${to}.`,
@@ -58,16 +59,13 @@ const PHRASES = {
   farewellDinner: [
     ({ name, about }) => `Close the tour with a farewell dinner at ${name}${about}.`,
   ],
-  hotelMeal: [
-    ({ meal, name }) => `${meal} is served at ${name}.`,
-    ({ meal, place }) => `${meal} is at the hotel in ${place}.`,
-  ],
+  hotelMeal: [({ meal, name }) => `${meal} is served at ${name}.`],
   gala: [({ name, about }) => `Dress for the gala dinner at ${name}${about}.`],
   conference: [
-    ({ name, about, hours }) => `The conference meets at ${name}${about}, from ${hours}.`,
+    ({ name, about, hours }) => `The conference runs from ${hours} at ${name}${about}.`,
     ({ name, hours }) => `Sessions continue at ${name}, from ${hours}.`,
   ],
-  teamBuilding: [({ name, about }) => `Form teams for ${name}${about}.`],
+  teamBuilding: [({ name, about }) => `The team building is ${name}${about}.`],
   board: [({ name, about }) => `Board ${name}${about}, and sail as lunch is served.`],
   sail: [
     ({ place }) => `Wake on the water and sail deeper into ${place}, with every meal on board.`,
@@ -87,24 +85,41 @@ const PHRASES = {
   leisure: [
     ({ part, place }) => `Spend the ${part} at leisure in ${place}.`,
     ({ part, place }) => `The ${part} is your own in ${place}.`,
+    ({ part }) => `No touring is planned for the ${part}.`,
+    ({ part }) => `Enjoy an unhurried ${part}, with no timetable.`,
+    ({ part, place }) => `Use the ${part} to go back to a favourite corner of ${place}.`,
+    ({ part }) => `The ${part} is left open, to rest or to explore.`,
+    ({ part }) => `Make your own plans for the ${part}.`,
     ({ part, place }) => `Take the ${part} at your own pace in ${place}.`,
   ],
   depart: [({ place }) => `Check in at ${place} airport for the flight home.`],
   transferAndDepart: [({ place }) => `Transfer to ${place} airport for the flight home.`],
 };
 
+const WANTS_ARTICLE = /(?:\b(?:to|in|into|for|from|of|and|between|Leave)|,) $/;
+
+/** Puts "the" before the places that take it, where a sentence needs it. */
+export const withArticles = (atlas, text) =>
+  atlas.places
+    .filter((place) => place.takesThe)
+    .reduce(
+      (said, { name }) =>
+        said.replaceAll(name, (_, at) =>
+          WANTS_ARTICLE.test(said.slice(0, at)) ? `the ${name}` : name,
+        ),
+      text,
+    );
+
 export function phrasebook() {
   const said = new Set();
   const turns = new Map();
 
-  /** The next wording of a topic that has not been used, trying each set of facts in turn. */
-  function fresh(topic, factSets) {
+  /** The next wording of a topic that has not been used, or null. */
+  function fresh(topic, facts) {
     const wordings = PHRASES[topic];
     const turn = turns.get(topic) ?? 0;
-    const sentence = factSets
-      .flatMap((facts) =>
-        wordings.map((_, step) => wordings[(turn + step) % wordings.length](facts)),
-      )
+    const sentence = wordings
+      .map((_, step) => wordings[(turn + step) % wordings.length](facts))
       .find((option) => !said.has(option));
     if (!sentence) return null;
     turns.set(topic, turn + 1);
@@ -114,7 +129,7 @@ export function phrasebook() {
 
   /** When every wording has been used, the date tells the sentence from the earlier ones. */
   const say = (topic, facts, date) =>
-    fresh(topic, [facts]) ??
+    fresh(topic, facts) ??
     `${PHRASES[topic].at(-1)(facts).slice(0, -1)} on ${formatDay(date, "dddd D MMMM")}.`;
 
   return { say, fresh };

@@ -1,32 +1,45 @@
 // The title and the introduction.
-import { sortBy, unique } from "../lists.js";
+import { groupBy, sortBy, unique } from "../lists.js";
 import { placesIn } from "../plan.js";
-import { EVENT_NAMES, listOf, plural } from "../words.js";
+import { capitalised, EVENT_NAMES, listOf, plural } from "../words.js";
+import { withArticles } from "./phrasebook.js";
 
-const MOST_PLACES_IN_A_TITLE = 3;
+const MOST_PLACES_IN_A_TITLE = 4;
 const MOST_HIGHLIGHTS = 4;
+
+/** The best-known place of the first and of the last region: its hub, if the tour stops there. */
+function endsOf(trip, places) {
+  const known = places.map(trip.atlas.place).filter(Boolean);
+  return [known[0], known.at(-1)].map((end) => {
+    const hub = known.find((place) => place.hub && place.region === end.region);
+    return (hub ?? end)?.name ?? places[0];
+  });
+}
 
 function titleOf(trip, places) {
   const { programType } = trip.wishes;
   const length = trip.dates.length;
-  const where =
-    places.length <= MOST_PLACES_IN_A_TITLE ? listOf(places) : `${places[0]} to ${places.at(-1)}`;
+  const [first, last] = endsOf(trip, places);
+  const span = first === last ? `${first} and beyond` : `${first} to ${last}`;
+  const where = places.length <= MOST_PLACES_IN_A_TITLE ? listOf(places) : span;
   if (programType === "incentive" || programType === "meeting") {
     return `${where}: ${length}-day ${programType} program`;
   }
   return length === 1 ? `A day in ${where}` : `${where} in ${length} days`;
 }
 
-function routeSentence(trip, places) {
-  const introduced = (name) => {
-    const phrase = trip.atlas.place(name)?.phrase;
-    return phrase ? `${name}, ${phrase}` : name;
-  };
+function routeSentence(trip, places, { stays }) {
+  const introduced = (name) => [name, trip.atlas.place(name)?.phrase].filter(Boolean).join(", ");
   const opening = `This ${trip.dates.length}-day program`;
   if (places.length === 1) return `${opening} is devoted to ${introduced(places[0])}.`;
+  if (!stays.some(({ place }) => place === places.at(-1))) {
+    const based = stays.length === 1 ? "is based in" : "begins in";
+    return `${opening} ${based} ${introduced(places[0])}. It also takes in ${listOf(places.slice(1))}.`;
+  }
+  const beginning = `${opening} begins in ${introduced(places[0])}.`;
   const between = places.slice(1, -1);
-  const span = `${opening} runs from ${introduced(places[0])}, to ${introduced(places.at(-1))}.`;
-  return between.length > 0 ? `${span} On the way it takes in ${listOf(between)}.` : span;
+  const onward = between.length > 0 ? `takes in ${listOf(between)}, and goes on` : "goes on";
+  return `${beginning} From there it ${onward} to ${introduced(places.at(-1))}.`;
 }
 
 function highlightsSentence(trip, days) {
@@ -52,14 +65,16 @@ function highlightsSentence(trip, days) {
     ...cruise,
     ...sights.filter((sight) => chosen.includes(sight)).map(({ name }) => name),
   ];
-  const joined = names.some((name) => name.includes(" and ")) ? names.join("; ") : listOf(names);
-  return names.length > 1 ? `Highlights: ${joined}.` : null;
+  return names.length > 1 ? `Highlights: ${names.map(capitalised).join(" · ")}.` : null;
 }
 
 function eventsSentence(days) {
   const events = days.flatMap((day) => day.slots).filter((slot) => slot.kind === "event");
-  const named = unique(events.map((slot) => `the ${EVENT_NAMES[slot.eventKind]} in ${slot.place}`));
-  return named.length > 0 ? `The days are built around ${listOf(named)}.` : null;
+  const named = [...groupBy(events, (slot) => slot.place)].map(([place, held]) => {
+    const kinds = unique(held.map((slot) => `the ${EVENT_NAMES[slot.eventKind]}`));
+    return `${listOf(kinds)} in ${place}`;
+  });
+  return named.length > 0 ? `The days are built around ${named.join(", and ")}.` : null;
 }
 
 export function writeProgram(trip, plan) {
@@ -68,13 +83,14 @@ export function writeProgram(trip, plan) {
   const places = asked.length > 0 ? asked : all;
   const party = `It is planned for a private group of ${plural(trip.group.pax, "guest")}.`;
   const sentences = plan && [
-    routeSentence(trip, places),
+    routeSentence(trip, places, plan.route),
     eventsSentence(plan.days),
     highlightsSentence(trip, plan.days),
     party,
   ];
+  const intro = sentences ? sentences.filter(Boolean).join(" ") : "";
   return {
-    title: titleOf(trip, places),
-    intro: sentences ? sentences.filter(Boolean).join(" ") : "",
+    title: withArticles(trip.atlas, titleOf(trip, places)),
+    intro: withArticles(trip.atlas, intro),
   };
 }
