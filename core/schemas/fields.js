@@ -9,6 +9,8 @@ export const optionalText = (what, max) =>
   z
     .string(`Enter ${what}.`)
     .trim()
+    // Half an emoji, as a cut-off paste leaves, would be stored as something else.
+    .overwrite((text) => text.replace(/[\ud800-\udfff]/gu, "\ufffd"))
     .max(max, sentence(`${what} can have at most ${max.toLocaleString("en-US")} characters`))
     // PostgreSQL cannot store NUL.
     .refine((text) => !text.includes("\0"), sentence(`${what} has an unreadable character`));

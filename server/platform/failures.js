@@ -2,7 +2,8 @@ import { MAX_UPLOAD_BYTES } from "../../core/limits.js";
 import { invalid, Refusal, tooLarge, unavailable } from "./errors.js";
 
 const STORAGE_FULL = /^(SQLITE_FULL|53100)$/;
-const DATABASE_AWAY = /^(SQLITE_BUSY|ECONNREFUSED|ECONNRESET|EPIPE|08\w{3}|57P0\d|53300|40P01)/;
+const DATABASE_AWAY =
+  /^(SQLITE_BUSY|ECONNREFUSED|ECONNRESET|EPIPE|08\w{3}|57P0\d|53300|55000|40P01)/;
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered|timeout exceeded when)/;
 const UNFIT_VALUE = /^22\w{3}$/;
 

@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { addDays, dayInZone } from "../../core/days.js";
 import { createClient } from "./client.js";
 
 export const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
@@ -64,7 +65,10 @@ export async function startChildServer(t, { args = ["demo"], env, cli = CLI }) {
     const printed = args[0] === "serve" && (await runCli(["sign-in-code", email], env, cli));
     const code = printed ? printed.stdout.trim().split(" ").at(-1) : undefined;
     const { token } = await createClient(url).post("/auth/login", { email, code });
-    return createClient(url, token);
+    const client = createClient(url, token);
+    return { ...client, user: (await client.get("/me")).user };
   }
-  return { url, pid: child.pid, output: () => output, stop, signIn };
+  // Whatever the destination's zone, tomorrow in UTC is no earlier than its today.
+  const dayFromNow = (days) => addDays(dayInZone(new Date(), "UTC"), days + 1);
+  return { url, dayFromNow, pid: child.pid, output: () => output, stop, signIn };
 }

@@ -71,3 +71,14 @@ export function createClient(url, token) {
     connect: () => connect(url, token),
   };
 }
+
+/** Every item of a paged list. */
+export async function readAll(client, path) {
+  const items = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await client.get(`${path}?limit=100&cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
