@@ -7,7 +7,7 @@ async function openTables(t, options) {
   const app = await startApp(t);
   const page = await app.signIn("ops", options);
   await page.openTab("Set-up");
-  await page.tapOn(/^Rates/);
+  await page.tapOn(/^Places and rates/);
   const ops = await app.server.as("ops");
   const findHotels = async (search) =>
     (await ops.get(`/rates?table=hotels&search=${search}`)).items;
