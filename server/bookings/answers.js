@@ -71,7 +71,7 @@ const logEntryAnswer = z.object({
 
 export const bookingDetailAnswer = bookingAnswer.extend({
   managerName: text,
-  dayPlan: z.array(packageDayAnswer.extend({ date: text, city: text.nullable() })),
+  dayPlan: z.array(packageDayAnswer.extend({ date: text })),
   inclusions: z.array(text),
   exclusions: z.array(text),
   deposits: z.array(depositAnswer),

@@ -17,7 +17,9 @@ const findBehind = (ctx, today) =>
     .where((eb) =>
       eb.or([eb("endDate", "<", today), eb("segment", "=", "upcoming").and("overdue", "=", 0)]),
     )
-    // One order for all processes, so that two of them cannot lock each other out.
+    // The index's order, and one for all processes, so that two cannot lock each other out.
+    .orderBy("segment")
+    .orderBy("startDate")
     .orderBy("id")
     .limit(BATCH_SIZE)
     .execute();

@@ -1,17 +1,8 @@
 import http from "../http";
 import PATHS from "../paths";
-
-const UPLOAD_TIMEOUT_MS = 60_000;
+import upload from "../upload";
 
 export const bookingPath = (bookingId, ...parts) => [PATHS.bookings, bookingId, ...parts].join("/");
-
-/** `file` comes from the device's picker. Empty fields are left out. */
-export function upload(path, { file, ...fields }, config) {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => value && form.append(name, value));
-  form.append("file", file.part);
-  return http.post(path, form, { ...config, timeout: UPLOAD_TIMEOUT_MS });
-}
 
 export const listBookings = (params) => http.get(PATHS.bookings, { params });
 

@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE } from "@core/limits";
 import http from "../http";
-import { bookingPath, upload } from "./bookings";
+import upload from "../upload";
+import { bookingPath } from "./bookings";
 
 const manifestPath = (bookingId, ...parts) => bookingPath(bookingId, "manifest", ...parts);
 

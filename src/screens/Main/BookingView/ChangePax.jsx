@@ -10,7 +10,7 @@ import { paxChangeSchema } from "@core/schemas/bookingActions";
 import { paxField } from "@core/schemas/fields";
 import { useChangePax } from "@hooks/useBookings";
 import useSchemaForm from "@hooks/useSchemaForm";
-import SheetForm from "./SheetForm";
+import FormButton from "./FormButton";
 
 const ChangePax = ({ booking }) => {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ const ChangePax = ({ booking }) => {
   const price = isPackage && paxField.safeParse(pax).success && pricePackage({ ...booking, pax });
 
   return (
-    <SheetForm
+    <FormButton
       button={{ title: t("bookings.pax.change"), kind: "quiet" }}
       text={t(isPackage ? "bookings.pax.packageText" : "bookings.pax.customText")}
       confirmTitle={t("common.save")}
@@ -52,7 +52,7 @@ const ChangePax = ({ booking }) => {
           label={t("bookings.pax.newNet")}
         />
       )}
-    </SheetForm>
+    </FormButton>
   );
 };
 

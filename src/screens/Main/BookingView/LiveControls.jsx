@@ -7,7 +7,7 @@ import { liveSchema } from "@core/schemas/bookingActions";
 import { useSetLiveStatus } from "@hooks/useBookings";
 import useSchemaForm from "@hooks/useSchemaForm";
 import useToday from "@hooks/useToday";
-import SheetForm from "./SheetForm";
+import FormButton from "./FormButton";
 
 /** What ops can do to a running tour. */
 const LiveControls = ({ booking }) => {
@@ -22,7 +22,7 @@ const LiveControls = ({ booking }) => {
 
   return (
     <>
-      <SheetForm
+      <FormButton
         button={{ title: t("bookings.live.post"), icon: Radio }}
         confirmTitle={t("bookings.live.confirm")}
         done={t("bookings.live.posted")}
@@ -37,7 +37,7 @@ const LiveControls = ({ booking }) => {
           label={t("bookings.live.note")}
           hint={t("bookings.live.noteHint")}
         />
-      </SheetForm>
+      </FormButton>
       {next && (
         <ConfirmButton
           button={{

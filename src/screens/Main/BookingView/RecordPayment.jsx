@@ -5,7 +5,7 @@ import { depositSchema } from "@core/schemas/bookingActions";
 import { useRecordDeposit } from "@hooks/useBookings";
 import useSchemaForm from "@hooks/useSchemaForm";
 import { depositLeft, isAboveZero } from "@utils/bookingFigures";
-import SheetForm from "./SheetForm";
+import FormButton from "./FormButton";
 
 const RecordPayment = ({ booking }) => {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ const RecordPayment = ({ booking }) => {
   const form = useSchemaForm(depositSchema, startValues);
 
   return (
-    <SheetForm
+    <FormButton
       button={{
         title: t(isDeposit ? "bookings.payments.recordDeposit" : "bookings.payments.record"),
       }}
@@ -38,7 +38,7 @@ const RecordPayment = ({ booking }) => {
         label={t("bookings.payments.note")}
         hint={t("bookings.payments.noteHint")}
       />
-    </SheetForm>
+    </FormButton>
   );
 };
 

@@ -10,7 +10,7 @@ import { pickFile } from "@device/filePicker";
 import { useAddDocument } from "@hooks/useBookings";
 import usePickedFileCleanup from "@hooks/usePickedFileCleanup";
 import useSchemaForm from "@hooks/useSchemaForm";
-import SheetForm from "./SheetForm";
+import FormButton from "./FormButton";
 
 const BLANK = { kind: "voucher", file: null, title: "", amount: "" };
 
@@ -26,7 +26,7 @@ const UploadDocument = ({ bookingId }) => {
   }));
 
   return (
-    <SheetForm
+    <FormButton
       button={{ title: t("bookings.documents.upload"), icon: Upload }}
       confirmTitle={t("bookings.documents.confirm")}
       done={t("bookings.documents.uploaded")}
@@ -62,7 +62,7 @@ const UploadDocument = ({ bookingId }) => {
         unit={CURRENCY}
         label={t("bookings.documents.amount")}
       />
-    </SheetForm>
+    </FormButton>
   );
 };
 

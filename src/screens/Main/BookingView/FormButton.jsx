@@ -7,7 +7,7 @@ import { announce } from "@utils/announce";
  * A button that opens a short form in a sheet. The form starts from `startValues`, unless it still
  * holds something that was typed and not sent.
  */
-const SheetForm = ({ button, form, startValues, action, done, ...sheet }) => {
+const FormButton = ({ button, form, startValues, action, done, ...sheet }) => {
   const [visible, setVisible] = useState(false);
   const { isDirty } = form.formState;
 
@@ -37,4 +37,4 @@ const SheetForm = ({ button, form, startValues, action, done, ...sheet }) => {
   );
 };
 
-export default SheetForm;
+export default FormButton;
