@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import PageFrame from "@components/frames/PageFrame";
-import QueryView from "@components/QueryView";
+import PendingFrame from "@components/frames/PendingFrame";
 import { usePackage } from "@hooks/usePackages";
 import BookingForm from "./BookingForm";
 
@@ -10,11 +9,7 @@ const PackageBooking = ({ route: { params } }) => {
 
   if (query.data) return <BookingForm offered={query.data} firstPax={params.pax ?? null} />;
 
-  return (
-    <PageFrame title={t("packages.bookTitle")}>
-      <QueryView query={query} />
-    </PageFrame>
-  );
+  return <PendingFrame title={t("packages.bookTitle")} query={query} />;
 };
 
 export default PackageBooking;

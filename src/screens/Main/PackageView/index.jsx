@@ -8,7 +8,7 @@ import PackageCover from "@components/cards/PackageCover";
 import PackagePrice from "@components/cards/PackagePrice";
 import CountField from "@components/CountField";
 import CoverFrame from "@components/frames/CoverFrame";
-import PageFrame from "@components/frames/PageFrame";
+import PendingFrame from "@components/frames/PendingFrame";
 import MenuRow from "@components/MenuRow";
 import Notice from "@components/Notice";
 import PillButton from "@components/PillButton";
@@ -36,11 +36,7 @@ const PackageView = ({ navigation, route }) => {
   const offered = query.data ?? listed;
 
   if (!offered) {
-    return (
-      <PageFrame title={t("packages.one")}>
-        <QueryView query={query} />
-      </PageFrame>
-    );
+    return <PendingFrame title={t("packages.one")} query={query} />;
   }
 
   const { title, days, hotelTier, cities, active } = offered;

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import PageFrame from "@components/frames/PageFrame";
-import QueryView from "@components/QueryView";
+import PendingFrame from "@components/frames/PendingFrame";
 import { usePackage } from "@hooks/usePackages";
 import PackageForm from "./PackageForm";
 
@@ -11,11 +10,7 @@ const PackageEditor = ({ route }) => {
 
   if (!packageId || query.data) return <PackageForm stored={query.data} />;
 
-  return (
-    <PageFrame title={t("packages.edit")}>
-      <QueryView query={query} />
-    </PageFrame>
-  );
+  return <PendingFrame title={t("packages.edit")} query={query} />;
 };
 
 export default PackageEditor;
