@@ -12,7 +12,7 @@ import { readPax } from "./fields/pax.js";
 import { findPlaces, findUnknownPlaces, readPlaces } from "./fields/places.js";
 import { collectWishes, countOf } from "./fields/wishes.js";
 import { markContext } from "./text/context.js";
-import { is, quote } from "./text/nearby.js";
+import { holds, is, quote } from "./text/nearby.js";
 import { placeIndex } from "./text/placeNames.js";
 import { readSentences } from "./text/sentences.js";
 import { splitThread } from "./text/thread.js";
@@ -22,19 +22,18 @@ const CANDIDATES = ["sentences", "mentions", "durations", "places", "tiers"];
 function findCandidates({ text, today, places }) {
   const messages = splitThread(text.normalize("NFC")).map((message) => ({
     ...message,
-    sentences: readSentences(message.text, placeIndex(places)),
+    sentences: readSentences(message, placeIndex(places)),
   }));
   markContext(
     messages.map(({ sentences }) => sentences),
     today,
   );
-  return messages.map(({ sentences, isSubject }) => ({
-    isSubject,
+  return messages.map(({ sentences }) => ({
     sentences,
     // Dates come first: they claim their figures, which the others then leave alone.
     mentions: sentences.flatMap((sentence) => findDateMentions(sentence, today)),
     durations: sentences.flatMap(findDurations),
-    places: sentences.flatMap(findPlaces),
+    places: findPlaces(sentences),
     tiers: sentences.flatMap(findTiers),
   }));
 }
@@ -52,6 +51,20 @@ function reconcile(messages, today) {
     },
     { places: readPlaces([]) },
   );
+}
+
+function singlesOf(sentences, pax) {
+  const isSingle = (token) => token.tags.room === 1;
+  const forAll = sentences.some(({ clauses }) =>
+    clauses.some((clause) => holds(clause, "everyone") && clause.tokens.some(isSingle)),
+  );
+  return countOf(sentences, isSingle) ?? (forAll ? (pax?.value ?? null) : null);
+}
+
+function doubtfulAmong(mentions, { wanted, refused }) {
+  const decided = new Set([...wanted, ...refused].map(({ name }) => name));
+  const names = mentions.filter(({ status }) => status === "doubtful").map(({ name }) => name);
+  return [...new Set(names)].filter((name) => !decided.has(name));
 }
 
 /** "20+1" is the trade's way to ask for one free place. */
@@ -104,8 +117,9 @@ export function readBrief({ text, today, places: catalogue }) {
     destinations: places.wanted.map(({ name }) => name),
     hotelTier,
     freePlaces: freePlacesOf(found.sentences, pax),
-    singles: countOf(found.sentences, (token) => token.tags.room === 1),
+    singles: singlesOf(found.sentences, pax),
     ...collectWishes(found, { startDate, totalNights, hotelTier, places }),
+    doubtfulPlaces: doubtfulAmong(found.places, places),
     unknownPlaces: [...new Set(found.sentences.flatMap(findUnknownPlaces))].slice(0, 10),
     evidence: each("evidence"),
     guesses: each("guess"),

@@ -112,7 +112,7 @@ const isMarkedDay = ({ first }) =>
   (is(first, "ordinal") &&
     first.shape === "digits" &&
     !is(first.next, "unknown", "occasion", "thing", ...SPANS)) ||
-  (is(first.previous, "dayWord", "weekday") &&
+  (is(first.previous, "dayWord", "weekday", "fromDay") &&
     first.shape === "digits" &&
     !is(first.next, "unknown"));
 

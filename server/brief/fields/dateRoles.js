@@ -12,7 +12,8 @@ import {
 } from "../text/nearby.js";
 import { SPANS } from "../text/numbers.js";
 
-const ROLES = ["goHome", "arrive", "depart", "paperwork", "occasion", "event", "tripWord"];
+const TRAVELLING = ["goHome", "arrive", "depart"];
+const ROLES = [...TRAVELLING, "paperwork", "occasion", "event", "tripWord"];
 const SMALL_WORDS = ["dayWord", "weekday", "comma", "colon", "about"];
 
 function upToDate(tokens) {
@@ -23,45 +24,64 @@ function upToDate(tokens) {
 const roleIn = (tokens) => {
   const [nearest, next] = tokens.filter((token) => is(token, ...ROLES));
   // In "end date" and "the tour starts", the other word is the one that tells.
-  const cue = is(nearest, "tripWord") && is(next, "goHome", "arrive", "depart") ? next : nearest;
-  return ROLES.find((role) => is(cue, role));
+  const cue = is(nearest, "tripWord") && is(next, ...TRAVELLING) ? next : nearest;
+  // In "term ends" and "registration opens" it is not the group that does so.
+  const subject =
+    is(cue?.previous, "occasion", "paperwork") && !is(cue, "depart") ? cue.previous : cue;
+  return ROLES.find((role) => is(subject, role));
 };
 
-function roleOfDay({ first, last }) {
+/** "Two directors arrive early on 1 May" does not move the group's dates. */
+const isOfFewPeople = (first) =>
+  !holds(first.clause, "plus", "place") &&
+  clauseBefore(first, 8).some(
+    (token) =>
+      !token.inDate &&
+      token.tags.number <= 4 &&
+      is(token.next, "people", "member", "leader", "of", "maybe", ...TRAVELLING),
+  );
+
+/** The role that the nearest telling word gives: before the date, or failing that after it. */
+function cuedRole({ first, last }) {
+  // In "3 May arr 8 May dep" each word follows its date.
+  const afterArrival = is(first.previous, "arrive") && first.previous.previous?.inDate;
+  if (before(first, 4).some((token) => is(token, "outOf") && is(token.next, "place")))
+    return "goHome";
+  if (afterArrival && is(last.next, "depart", "goHome")) return "goHome";
+  return (
+    roleIn(upToDate(clauseBefore(first, 14))) ??
+    roleIn(until(upToDate(clauseAfter(last, 6)), "and", "then")) ??
+    roleIn(upToDate(before(first, 14)))
+  );
+}
+
+function roleWithoutTravel({ first, last }, cued, lead) {
+  if (is(lead, "outward")) return "goHome";
+  if (cued === "occasion") return "other";
+  if (is(lead, "from") || (is(lead, "inward") && cued !== "paperwork")) return "arrive";
+  if (anyIs([...after(last, 4), ...before(first, 4)], ...SPANS)) return "plain";
+  // "Quote 20 pax, Hue, 3 May" asks for a quote, and sets no deadline for it.
+  if (cued === "paperwork")
+    return anyIs(upToDate(before(first, 14)), "people", "place", "member") ? "plain" : "other";
+  return cued === "event" ? "event" : "plain";
+}
+
+function roleOfDay(mention) {
+  const { first } = mention;
   const lead = before(first, 4).find((token) => !is(token, ...SMALL_WORDS) && token.key !== "on");
   const earlier = upToDate(before(first, 14));
-  // In "3 May arr 8 May dep" each word follows its date.
-  const cueFollows =
-    first.previous?.previous?.inDate &&
-    is(last.next, "depart", "goHome") &&
-    is(first.previous, "arrive");
-  const own =
-    (cueFollows ? "goHome" : undefined) ??
-    roleIn(upToDate(clauseBefore(first, 14))) ??
-    roleIn(until(upToDate(clauseAfter(last, 6)), "and", "then"));
-  const role = own ?? roleIn(earlier);
-  const travels = ["goHome", "arrive", "depart"].includes(role);
-  if (is(lead, "deadline") && !(travels && anyIs(before(lead, 3), role))) {
-    // "Until" ends a stay or a wait, and only the rest of the sentence tells which.
-    if (!is(lead, "to")) return "other";
-  }
-  if (travels && anyIs(clauseBefore(first, 8), "paperwork") && !anyIs(earlier.slice(0, 4), role))
-    return "other";
-  const runsTo = is(lead, "to") && !is(lead, "dash") && role !== "paperwork";
-  if (runsTo && !anyIs(earlier, "change"))
-    return travels || is(first.previous, "colon") ? "goHome" : "until";
-  if (travels) return role === "arrive" && anyIs(earlier.slice(0, 5), "home") ? "goHome" : role;
-  if (is(lead, "inward")) return role === "paperwork" ? "other" : "arrive";
-  if (is(lead, "outward")) return "goHome";
-  if (is(lead, "from") && role !== "occasion") return "arrive";
-  const besideLength = anyIs([...after(last, 4), ...before(first, 4)], ...SPANS);
-  if (besideLength && role !== "occasion") return "plain";
-  if (role === "paperwork" && anyIs(earlier, "people", "place", "member")) return "plain";
-  return role === "paperwork" || role === "occasion"
-    ? "other"
-    : role === "event"
-      ? "event"
-      : "plain";
+  const cued = cuedRole(mention);
+  const travels = TRAVELLING.includes(cued);
+  const cueIsNear = travels && anyIs(earlier.slice(0, 5), cued);
+  const isDeadline = is(lead, "deadline") && !is(lead, "to") && !cueIsNear;
+  const isAboutPapers = travels && !cueIsNear && anyIs(clauseBefore(first, 8), "paperwork");
+  if (isDeadline || isAboutPapers || isOfFewPeople(first)) return "other";
+  // "Until" ends a stay or a wait, and only the rest of the message tells which.
+  const runsTo =
+    is(lead, "to") && !is(lead, "dash") && cued !== "paperwork" && !anyIs(earlier, "change");
+  if (runsTo) return travels || is(first.previous, "colon") ? "goHome" : "until";
+  if (!travels || (is(lead, "from") && !cueIsNear)) return roleWithoutTravel(mention, cued, lead);
+  return cued === "arrive" && anyIs(earlier.slice(0, 5), "home") ? "goHome" : cued;
 }
 
 function roleOfRange({ first, last }) {

@@ -79,8 +79,15 @@ function revise(known, { sentences, durations }, { monthToken, monthStart }, len
     if (holds(monthToken.clause, "change", "later")) return null;
   }
   const adjusting = durations.find(adjustmentOf);
-  if (adjusting)
-    return moved(known, adjustmentOf(adjusting), quote(adjusting.first, adjusting.last));
+  if (adjusting) {
+    const change = adjustmentOf(adjusting);
+    const keepsEnd = change.shift && says(sentences, "sameEnd");
+    return moved(
+      known,
+      keepsEnd ? { lead: change.shift } : change,
+      quote(adjusting.first, adjusting.last),
+    );
+  }
   if (sentences.some(withdrawsDates)) return null;
   if (!length || (known.end && length.isSum)) return known;
   const evidence = [...known.evidence.slice(-4), ...length.evidence];

@@ -24,6 +24,22 @@ function placeOf(first, last, placeComesFirst) {
   return order.find((token) => is(token, "place"));
 }
 
+/** After the figure as a rule; before it in "Nights: 5" and in "2 nights in Hue and 3 in Hoi An". */
+function unitOf(first, figure) {
+  const next = firstBut(after(figure, 2), "describing", "more");
+  if (is(next, ...SPANS) || !is(first, "number")) return next;
+  const earlier = before(first, 16);
+  const label = firstBut(earlier.slice(0, 3), "colon", "close");
+  if (is(earlier[0], "colon") && is(label, ...SPANS) && !is(label.previous, "number")) return label;
+  const isLeg =
+    is(next, "at") &&
+    anyIs(after(next, 3), "place", "boat") &&
+    is(earlier[0], "and", "comma", "then");
+  return isLeg
+    ? earlier.find((token) => is(token, "night") && is(token.previous, "number"))
+    : undefined;
+}
+
 function durationAt(first, placeComesFirst) {
   const isCounted = is(first, "number");
   const {
@@ -31,7 +47,7 @@ function durationAt(first, placeComesFirst) {
     high,
     last: figure,
   } = isCounted ? amountAt(first) : { low: 1, high: 1, last: first };
-  const unit = firstBut(after(figure, 2), "describing", "more");
+  const unit = unitOf(first, figure);
   if (
     !is(unit, ...SPANS) ||
     (is(unit, "dayTrip") && high === 1) ||
@@ -40,9 +56,10 @@ function durationAt(first, placeComesFirst) {
     return null;
   const inDays = is(unit, "day") && !is(unit.next, "later");
   const nights = is(unit, "week") ? high * 7 * unit.tags.week : high - (inDays ? 1 : 0);
-  const duration = { first, last: unit, nights, count: high, isVague: low !== high };
+  const last = unit.start > first.start ? unit : figure;
+  const duration = { first, last, nights, count: high, isVague: low !== high };
   // "7D6N" says the same thing twice; its nights are the surer half.
-  const second = firstBut(after(unit, 2), "slash", "comma", "and", "dash", "open");
+  const second = firstBut(after(last, 2), "slash", "comma", "and", "dash", "open");
   const paired = is(second, "number") && is(second.next, "night", "day");
   if (
     paired &&
@@ -52,7 +69,7 @@ function durationAt(first, placeComesFirst) {
     const both = { last: second.next, nights: Math.min(high, second.tags.number), isWhole: true };
     return { ...duration, ...both, place: placeOf(first, second.next, placeComesFirst) };
   }
-  return { ...duration, inDays, place: placeOf(first, unit, placeComesFirst) };
+  return { ...duration, inDays, place: placeOf(first, last, placeComesFirst) };
 }
 
 /** Each is `{ first, last, nights, place? }`, where `place` is the token that it is spent in. */

@@ -128,8 +128,16 @@ function countAt(first) {
     is(last.next, "to", "and") &&
     is(last.next.next, "number", "ordinal") &&
     is(last.next.next?.next, "month");
-  const announced = !isDate && (label || is(trailer, "ofUs", "total") || isTotalled(first));
+  const sumsUp =
+    is(first.previous, "thatIs") &&
+    anyIs(before(first, 12), "number") &&
+    !noun &&
+    high > 9 &&
+    !holds(first.clause, "money");
+  const announced =
+    !isDate && (sumsUp || label || is(trailer, "ofUs", "total") || isTotalled(first));
   count.travels = is(trailer, "ofUs");
+  count.isTotal = sumsUp;
   const ownsLabel = kindOf(label) && label === first.previous && is(noun?.next, "number");
   if (ownsLabel) return sized({ ...count, first: label, last, announced }, label);
   if (kindOf(noun)) return sized({ ...count, announced }, noun);

@@ -30,8 +30,9 @@ function starsAt(first) {
   if (!is(first, "number") || first.inDate) return null;
   const { low, high, last } = amountAt(first);
   const unit = firstBut(after(last, 2), "dash", "plus");
+  const label = firstBut(before(first, 2), "colon");
   const labelled =
-    is(firstBut(before(first, 2), "colon"), "tierLabel") &&
+    (is(label, "tierLabel") || (is(label, "hotel") && is(first.previous, "colon") && !unit)) &&
     !is(unit, "night", "day", "people", "room", "roomWord");
   // "No need for 5 star, 3 is fine" leaves the second "star" out.
   const leads = is(
@@ -46,11 +47,16 @@ function starsAt(first) {
   );
   const trails =
     !last.next ||
-    is(last.next, "comma", "acceptable", "instead") ||
+    is(last.next, "comma", "acceptable", "instead", "linkVerb", "forWhom", "present") ||
     is(last.next.next, "acceptable");
   const isShort =
     low >= 3 && leads && trails && (holds(first.sentence, "star") || holds(first.clause, "hotel"));
-  if (!is(unit, "star") && !labelled && !isShort) return null;
+  const isAnswer =
+    low >= 3 &&
+    first.sentence.isReply &&
+    first.sentence.tokens.length === 1 &&
+    first.sentence.next?.startsLine !== false;
+  if (!is(unit, "star") && !labelled && !isShort && !isAnswer) return null;
   const isUpgrade = is(first.previous, "from") && anyIs(clauseBefore(first, 7), "change");
   return {
     first,
@@ -81,6 +87,9 @@ function gradeAt(token) {
   return fits ? { first: token, last: token, tier: token.tags.grade, inWords: true } : null;
 }
 
+const isUnticked = ({ previous }) =>
+  previous?.key === "☐" || (is(previous, "close") && is(previous.previous, "open"));
+
 /** Each is `{ first, last, tier, place?, forBoat }`. */
 export function findTiers(sentence) {
   const tiers = [];
@@ -93,7 +102,14 @@ export function findTiers(sentence) {
     const subject =
       [noun, ...clauseBefore(token, 3)].find((word) => is(word, "hotel", "boat", "vehicle")) ??
       noun;
-    const refused = (!found.isRange && isGivenUp(token)) || anyIs(later, "tooMuch", "dropped");
+    const refused =
+      (!found.isRange && isGivenUp(token)) ||
+      isUnticked(token) ||
+      (holds(token.clause, "hired") &&
+        anyIs(before(token, 7), "hired") &&
+        !anyIs(before(token, 7), "and", "with", "plus", "comma")) ||
+      is(firstBut(later, "hotel"), "wasOnce") ||
+      anyIs(later, "tooMuch", "dropped");
     const place = firstBut(later, "hotel", "filler", "at", "dayWord", "boat", "unknown");
     tiers.push({
       ...found,

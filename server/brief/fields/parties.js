@@ -1,5 +1,5 @@
 // Adds head counts up into parties: "18 adults, 7 children and their teacher" is one party of 26.
-import { after, anyIs, before, between, clauseAfter, is, until } from "../text/nearby.js";
+import { after, anyIs, before, between, clauseAfter, holds, is, until } from "../text/nearby.js";
 import { findHeadCounts } from "./headCounts.js";
 
 const MOST_COUNTS = 400;
@@ -116,12 +116,23 @@ function namedAfter({ last, size }) {
   }, 0);
 }
 
-/** 3 is a sure count of people, 2 rooms or an unfamiliar noun, 1 a figure that might be people. */
+/** From 3, a sure count of people, down to 0, a figure that nothing ties to the trip. */
 function strengthOf([head, ...rest]) {
+  const isOfTrip = holds(
+    head.first.sentence,
+    "place",
+    "month",
+    "pair",
+    "numericDate",
+    "tripWord",
+    "countLabel",
+  );
   const isSure = [head, ...rest].some(({ announced, kind }) => announced || kind === "people");
-  if (head.kind === "room" || (!isSure && head.isGuessed && rest.length === 0)) return 2;
+  if (head.kind === "room" || (!isSure && head.isGuessed && rest.length === 0))
+    return isOfTrip ? 2.5 : 1.5;
   if (isSure || isNamed(head) || (rest.length > 0 && head.size > 5)) return 3;
-  return head.kind === "unsure" ? 1 : 0;
+  if (head.kind !== "unsure") return 0;
+  return isOfTrip ? 2 : head.first === head.last || head.first.sentence.tokens.length < 8 ? 1 : 0;
 }
 
 function toParty({ counts, inBreakdown }) {

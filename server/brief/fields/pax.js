@@ -14,10 +14,11 @@ const isWholeBody = (party, parties) =>
       size > 9 && size < party.size * 0.6 && (announced || kind === "people"),
   );
 
-function couldBeGroup({ strength, size, first }, isReply) {
-  if (strength > 1) return !is(first, "one");
-  const restated = isReply && anyIs(clauseBefore(first, 6), "correction", "change");
-  return size > 5 && (strength === 1 || restated || first.corrects);
+function couldBeGroup({ strength, size, first, kind }, isReply) {
+  if (strength > 1 && kind !== "unsure") return !is(first, "one");
+  const isAnswer = first.sentence.tokens.length < 5 && size > 9;
+  const restated = isReply && (isAnswer || anyIs(clauseBefore(first, 6), "correction", "change"));
+  return size > 5 && (strength > 0 || restated || first.corrects);
 }
 
 /** The surest party, and of equals the largest, since the others are usually parts of it. */
@@ -31,7 +32,7 @@ function pickMain(parties, isReply) {
     ({ first, size, strength }) =>
       first.corrects &&
       size > best.size / 2 &&
-      (strength > 1 || anyIs(before(first, 3), "correction")),
+      (strength > 2 || anyIs(before(first, 3), "correction")),
   );
   return corrected ?? best;
 }
@@ -52,13 +53,33 @@ const isCertain = ({ first, last }) =>
 
 /** "I'll be travelling with them as well". */
 function writerJoining(sentences) {
+  const isAfterthought = (token) =>
+    is(token, "self", "leader") &&
+    !is(token, "hired") &&
+    before(token, 3).length < 3 &&
+    is(before(token, 2).at(-1), "plus") &&
+    !anyIs(before(token, 2), "number", "one");
   const joins = sentences
-    .filter(
-      (sentence) =>
-        holds(sentence, "writerJoins") && !holds(sentence, "maybe", "including", "included"),
-    )
-    .map(({ tokens }) => tokens.find((token) => is(token, "writerJoins")));
+    .filter((sentence) => !holds(sentence, "maybe", "including", "included"))
+    .flatMap(({ tokens }) =>
+      tokens.filter((token) => is(token, "writerJoins") || isAfterthought(token)),
+    );
   return joins.slice(0, 1).map((token) => ({ first: token, last: token, size: 1 }));
+}
+
+/** A count that fits nowhere may well belong in the total, and a blank is better than a wrong one. */
+function castsDoubt(party, main, known) {
+  const { first, size, kind, strength, change } = party;
+  if (change || holds(first.sentence, "including", "included", "maybe")) return false;
+  if (!main) return size > known.value * 0.6 && size < known.value * 1.6 && size !== known.value;
+  if (main.isFinal || main.first.corrects || size === main.size) return false;
+  const isUncounted =
+    COMPANIONS.includes(kind) &&
+    !is(first, "one") &&
+    holds(first.sentence, "alsoComing", "add", "room");
+  return (
+    isUncounted || (strength === 3 && size > main.size * 0.75 && !holds(first.clause, "of", "ofUs"))
+  );
 }
 
 const wordsOf = ({ first, last }) => quote(first, last);
@@ -88,6 +109,10 @@ export function readPax(sentences, known) {
     ...parties.filter(applies),
     ...(base.isFinal ? [] : writerJoining(sentences)),
   ].filter(({ first }) => !base.isFinal || first.sentence !== base.first.sentence);
+  const unused = parties.filter(
+    (party) => party !== main && !extras.includes(party) && party.kind !== "room",
+  );
+  if (unused.some((party) => castsDoubt(party, main, known))) return null;
   if (!main && extras.length === 0) return known;
   const value = extras.reduce((size, extra) => size + (extra.change || 1) * extra.size, base.size);
   const evidence = [...(main ? [wordsOf(main)] : known.evidence), ...extras.map(wordsOf)].slice(-5);

@@ -57,6 +57,7 @@ function isRefusedBefore(first) {
   if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor");
   if (is(lead, "nor")) return anyIs(before(lead), "not");
   if (!is(lead, "not", "drop", "insteadOf", "cannot")) return false;
+  if (is(lead, "except")) return !anyIs(clauseBefore(lead), "never", "not");
   // "Don't skip Hue" wants it.
   return !(is(lead, "drop") && is(firstBut(before(lead, 4), ...SMALL_WORDS), "not", "cannot"));
 }
@@ -64,7 +65,7 @@ function isRefusedBefore(first) {
 /** "Sapa is out", and further on "they looked at Sapa but ruled it out". */
 function isRefusedAfter(last) {
   const near = until(clauseAfter(last, 7), "place");
-  const follower = firstBut(near, ...SMALL_WORDS, "linkVerb", "correction", "add");
+  const follower = firstBut(near, ...SMALL_WORDS, "linkVerb", "correction", "add", "firmly");
   if (
     anyIs(near, "dropped", "tooMuch") &&
     !anyIs(until(near, "dropped", "tooMuch"), "not", "maybe")
@@ -106,7 +107,7 @@ function isIncidental(token) {
 }
 
 /** Each is `{ name, token, status }` with a status of "wanted", "refused" or "incidental". */
-export function findPlaces(sentence) {
+function judgePlaces(sentence) {
   return findLists(sentence).flatMap((list) => {
     const refusedFirst = isRefusedBefore(list[0]);
     const refusedLast = isRefusedAfter(list.at(-1));
@@ -120,16 +121,56 @@ export function findPlaces(sentence) {
       const reaches = index === 0 || (isClosed && !is(list.at(-1).next, "instead", "only"));
       const refused =
         (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
-      const aside = isOffice || (token.aside && token.aside !== "formerly");
+      const aside =
+        isOffice || holds(token.clause, "smallTalk") || (token.aside && token.aside !== "formerly");
       const dropsOld = token.aside === "formerly" && holds(sentence, "contrast", "correction");
       const status =
         refused || dropsOld ? "refused" : aside || isIncidental(token) ? "incidental" : "wanted";
       const isDayTrip = [...clauseBefore(token, 4), ...clauseAfter(token, 2)].some(
         (word) => is(word, "dayTrip") && !(word.previous?.tags.number > 1),
       );
-      return { name: token.tags.place, token, status, isDayTrip };
+      const rivals = list.some(({ next }) => is(next, "or"))
+        ? list.map(({ tags }) => tags.place)
+        : [];
+      return { name: token.tags.place, token, status, isDayTrip, rivals };
     });
   });
+}
+
+/** Words of refusal or of the past stand near the place, but no rule tied them to anything. */
+function isDoubtful({ token, status }, all) {
+  const { clause, sentence } = token;
+  if (
+    status !== "wanted" ||
+    holds(clause, "add", "instead", "only", "settled", "swap", "never", "arrive") ||
+    (holds(clause, "not") && holds(clause, "drop"))
+  )
+    return false;
+  if (all.some((place) => place.status !== "wanted")) return false;
+  return (
+    holds(clause, "not", "cannot", "drop", "pastTense") ||
+    holds(sentence, "dropped", "droppedIt", "tooMuch", "past")
+  );
+}
+
+/** A blank is better than a wrong place, so a doubtful one is left for the agent to add. */
+export function findPlaces(sentences) {
+  const places = sentences.flatMap((sentence) =>
+    judgePlaces(sentence).map((place, _, all) => ({
+      ...place,
+      isDoubtful: isDoubtful(place, all),
+    })),
+  );
+  const sure = new Set(
+    places
+      .filter((place) => place.status === "wanted" && !place.isDoubtful)
+      .map(({ name }) => name),
+  );
+  return places.map((place) =>
+    place.isDoubtful && sure.size > 0 && !sure.has(place.name)
+      ? { ...place, status: "doubtful" }
+      : place,
+  );
 }
 
 function uniqueByName(places) {
@@ -143,7 +184,7 @@ export function readPlaces(mentions, known) {
   for (const { name, status, token } of mentions) {
     const staysRefused =
       verdicts.get(name) === "refused" && !token.corrects && !holds(token.clause, "add", "settled");
-    if (status !== "incidental" && !staysRefused) verdicts.set(name, status);
+    if (["wanted", "refused"].includes(status) && !staysRefused) verdicts.set(name, status);
   }
   const named = (status) =>
     mentions.filter(
@@ -161,8 +202,13 @@ export function readPlaces(mentions, known) {
     refused.length === 0 &&
     !says("add") &&
     (wanted.length > 1 || says("instead", "change", "swap"));
+  // "Hue or Hoi An?" is settled by a reply that names one of them.
+  const lostToRival = ({ name, rivals }) =>
+    !verdicts.has(name) && wanted.some((place) => rivals.includes(place.name));
   const kept =
-    onlyThese || restates ? [] : old.filter(({ name }) => verdicts.get(name) !== "refused");
+    onlyThese || restates
+      ? []
+      : old.filter((place) => verdicts.get(place.name) !== "refused" && !lostToRival(place));
   const stillRefused = (known?.refused ?? []).filter(({ name }) => !verdicts.has(name));
   return { wanted: uniqueByName([...kept, ...wanted]), refused: [...stillRefused, ...refused] };
 }

@@ -15,6 +15,15 @@ const isCorrection = ({ first }) => first.corrects;
 const earliestOf = (list) => list.reduce((a, b) => (b.start < a.start ? b : a), list[0]);
 const latestOf = (list) => list.reduce((a, b) => (lastDay(b) > lastDay(a) ? b : a), list[0]);
 
+/** How much of what surrounds a date is about a group's trip. */
+const tripWeight = ({ first: { clause, sentence } }) =>
+  [
+    holds(clause, "place"),
+    holds(clause, "tripWord", "arrive") && !holds(clause, "paperwork", "occasion"),
+    holds(sentence, "place"),
+    holds(sentence, "people", "member", "ofUs", "groupOf"),
+  ].filter(Boolean).length;
+
 /** Null when the client has not yet chosen between several. */
 function mainRange(ranges) {
   const tours = ranges.filter(({ role }) => role === "tour");
@@ -23,12 +32,7 @@ function mainRange(ranges) {
     pool.findLast(isCorrection) ?? pool.find(({ first }) => holds(first.clause, "choose"));
   const isOpen = pool.some(({ first }) => holds(first.sentence, "undecided"));
   if (chosen || (isOpen && pool.length > 1)) return chosen ?? null;
-  const inPart = (part, ...tags) => pool.find(({ first }) => holds(first[part], ...tags));
-  return (
-    inPart("clause", "place", "tripWord", "arrive") ??
-    inPart("sentence", "place", "tripWord", "people", "arrive") ??
-    pool[0]
-  );
+  return pool.reduce((best, range) => (tripWeight(range) > tripWeight(best) ? range : best));
 }
 
 /** Ranges that follow one another are legs of one tour; arrival and departure may widen it. */
@@ -109,12 +113,21 @@ function spanOfDays(days, length, known) {
   const follows = (day) =>
     !opening || (day.start > opening.start && isTourLength(opening.start, day.start));
   const inSameBreath = ({ first }) =>
-    !length && first.sentence === opening?.first.sentence && holds(first.sentence, "and");
+    !length && first.sentence === opening?.first.sentence && !holds(first.sentence, "or");
   const anchors =
     length?.endsOnDate && !opening ? [...byRole.plain, ...byRole.event].slice(0, 1) : [];
   const sure = [...anchors, ...byRole.goHome, ...byRole.depart, ...byRole.listed].filter(follows);
   const unsure =
-    opening || known?.start ? [...current("until"), ...byRole.plain.filter(inSameBreath)] : [];
+    opening || known?.start
+      ? [
+          ...current("until").filter(
+            ({ first }) =>
+              first.sentence === opening?.first.sentence ||
+              holds(first.sentence, "place", "tripWord", "extend", "correction"),
+          ),
+          ...byRole.plain.filter(inSameBreath),
+        ]
+      : [];
   const closing = latestOf(sure.length > 0 ? sure : unsure.filter(follows));
   // A flight to the next city also "departs", so a stated length outweighs a nearer departure.
   const isInternal =
@@ -122,14 +135,23 @@ function spanOfDays(days, length, known) {
     closing &&
     closing.role !== "goHome" &&
     length?.nights > daysApart(opening.start, closing.start) + 1;
-  return { opening, closing: isInternal ? undefined : closing };
+  const isUnrelated =
+    length &&
+    !length.isSum &&
+    closing?.first.sentence !== opening?.first.sentence &&
+    opening &&
+    closing &&
+    tripWeight(closing) === 0 &&
+    !isCorrection(closing) &&
+    daysApart(opening.start, closing.start) > length.nights + 2;
+  return { opening, closing: isInternal || isUnrelated ? undefined : closing };
 }
 
 /** Other things "start" too. The tour's days lie close together, and among words about the trip. */
 function likeliestCluster(days) {
   const weightOf = ({ role, first, last }) =>
     (role === "plain" || role === "event" ? 0 : 2) +
-    (holds(first.sentence, "place", "people", "member", "ofUs") ? 1 : 0) +
+    tripWeight({ first }) +
     (anyIs(after(last, 4), ...SPANS) ? 3 : 0) +
     (first.corrects ? 3 : 0);
   const weights = days.map(weightOf);
@@ -155,7 +177,9 @@ export function findSpan(placed, length, known) {
   const byDays = spanOfDays(days, length, known);
   const outranks = (range) =>
     range.role === "tour" &&
-    (isCorrection(range) || daysApart(range.start, byDays.opening.start) < DAYS_AROUND);
+    (isCorrection(range) ||
+      tripWeight(range) > tripWeight(byDays.opening) ||
+      daysApart(range.start, byDays.opening.start) < DAYS_AROUND);
   const daysWin = byDays.opening && byDays.closing && !ranges.some(outranks);
   return ranges.length === 0 || daysWin ? byDays : spanOfRanges(ranges, days);
 }

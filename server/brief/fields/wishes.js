@@ -151,7 +151,9 @@ export function collectWishes(found, trip) {
   const budgetPerPax = budgetOf(tokens);
   const other = notUnderstood(found.sentences, !!budgetPerPax).slice(0, 30);
   const programTypes = values("programType");
-  const languages = tagged("guideLanguage").filter(({ clause }) => holds(clause, "hired"));
+  const languages = tagged("guideLanguage").filter(({ clause }) =>
+    holds(clause, "hired", "speaking"),
+  );
   const wishes = validWishes({
     programType: programTypes.includes("incentive") ? "incentive" : programTypes[0],
     budgetPerPax,

@@ -24,7 +24,9 @@ function markAside(cue, reason) {
   const isResumed = (token) => is(token, "present", "correction");
   cue.aside = reason;
   if (reason !== "fallback" && reason !== "formerly") {
-    for (const token of clauseBefore(cue)) {
+    const isToldInPast =
+      reason === "past" && holds(cue.sentence, "pastTense") && !holds(cue.sentence, "present");
+    for (const token of isToldInPast ? before(cue) : clauseBefore(cue)) {
       if (isResumed(token) && reason === "past") break;
       token.aside = reason;
     }
@@ -45,7 +47,7 @@ function markAside(cue, reason) {
       const turns = is(token, "contrast", "semicolon") || (inBrackets && is(token, "close"));
       const isLabel = token.key === ":" && opensSentence;
       const resumes = holds(token.clause, "present", "correction") && reason !== "side";
-      if ((!runsOn && !isLabel) || turns || resumes) return;
+      if ((!runsOn && !isLabel && !inBrackets) || turns || resumes) return;
     }
     token.aside = reason;
   }
@@ -64,10 +66,27 @@ function markSentence(sentence, thisYear) {
   sentence.endsInPast = tokens.at(-1).aside === "past" && !holds(sentence, "present");
 }
 
+/** "The same size of group as last time" makes last time's figure this trip's too. */
+function recallRepeatedFacts(sentences) {
+  const repeats = (tag) =>
+    sentences.some(({ clauses }) =>
+      clauses.some((clause) => holds(clause, "same") && holds(clause, tag)),
+    );
+  const nouns = [
+    ...(repeats("sizeWord") ? ["people", "member", "ofUs"] : []),
+    ...(repeats("hotel") || repeats("tierLabel") ? ["star"] : []),
+  ];
+  for (const token of nouns.length > 0 ? sentences.flatMap(({ tokens }) => tokens) : []) {
+    if (token.aside === "past" && is(token, "number") && is(token.next, ...nouns))
+      token.aside = undefined;
+  }
+}
+
 /** Takes each message's sentences, oldest message first. */
 export function markContext(messages, today) {
   const thisYear = Number(today.slice(0, 4));
   messages.flat().forEach((sentence) => markSentence(sentence, thisYear));
+  recallRepeatedFacts(messages.flat());
   markOptionsNotChosen(messages);
 }
 

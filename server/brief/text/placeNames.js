@@ -73,7 +73,7 @@ export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKn
           isTypoOf(key, name) &&
           words <= entry.words &&
           (name.length >= LONG_NAME || !isKnown(first)) &&
-          isTelling(key, name, pieces[first]),
+          isTelling(key, name, pieces[first], pieces[first - 1]),
       );
     if (match) return { last: index, tags: { place: match[1].name, typo: true } };
     index = nextPiece(pieces, index);
@@ -82,9 +82,10 @@ export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKn
 }
 
 /** Short names are one letter away from many words, so they need a capital or the same letters. */
-function isTelling(typed, name, piece) {
+function isTelling(typed, name, piece, previous) {
   const letters = (word) => [...new Set(word)].sort().join("");
   if (piece.key !== piece.lower) return false;
   if (name.length >= LONG_NAME || letters(typed) === letters(name)) return true;
-  return name.length >= 6 && piece.raw !== piece.lower;
+  const isSurname = previous?.shape === "word" && previous.raw !== previous.lower;
+  return name.length >= 6 && piece.raw !== piece.lower && !isSurname;
 }

@@ -32,7 +32,11 @@ function isIdle(token, previous, next) {
   if (!previous || previous.key === "\n") return is(token, "bullet") && !is(next, "star");
   if (token.key === "-" && token.glued && next?.glued) {
     const joinsUnit = is(previous, "number") && next.shape === "word" && !is(next, "number");
-    return joinsUnit && !is(next, "place", "weekday");
+    const joinsWords =
+      previous.shape === "word" &&
+      next.shape === "word" &&
+      !is(previous, "number", "place", "weekday", "month");
+    return (joinsUnit || joinsWords) && !is(next, "place", "weekday");
   }
   if (token.key !== "." || !token.glued) return false;
   const goesOn = next && (/^[\p{Ll}\d]/u.test(next.raw) || is(next, "to", "comma"));
@@ -97,7 +101,7 @@ function group(tokens, paragraph) {
  * A token is `{ raw, key, start, end, tags, previous, next, clause, sentence }`, where `tags` maps
  * each meaning that the vocabulary gives it to a value, such as `{ month: 3 }`.
  */
-export function readSentences(text, places) {
+export function readSentences({ text, isReply }, places) {
   const paragraphs = text
     .split(/\n{2,}/)
     .map(unwrap)
@@ -107,7 +111,7 @@ export function readSentences(text, places) {
   const sentences = paragraphs.flatMap(({ source, pieces }, paragraph) => {
     const language = languageOf(pieces, usual, 3);
     const tagged = tagPieces(pieces, lexiconFor(language, pieces), places);
-    return group(readNumbers(tagged, language), { source, paragraph, language });
+    return group(readNumbers(tagged, language), { source, paragraph, language, isReply });
   });
   sentences.forEach((sentence, index) => {
     Object.assign(sentence, { previous: sentences[index - 1], next: sentences[index + 1] });

@@ -100,7 +100,9 @@ export function splitThread(text) {
       byAge.get(age).push(line);
     }
   }
-  const bodies = [...byAge].sort(([a], [b]) => b - a).map(([, own]) => ({ text: bodyOf(own) }));
-  const subjectLine = subjects.slice(0, 1).map((subject) => ({ text: subject, isSubject: true }));
-  return [...subjectLine, ...bodies].filter((message) => message.text.trim());
+  const bodies = [...byAge].sort(([a], [b]) => b - a).map(([, own]) => bodyOf(own));
+  const messages = bodies
+    .filter((body) => body.trim())
+    .map((body, index) => ({ text: body, isReply: index > 0 }));
+  return [...subjects.slice(0, 1).map((subject) => ({ text: subject })), ...messages];
 }

@@ -47,7 +47,8 @@ export default {
   abbreviation: "bzw, pers, ggf, evtl, zzgl, z, b",
   age: "alter, klasse, jahrgang, stufe",
   thing: `jahre, jahren, jährig*, uhr, stunden, monate, plätze, sitze, städte, hotels, flüge,
-    betten, angebote, varianten, termine, mal, sitzer, grad`,
+    betten, angebote, varianten, termine, mal, sitzer, grad, kilometer, meter, höhenmeter,
+    minuten, kilo`,
 
   // People
   people: `personen, person, teilnehmer, teilnehmern, teilnehmende, teilnehmenden,
@@ -79,7 +80,7 @@ export default {
   weAre: "wir sind, sind wir, wir wären, wären wir, wir werden, es sind, sind es, es werden",
   countLabel: "teilnehmerzahl, personenzahl, anzahl, gruppengröße, gruppenstärke, personenanzahl",
   total: "insgesamt, gesamt, zusammen, in summe",
-  thatIs: "also, bestehend aus, d.h",
+  thatIs: "also, bestehend aus, d.h, macht, somit",
   including: "davon, darunter, inklusive, inkl, einschließlich",
   included: "eingerechnet, inbegriffen, mitgezählt, eingeschlossen",
   alsoComing: "dazu, hinzu, sowie, begleitet, außerdem, zusätzlich",
@@ -129,7 +130,8 @@ export default {
     *versammlung, sitzung, entscheid*, vorstand, tagt, katalog*, *schluss, fällig, telefonat,
     kalkulation, preise, elternabend, mail, option bis`,
   occasion: "geburtstag, jubiläum, hochzeit",
-  tripWord: "reise, *reise, termin, *termin, zeitraum, *zeitraum, reisezeit, reisedatum, gruppe",
+  tripWord: `reise, *reise, termin, *termin, zeitraum, *zeitraum, reisezeit, reisedatum, gruppe,
+    bleiben`,
   spare: "frei, freie, freien, freizeit",
   notice: "innerhalb, vor, binnen",
   beforeThat: "davor, vorher, zuvor",
@@ -154,7 +156,8 @@ export default {
   fallback: "alternativ*, ausweichtermin, ersatzweise, ersatztermin, notfalls, ansonsten",
   absence:
     "im urlaub, geschlossen, abwesend, betriebsferien, außer haus, nicht erreichbar, messe, itb",
-  office: "büro, büros, niederlassung, sitz, filiale, werk, wohnt, standort",
+  office: `büro, büros, niederlassung, sitz, filiale, werk, wohnt, standort, *büro,
+    *niederlassung, partneragentur`,
   formerly: "ursprünglich, zunächst geplant, bisher",
   correction: `korrektur, jetzt, nun, doch, änderung, sorry, entschuldigung, nachtrag, update,
     neu, neuer termin, falsch, fehler, richtig ist, richtig, vertan, vertippt, korrigiere,
@@ -199,6 +202,11 @@ export default {
   datesWord: "termin, termine, daten, reisetermin",
   postponed: "verschoben",
   settled: "entschieden für",
+  smallTalk: "grüße nach, grüsse nach",
+  sizeWord: "teilnehmerzahl, personenzahl, gruppengröße, anzahl",
+  fromDay: "vom",
+  speaking: "deutschsprachig*, englischsprachig*",
+  everyone: "alle",
 
   // Places
   transit: "umstieg, umsteigen, zwischenstopp, via",

@@ -53,7 +53,8 @@ export default {
   abbreviation: "env, pers, tél",
   age: "âgés de, âge, âges",
   thing: `ans, an, heures, heure, mois, places, villes, repas, étapes, vols, départs, options,
-    hôtels, lits, fois, dîners, déjeuners, propositions, visites, sièges, degrés`,
+    hôtels, lits, fois, dîners, déjeuners, propositions, visites, sièges, degrés, kilomètres,
+    mètres, minutes, kilos`,
 
   // People
   people: `personnes, personne, voyageurs, participants, participantes, passagers, invités,
@@ -85,7 +86,7 @@ export default {
     ils seraient, elles seront, nous passons, on passe, le groupe passe, nous ne sommes, ne serons`,
   countLabel: "effectif, effectifs, nombre, nb, nbre, combien, taille du groupe",
   total: "au total, en tout, total de",
-  thatIs: "soit, c'est-à-dire, à savoir, composé de",
+  thatIs: "soit, c'est-à-dire, à savoir, composé de, donc, ce qui fait",
   including: "dont, y compris, parmi eux, parmi lesquels, incluant, d'entre eux, d'entre nous",
   included: "compris, comprise, inclus, incluse",
   alsoComing: `accompagnés de, accompagnés par, encadrés par, ainsi que, ainsi qu', s'ajoutent,
@@ -137,7 +138,8 @@ export default {
     facture, décision, réunit, réunion, assemblée, ag, conseil, comité, bureau, date limite,
     votre retour, rendez-vous, rdv, appel, échéance, présenter, tarif, tarifs, mail, vote`,
   occasion: "anniversaire, mariage, fête",
-  tripWord: "voyage, séjour, circuit, dates, date, période, groupe, programme",
+  tripWord: `voyage, séjour, circuit, dates, date, période, groupe, programme, restent, restons,
+    resterons, resteront, rester`,
   spare: "libre, libres, repos",
   notice: "il y a, sous, délai, à l'avance",
   beforeThat: "avant, auparavant",
@@ -208,6 +210,11 @@ export default {
   datesWord: "dates, date",
   postponed: "reporté, reportée",
   settled: "choisi, retenu, opté pour",
+  smallTalk: "tout va bien",
+  sizeWord: "effectif, nombre",
+  fromDay: "du",
+  speaking: "francophone, francophones, anglophone",
+  everyone: "tous, toutes",
 
   // Places
   origin: "au départ de, expatriés à",

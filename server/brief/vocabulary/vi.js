@@ -124,6 +124,7 @@ export default {
   datesWord: "lịch",
   postponed: "hoãn",
   settled: "chọn, chốt",
+  sizeWord: "số lượng, số khách",
 
   // Places
   origin: `từ, khởi hành từ, xuất phát từ, bay từ, đi từ, đón tại, khởi hành tại, về lại, công ty ở,
