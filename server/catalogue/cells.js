@@ -1,6 +1,6 @@
 // Between the cells of a spreadsheet and the values of catalogue rows.
 import { splitList } from "../../core/schemas/catalogueRows.js";
-import { MONTHS } from "../../core/schemas/catalogueTables.js";
+import { MONTHS, WEEKDAYS } from "../../core/schemas/catalogueTables.js";
 import { foldText } from "../../core/text.js";
 import { readDayColumn, readNumberColumn } from "../platform/tableFiles/index.js";
 
@@ -16,8 +16,19 @@ const squash = (text) => foldText(String(text)).replace(/[^a-z0-9]/g, "");
 function toChoice(cell, choices) {
   const word = squash(cell);
   const stars = String(cell).match(/^(\d)([.,]0+|[ -]?(stars?|\*|★))$/i)?.[1];
-  const begins = (choice) => /^[A-Z]/.test(choice) && word.startsWith(squash(choice));
+  const begins = (choice) =>
+    /^[A-Z]/.test(choice) && /^[a-z]+\.?$/i.test(cell) && word.startsWith(squash(choice));
   return choices.find((choice) => squash(choice) === (stars ?? word) || begins(choice)) ?? cell;
+}
+
+/** Weekdays and months may be given as a run, such as "Mon-Fri" or "Nov to Feb". */
+function toChoices(item, choices) {
+  const ends = item.split(/ ?[-–] ?| to /).map((end) => choices.indexOf(toChoice(end, choices)));
+  if (![MONTHS, WEEKDAYS].includes(choices) || ends.length !== 2 || ends.includes(-1)) {
+    return [toChoice(item, choices)];
+  }
+  const [first, last] = ends;
+  return [...choices, ...choices].slice(first, last + 1 + (last < first ? choices.length : 0));
 }
 
 function toYesNo(cell) {
@@ -51,18 +62,28 @@ function toAmount(value) {
   return /\.\d{3}/.test(value) ? { error: `${value} has more than two decimals.` } : { value };
 }
 
+/** A workbook stores a cell that shows 10% as 0.1. */
+function readPlainNumbers(cells, { key }) {
+  const isFraction = (cell) => typeof cell === "number" && cell !== 0 && Math.abs(cell) < 1;
+  return numbers((value) => ({ value: Number(value) }))(cells).map((reading, at) =>
+    key.endsWith("Pct") && isFraction(cells[at])
+      ? { error: `${cells[at]} may be a cell formatted as a percentage. Enter 10 for 10%.` }
+      : reading,
+  );
+}
+
 const READERS = {
   text: eachCell(String),
   place: eachCell(String),
-  whole: numbers((value) => ({ value: Number(value) })),
-  number: numbers((value) => ({ value: Number(value) })),
+  whole: readPlainNumbers,
+  number: readPlainNumbers,
   amount: numbers(toAmount),
   monthDay: eachCell(toMonthDay),
   time: eachCell(toTime),
   yesNo: eachCell(toYesNo),
   choice: eachCell((cell, { choices }) => toChoice(cell, choices)),
   list: eachCell((cell, { choices }) =>
-    splitList(String(cell)).map((item) => (choices ? toChoice(item, choices) : item)),
+    splitList(String(cell)).flatMap((item) => (choices ? toChoices(item, choices) : item)),
   ),
 };
 

@@ -1,7 +1,9 @@
 // What an import would change, and what is wrong with it. Nothing here writes.
 import { isDeepStrictEqual } from "node:util";
+import { CURRENCY } from "../../core/money.js";
 import { rowKey, rowSchema } from "../../core/schemas/catalogueRows.js";
 import { CATALOGUE_TABLES } from "../../core/schemas/catalogueTables.js";
+import { namesOtherCurrency } from "../platform/tableFiles/index.js";
 import { readColumns } from "./cells.js";
 import { createPlaceFinder, describePlaceUse, settlePlaces } from "./places.js";
 import { MAX_TABLE_ROWS } from "./store.js";
@@ -15,6 +17,9 @@ function checkHeader({ table, titles, repeated, rows }, stored, replace) {
   const needed = columns.filter((it) => it.required && (key.includes(it.key) || !stored.size));
   return [
     ...needed.filter((it) => !titles[it.key]).map((it) => `The column "${it.label}" is missing.`),
+    ...columns
+      .filter((it) => it.type === "amount" && namesOtherCurrency(titles[it.key] ?? ""))
+      .map((it) => `"${titles[it.key]}" is not in ${CURRENCY}. Convert it first.`),
     ...repeated.map((title) => `"${title}" repeats another column. Keep only one of them.`),
     ...(replace && stored.size && !rows.length
       ? ["There are no rows to replace the table with."]

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { TABLE_NAMES } from "../../core/schemas/catalogueTables.js";
+import { writeTableFile } from "../platform/tableFiles/index.js";
 import { formWith } from "../testing/client.js";
 import { startTestServer } from "../testing/testServer.js";
 import { loadCatalogue, readDestination } from "./index.js";
@@ -115,4 +116,22 @@ test("an import is refused when the catalogue has changed since its preview", as
   await commit(`${HEADER}Theirs,Hue,4,10,70,`);
   assert.equal((await commit(file, { revision })).code, "stale_preview");
   assert.equal(await hotel("Mine"), undefined);
+});
+
+test("runs of days are spelt out, and other currencies and fractions are refused", async (t) => {
+  const { catalogue, preview, commit } = await start(t);
+  const [{ name, place }] = (await catalogue()).sights;
+  await commit(`Name,Place,Open on\n"${name}",${place},Friday-Mon`, { table: "sights" });
+  assert.deepEqual((await catalogue()).sights[0].weekdays, ["Fri", "Sat", "Sun", "Mon"]);
+
+  const inEuros = await preview("Name,Place,Rate (EUR),Cost ($)\nInn,Hue,70,60");
+  assert.deepEqual(
+    inEuros.errors.map(({ message }) => message),
+    ['"Rate (EUR)" is not in USD. Convert it first.'],
+  );
+
+  const header = ["Name", "From", "To", "Surcharge %"];
+  const sheet = { name: "Seasons", header, rows: [["Peak", "1 May", "May 31", 0.1]] };
+  const { errors } = await preview(await writeTableFile("xlsx", [sheet]), {}, "a.xlsx");
+  assert.match(errors[0].message, /Enter 10 for 10%/);
 });

@@ -2,6 +2,6 @@
 export { TABLE_FORMATS } from "../../../core/tableFormats.js";
 export { readDayColumn } from "./dayColumn.js";
 export { findTable, readTable } from "./headers.js";
-export { readNumberColumn } from "./numberColumn.js";
+export { namesOtherCurrency, readNumberColumn } from "./numberColumn.js";
 export { readSheets } from "./sheets.js";
 export { writeTableFile } from "./writing.js";

@@ -4,17 +4,21 @@ const OWN_CURRENCY = new RegExp(`${CURRENCY}|US ?\\$|\\$ ?US|^\\$|\\$$|(?<=^-)\\
 const OTHER_CURRENCY = /\p{Sc}|đ|\b(EUR|GBP|VND|AUD|CAD|CHF|SGD|THB|JPY|CNY|KRW|INR)\b/iu;
 
 const SPELLINGS = {
-  point: /^-?([1-9]\d{0,2}([, '’]\d{3})+|\d*)(\.\d+)?$/,
-  comma: /^-?([1-9]\d{0,2}([. '’]\d{3})+|\d*)(,\d+)?$/,
+  point: /^-?([1-9]\d{0,2}([, '’]\d{3})+|\d*)(\.\d+)?(E[+-]\d{1,2})?$/,
+  comma: /^-?([1-9]\d{0,2}([. '’]\d{3})+|\d*)(,\d+)?(E[+-]\d{1,2})?$/,
 };
 
 const withoutSigns = (cell) =>
   cell
+    .normalize("NFKC")
     .replace(OWN_CURRENCY, "")
     .replace(/%$|[.,]-$/, "")
     .replace(/^[−–]/, "-")
     .replace(/^\+/, "")
     .trim();
+
+export const namesOtherCurrency = (text) =>
+  OTHER_CURRENCY.test(withoutSigns(text.replace(/[([]\$[)\]]/, "")));
 
 /** What a cell means with a decimal point, and with a decimal comma. */
 function readBothWays(cell) {
@@ -26,10 +30,10 @@ function readBothWays(cell) {
   }
   const text = withoutSigns(cell);
   const read = (spelling, others) =>
-    /\d/.test(text) && spelling.test(text)
+    /^[^E]*\d/.test(text) && spelling.test(text)
       ? exact(text.replace(others, "").replace(",", ".")).toFixed()
       : undefined;
-  return { point: read(SPELLINGS.point, /[^\d.-]/g), comma: read(SPELLINGS.comma, /[^\d,-]/g) };
+  return { point: read(SPELLINGS.point, /[^\dE.-]/g), comma: read(SPELLINGS.comma, /[^\dE,-]/g) };
 }
 
 /**
@@ -45,7 +49,7 @@ export function readNumberColumn(cells) {
     const cell = cells[index];
     if (cell === null) return { value: null };
     if (!point && !comma) {
-      return OTHER_CURRENCY.test(withoutSigns(cell))
+      return namesOtherCurrency(cell)
         ? { error: `"${cell}" is not in ${CURRENCY}. Convert it first.` }
         : { error: `"${cell}" is not a number.` };
     }

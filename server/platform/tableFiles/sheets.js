@@ -2,13 +2,11 @@
 import { text as readAll } from "node:stream/consumers";
 import { MAX_UPLOAD_BYTES } from "../../../core/limits.js";
 import { invalid, tooLarge } from "../errors.js";
+import { MB, readWorkbook, SAVE_AGAIN } from "./workbook.js";
 
-const MB = 1024 * 1024;
-const MAX_UNZIPPED_BYTES = 40 * MB;
 const MAX_LINES = 100_000;
 const MAX_COLUMNS = 200;
 const DELIMITERS = [",", ";", "\t", "|"];
-const SAVE_AGAIN = "Save it as .xlsx or CSV and try again.";
 
 function toCell(value) {
   if (value === null || typeof value === "number") return value;
@@ -19,7 +17,7 @@ function toCell(value) {
   }
   const text = String(value)
     .normalize("NFC")
-    .replace(/[\u200b-\u200d\u2060\ufeff]/g, "")
+    .replace(/[\u200b\u2060\ufeff]/g, "")
     .replace(/\s+/g, " ")
     .trim();
   // Spreadsheets keep text from being recalculated with ="007" or a leading apostrophe.
@@ -34,29 +32,6 @@ const toRows = (grid) =>
     }))
     .filter(({ cells }) => cells.some((cell) => cell !== null));
 
-async function readWorkbook(bytes) {
-  const [{ unzipSync }, { default: readExcelFile }] = await Promise.all([
-    import("fflate"),
-    import("read-excel-file/universal"),
-  ]);
-  const damaged = () => {
-    throw invalid(`This workbook is damaged. ${SAVE_AGAIN}`);
-  };
-  let unzippedBytes = 0;
-  const countOnly = ({ originalSize }) => {
-    unzippedBytes += originalSize;
-    return false;
-  };
-  await Promise.resolve(bytes)
-    .then((zip) => unzipSync(zip, { filter: countOnly }))
-    .catch(damaged);
-  if (unzippedBytes > MAX_UNZIPPED_BYTES) {
-    throw tooLarge(`This workbook holds more than ${MAX_UNZIPPED_BYTES / MB} MB once unpacked.`);
-  }
-  const sheets = await readExcelFile(new Uint8Array(bytes).buffer).catch(damaged);
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: toRows(data) }));
-}
-
 /** Scores the rows that share one width, favouring many rows over wide ones. */
 function largestBlock(grid) {
   const rowsAsWide = (width) => grid.filter(({ length }) => length === width).length;
@@ -70,7 +45,11 @@ async function readDelimited(bytes) {
   ]);
   const decoding = { defaultEncoding: "windows-1252", minConfidence: 0.9, consumeSize: 1e6 };
   const decoded = (await readAll(new Decoder(decoding).end(bytes))).replace(/\r\n?/g, "\n");
-  if (decoded.includes("\0")) throw invalid(`This file is not a table. ${SAVE_AGAIN}`);
+  const control = decoded.search(/[^\P{Cc}\s]/u);
+  if (control >= 0) {
+    const line = decoded.slice(0, control).split("\n").length;
+    throw invalid(`Line ${line} holds a control character, which is not text. ${SAVE_AGAIN}`);
+  }
 
   // Excel's "sep=;" line is not a row.
   const [sepLine = "", declared] = decoded.match(/^"?sep=(.)"?.*\n/i) ?? [];
@@ -101,7 +80,10 @@ export async function readSheets(bytes) {
   }
   const { fileTypeFromBuffer } = await import("file-type");
   const { ext } = (await fileTypeFromBuffer(bytes).catch(() => null)) ?? {};
-  if (["xlsx", "xlsm", "zip"].includes(ext)) return readWorkbook(bytes);
+  if (["xlsx", "xlsm", "zip"].includes(ext)) {
+    const sheets = await readWorkbook(bytes);
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: toRows(data) }));
+  }
   if (ext === "cfb") {
     throw invalid(`This is an old .xls or a password-protected workbook. ${SAVE_AGAIN}`);
   }

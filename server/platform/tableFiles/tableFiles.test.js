@@ -31,11 +31,15 @@ test("reads the encodings that spreadsheets save", async () => {
 test("refuses with the cause", async () => {
   const workbook = await writeTableFile("xlsx", [{ name: "A", header: ["Name"], rows: [] }]);
   const padded = zipSync({ ...unzipSync(workbook), "xl/big.xml": new Uint8Array(41 * 2 ** 20) });
+  const stray = Buffer.from('<sheetData><row r="50000"><c r="XFD50000"/></row></sheetData>');
+  const sprawling = zipSync({ ...unzipSync(workbook), "xl/worksheets/sheet1.xml": stray });
   const refusals = [
+    [sprawling, /reaches row 50000 and column 16384/],
     ["", /empty/],
     ["a,b\n1,2\n", /No header row/],
     ['Name,Rate\nInn,1\n"Open,2\n', /Row 3 has a quotation mark/],
     [`Name,Rate\n${"Inn,1\n".repeat(11)}`, /11 rows; at most 10/],
+    ["Name,Rate\nIn\0n,1\n", /Line 2 holds a control character/],
     ["%PDF-1.7\n", /\.pdf file/],
     [workbook.subarray(0, 900), /damaged/],
     [padded, /40 MB once unpacked/],
@@ -65,7 +69,15 @@ test("reads dates that need no order, and lists the unreadable", () => {
 });
 
 test("reads amounts as they are typed, and never guesses at three digits", () => {
-  for (const cell of ["1250.5", "1.250,50", "$1,250.50", "1 250,5 USD", "1'250.50", 1250.5]) {
+  for (const cell of [
+    "1250.5",
+    "1.250,50",
+    "$1,250.50",
+    "1 250,5 USD",
+    "1'250.50",
+    "1.2505E+03",
+    1250.5,
+  ]) {
     assert.deepEqual(readNumberColumn([cell]), [{ value: "1250.5" }]);
   }
   assert.equal(readNumberColumn(["1,250", "70.50"])[0].value, "1250");

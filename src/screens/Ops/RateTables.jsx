@@ -1,17 +1,43 @@
 import { useTranslation } from "react-i18next";
+import BedDouble from "lucide-react-native/icons/bed-double";
+import Bus from "lucide-react-native/icons/bus";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Download from "lucide-react-native/icons/download";
+import Flag from "lucide-react-native/icons/flag";
+import Landmark from "lucide-react-native/icons/landmark";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Presentation from "lucide-react-native/icons/presentation";
+import Route from "lucide-react-native/icons/route";
+import Ship from "lucide-react-native/icons/ship";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Sun from "lucide-react-native/icons/sun";
 import Upload from "lucide-react-native/icons/upload";
+import Utensils from "lucide-react-native/icons/utensils";
 import PageFrame from "@components/frames/PageFrame";
 import MenuRow from "@components/MenuRow";
 import Notice from "@components/Notice";
 import PillButton from "@components/PillButton";
 import QueryView from "@components/QueryView";
 import Section from "@components/Section";
-import StatusChip from "@components/StatusChip";
 import { CATALOGUE_TABLES } from "@core/schemas/catalogueTables";
 import { useExportRates, useLoadSamples, useRateTables } from "@hooks/useRates";
 import ROUTES from "@navigation/routeNames";
 import { choiceLabel, tableLabel } from "@utils/rateText";
+
+const ICONS = {
+  hotels: BedDouble,
+  cruises: Ship,
+  coaches: Bus,
+  guides: Flag,
+  restaurants: Utensils,
+  sights: Landmark,
+  venues: Presentation,
+  links: Route,
+  places: MapPin,
+  seasons: Sun,
+  holidays: CalendarDays,
+  thresholds: SlidersHorizontal,
+};
 
 const hasRates = ({ table }) => CATALOGUE_TABLES[table].columns.some(({ key }) => key === "rate");
 
@@ -25,10 +51,10 @@ const RateTables = ({ navigation }) => {
     <MenuRow
       key={table}
       title={tableLabel(table)}
-      detail={t("rates.rows", { count: rows })}
-      trailing={
-        samples > 0 && <StatusChip kind="warn" title={t("rates.samples", { count: samples })} />
-      }
+      detail={[t("rates.rows", { count: rows }), samples && t("rates.samples", { count: samples })]
+        .filter(Boolean)
+        .join(" · ")}
+      icon={ICONS[table]}
       onPress={() => navigation.navigate(ROUTES.RateRows, { table })}
     />
   );

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
@@ -66,10 +67,12 @@ const ImportReport = ({ report }) => {
               title={change.title}
               detail={change.fields.map(describeEdit).join("; ") || whereIs(change)}
               trailing={
-                <StatusChip
-                  kind={CHANGE_KINDS[change.kind]}
-                  title={t(`rates.change.${change.kind}`)}
-                />
+                <View>
+                  <StatusChip
+                    kind={CHANGE_KINDS[change.kind]}
+                    title={t(`rates.change.${change.kind}`)}
+                  />
+                </View>
               }
             />
           ))}

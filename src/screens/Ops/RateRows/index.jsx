@@ -89,5 +89,5 @@ const RateRows = ({ navigation, route }) => {
 export default RateRows;
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 });
