@@ -4,6 +4,8 @@ import { anyOf, wordsOf } from "./phrases.js";
 
 const HEADER_SEARCH_ROWS = 40;
 const LONGEST_HEADING = 80;
+// Longer than any field allows, so a cut cell is still refused, and quickly.
+const LONGEST_CELL = 500;
 
 const GIVEN = anyOf(`first, first name*, firstname*, given*, forename*, christian name, middle*,
   vorname*, prénom*, nombre, nombres, nome, voorna*, fornavn*, förnamn*, etunimi, imię, imiona,
@@ -80,7 +82,10 @@ function nameColumns({ fullName = [], given = [], surname = [], name = [] }) {
   return [...given, name[0], ...surname];
 }
 
-const asText = ({ number, cells }) => ({ number, cells: cells.map((cell) => String(cell ?? "")) });
+const asText = ({ number, cells }) => ({
+  number,
+  cells: cells.map((cell) => String(cell ?? "").slice(0, LONGEST_CELL)),
+});
 
 function columnsOf(headings) {
   const found = {};
