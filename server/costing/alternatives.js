@@ -4,7 +4,7 @@ import { divideAmount } from "../../core/money.js";
 import { HOTEL_TIERS } from "../../core/schemas/fields.js";
 import { groupOf } from "../planner/group.js";
 import { range, sortBy } from "../planner/lists.js";
-import { resupply } from "../planner/suppliers.js";
+import { canBeSupplied, resupply } from "../planner/suppliers.js";
 import { priceLines } from "./lines.js";
 import { totalOf } from "./sheet.js";
 
@@ -38,6 +38,7 @@ export function otherGroupSizes(party, { brief, days, hand }) {
 
 /** Tiers that no hotel on the route has are left out. */
 export function otherTiers(party, { trip, days, hand }) {
+  if (!canBeSupplied(trip, days)) return [];
   const offered = (tier) =>
     days.some((day) => trip.atlas.place(day.overnight)?.hotels.some((h) => h.tier === tier));
   return HOTEL_TIERS.filter((tier) => tier !== trip.brief.hotelTier && offered(tier)).flatMap(

@@ -40,7 +40,7 @@ export function coachRuns(day) {
 }
 
 export const needsGuide = (day) =>
-  coachRuns(day).length > 0 || day.slots.some((slot) => slot.kind === "cruise");
+  coachRuns(day).length > 0 || day.slots.some((slot) => ["cruise", "travel"].includes(slot.kind));
 
 function buyer(atlas, day) {
   return (entry, { key, kind, place = day.to, variant, ...service }) => ({

@@ -209,3 +209,21 @@ test("any brief gives a plan that breaks no hard rule and repeats no sentence", 
   };
   fc.assert(fc.property(briefs, holds), { seed: 5, numRuns: 120 });
 });
+
+test("on a short tour, events take the first and last days before a place does", () => {
+  const events = [{ kind: "conference" }, { kind: "teamBuilding" }];
+  const overnight = draftFor({
+    destinations: ["Portavel", "Lake Orrin"],
+    wishes: { events },
+    ...lasting(2),
+  });
+  assert.deepEqual(hardFindings(overnight), []);
+  assert.deepEqual(
+    overnight.omitted.map(({ place }) => place),
+    ["Lake Orrin"],
+  );
+  assert.deepEqual(
+    hardFindings(draftFor({ wishes: { events: events.slice(0, 1) }, ...lasting(1) })),
+    [],
+  );
+});

@@ -202,3 +202,13 @@ test("an edit that names nothing real is refused with the cause", () => {
   for (const [edit, message] of refusals)
     assert.throws(() => edited(start, edit), { code: "draft_refused", message });
 });
+
+test("a draft whose place has left the catalogue can still be edited, and the checker says so", () => {
+  const stays = (row) => ![row.name, row.place, row.from, row.to].includes("Highmoor");
+  const smaller = Object.fromEntries(
+    Object.entries(catalogue).map(([table, rows]) => [table, rows.filter(stays)]),
+  );
+  const edit = (change) => editDraft({ draft: start, catalogue: smaller, edit: change });
+  assert.ok(said(edit(water), /Moor House is not in the catalogue/));
+  assert.throws(() => edit({ type: "moveNight", fromStay: 0, toStay: 1 }), /Plan it again/);
+});

@@ -7,7 +7,7 @@ import { roomsInAll } from "./group.js";
 import { sortBy, sum, unique } from "./lists.js";
 import { DraftRefusal } from "./refusal.js";
 import { fewestDays, searchRoute } from "./route/search.js";
-import { assignSuppliers } from "./suppliers.js";
+import { assignSuppliers, canBeSupplied } from "./suppliers.js";
 import { listOf, plural } from "./words.js";
 
 const SIGHTSEEING_HOURS_A_DAY = 5;
@@ -120,6 +120,9 @@ const shapeOf = (days, index) =>
 
 /** The plan on a changed route. Days that the change leaves alone keep what ops chose for them. */
 export function reroute(trip, plan, route) {
+  if (!canBeSupplied(trip, plan.days)) {
+    throw new DraftRefusal("The catalogue no longer has all that this route needs. Plan it again.");
+  }
   const outlines = outlineDays(trip, route);
   if (!outlines) throw new DraftRefusal("That would leave a journey too long for one day.");
   const unchanged = plan.days.filter((_, i) => shapeOf(plan.days, i) === shapeOf(outlines, i));

@@ -142,6 +142,20 @@ export const ownAccount = (slot) => ({ ...slot, table: "own", name: null, diets:
 
 export const isPaidMeal = (slot) => slot.kind === "meal" && slot.table !== "own";
 
+/** False when the catalogue has lost a place, or every bed or venue there, since planning. */
+export const canBeSupplied = (trip, days) =>
+  days.every((day) => {
+    const place = trip.atlas.place(day.to);
+    const named = [day.from, day.via, ...day.slots.map((slot) => slot.place)].filter(Boolean);
+    const hosted = (slot) => slot.kind !== "event" || rankedVenues(trip, slot, day.date).length > 0;
+    return (
+      place &&
+      named.every(trip.atlas.place) &&
+      (!day.beds || (place.hotels.length > 0 && place[day.beds.table].length > 0)) &&
+      day.slots.every(hosted)
+    );
+  });
+
 /** The same days with suppliers chosen afresh, as for another tier. */
 export const resupply = (trip, days) =>
   assignSuppliers(

@@ -17,12 +17,14 @@ export function venuesFor(place, { kind, length }, pax) {
   return halfDay.length > 0 ? halfDay : holding(kind);
 }
 
-function readEvent(atlas, { pax, dates }, wish, index) {
+function readEvent(atlas, { pax, dates, avoided }, wish, index) {
   const { kind } = wish;
   const days = kind === "gala" ? 0 : (wish.days ?? USUAL_EVENT_DAYS[kind]);
   const sessions = range(0, Math.max(1, Math.ceil(days)) - 1).map((n) => Math.min(1, days - n));
-  const able = atlas.places.filter((place) =>
-    sessions.every((length) => venuesFor(place, { kind, length }, pax).length > 0),
+  const able = atlas.places.filter(
+    (place) =>
+      !avoided.includes(place) &&
+      sessions.every((length) => venuesFor(place, { kind, length }, pax).length > 0),
   );
   const named = wish.place && atlas.recognise(wish.place);
   const place = able.includes(named) ? named : null;
@@ -62,7 +64,7 @@ export function tripOf(brief, catalogue) {
   // A place that is both listed and ruled out is taken as listed; the wish then shows as not met.
   const avoided = known(wishes.avoidPlaces).filter((place) => !requested.includes(place));
   const events = (wishes.events ?? []).map((wish, index) =>
-    readEvent(atlas, { pax: group.pax, dates }, wish, index),
+    readEvent(atlas, { pax: group.pax, dates, avoided }, wish, index),
   );
   const stayWishes = new Map((wishes.stays ?? []).map((w) => [atlas.recognise(w.place), w]));
   const alsoNamed = [...events.map((event) => event.place), ...stayWishes.keys()];

@@ -171,7 +171,7 @@ const WARNINGS = [
   ["pace", /deserves 9/, ({ row }) => (row("places", "Highmoor").minNights = 9)],
   [
     "pace",
-    /0 free half-days/,
+    /no free half-day/,
     ({ days }) =>
       days.forEach((day) => (day.slots = day.slots.filter(({ kind }) => kind !== "free"))),
   ],

@@ -77,7 +77,7 @@ export function judgeEvent(trip, days, wish, index) {
     fault: faults.length > 0 && `The ${name} ${listOf(faults)}.`,
     moved:
       elsewhere &&
-      `The ${name} is in ${slot.place}: we have no venue for ${trip.group.pax} in ${wish.place}.`,
+      `The ${name} is in ${slot.place}, as it cannot be held for ${trip.group.pax} guests in ${wish.place}.`,
   };
 }
 

@@ -186,12 +186,13 @@ function backtracking({ trip, days }) {
       !trip.atlas.place(name)?.hub &&
       hard(`The tour stays in ${name} twice.`, visits[1].day),
   );
-  // A return to a hub is forced by the roads or the flight home, so only first stays may move.
+
   const stops = [days[0].from, ...stays.map((stay) => stay.place), days.at(-1).to].map(
     trip.atlas.place,
   );
   if (stops.includes(undefined) || stays.length > MOST_STAYS_TO_REORDER) return returns;
   const minutesBetween = (from, to) => {
+    // A journey too long for a comfortable day is no saving, so it counts double.
     const minutes = trip.journeys.between(from, to)?.minutes ?? Infinity;
     return minutes <= trip.limits.longDayHours * 60 ? minutes : 2 * minutes;
   };

@@ -164,7 +164,9 @@ function pace({ trip, days }) {
     }),
     hurried && warning("Three or more one-night stays in a row.", hurried.day),
     rests < Math.floor(days.length / DAYS_FOR_EACH_REST) &&
-      warning(`${plural(rests, "free half-day")} in ${days.length} days.`),
+      warning(
+        `A full program: ${rests === 0 ? "no free half-day" : `only ${plural(rests, "free half-day")}`} in ${days.length} days.`,
+      ),
   ];
 }
 

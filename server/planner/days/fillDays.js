@@ -178,8 +178,7 @@ function fillDay(context) {
   if (meets && outline.index > 0) holdSessions(context);
   else if (leaving && !via && !ship && !landing) lastMorning(context);
   day.travel(travel.out);
-  if (meets && via) holdSessions(context);
-  if (via) visitOnTheWay(context);
+  if (via) (meets ? holdSessions : visitOnTheWay)(context);
   day.travel(travel.on);
   if (meets && outline.index === 0 && !via) holdSessions(context);
 
@@ -208,10 +207,13 @@ export function fillDays(trip, outlines, kept = new Map()) {
   const days = [];
   let daysSinceRest = 0;
 
+  const lastNight = () => days.at(-1)?.slots.at(-1)?.end ?? 0;
+  const earliestStart = () => lastNight() + minutesOf(trip.limits.restHours) - 24 * HOUR;
+
   function fill(outline) {
     const { index } = outline;
     const tomorrow = outlines[index + 1];
-    const lastNight = days.at(-1)?.slots.at(-1)?.end ?? 0;
+
     const context = {
       trip,
       log,
@@ -221,7 +223,7 @@ export function fillDays(trip, outlines, kept = new Map()) {
       landing: shipOf(outlines[index - 1]),
       pace: trip.wishes.pace ?? (trip.wishes.limitedMobility ? "relaxed" : "standard"),
       needsRest: daysSinceRest >= DAYS_BETWEEN_RESTS,
-      lateYesterday: lastNight > DINNER.last,
+      lateYesterday: lastNight() > DINNER.last,
       touredYesterday: days
         .at(-1)
         ?.slots.some((slot) => slot.kind === "visit" && slot.start < at("12:00")),
@@ -231,16 +233,15 @@ export function fillDays(trip, outlines, kept = new Map()) {
         .filter((later) => later.stay === outline.stay && !later.via && !later.afloat)
         .filter((later) => sessionsOf(later).length === 0).length,
     };
-    const earliest = lastNight + minutesOf(trip.limits.restHours) - 24 * HOUR;
+    const earliest = earliestStart();
     const day = timetable(trip, log, { date: outline.date, start: startOf(context), earliest });
     fillDay({ ...context, day });
     return { ...outline, slots: day.slots };
   }
 
   for (const outline of outlines) {
-    const day = kept.has(outline.index)
-      ? { ...kept.get(outline.index), ...outline }
-      : fill(outline);
+    const old = kept.get(outline.index);
+    const day = old?.slots[0]?.start >= earliestStart() ? { ...old, ...outline } : fill(outline);
     const rested = day.slots.some((slot) => slot.kind === "free" && lengthOf(slot) >= 3 * HOUR);
     daysSinceRest = rested ? 0 : daysSinceRest + 1;
     days.push(day);

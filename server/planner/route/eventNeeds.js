@@ -24,6 +24,9 @@ export function eventNeeds(trip) {
     .map((events, position) => toBlock(trip, events, position));
   const daysOf = (event) => event.sessions.map((_, offset) => event.day + offset);
   const stillDays = new Set(dated.filter(({ kind }) => kind !== "gala").flatMap(daysOf));
+  const overflow = Math.ceil(sum(undated, (event) => event.days)) - Math.max(0, trip.nights - 1);
+  if (overflow > 0) stillDays.add(trip.nights);
+  if (overflow > 1) stillDays.add(0);
   const finale = undated.find((event) => event.kind === "gala" && !event.place);
 
   return {
