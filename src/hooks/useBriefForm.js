@@ -16,11 +16,11 @@ export const BLANK_BRIEF = {
 
 /** An emptied field holds null or "", where the schema expects no key at all. */
 const withoutBlanks = (values) =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null && value !== ""));
+  Object.fromEntries(Object.entries(values).filter(([, value]) => (value ?? "") !== ""));
 
 /** The form behind `BriefFields`. `schema` may extend core's `briefFields` with more fields. */
-export default function useBriefForm(values, { schema = briefFields } = {}) {
+export default function useBriefForm(values, { schema = briefFields, blank = BLANK_BRIEF } = {}) {
   const today = useToday();
   const checked = z.preprocess(withoutBlanks, withBriefRules(schema, today));
-  return useSchemaForm(checked, { ...BLANK_BRIEF, ...withoutBlanks(values ?? {}) });
+  return useSchemaForm(checked, { ...blank, ...withoutBlanks(values ?? {}) });
 }

@@ -19,14 +19,16 @@ import SourceNote from "./SourceNote";
 
 const RequestEditor = ({ draft, onChange, onStartAgain, onSent }) => {
   const { t } = useTranslation();
-  const form = useBriefForm({ ...BLANK_REQUEST, ...draft.values }, { schema: requestFields });
-  const values = { ...BLANK_REQUEST, ...useWatch({ control: form.control }) };
+  const form = useBriefForm(draft.values, { schema: requestFields, blank: BLANK_REQUEST });
+  const values = useWatch({ control: form.control });
   const extraction = useExtraction(form, draft.reading);
   const { reading } = extraction;
   const send = useSubmitRequest();
   const [clearing, setClearing] = useState(false);
   const typed = JSON.stringify(values);
-  const isBlank = typed === JSON.stringify(BLANK_REQUEST);
+  const isBlank = Object.entries(BLANK_REQUEST).every(
+    ([name, blank]) => JSON.stringify(values[name]) === JSON.stringify(blank),
+  );
 
   const keepDraft = useEffectEvent(() => onChange(isBlank ? null : { values, reading }));
   useEffect(() => {
