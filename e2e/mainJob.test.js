@@ -65,7 +65,7 @@ async function bookPackage(partner) {
   await partner.openTab("Home");
   await partner.tapOn("See all packages");
   await partner.see("Packages");
-  await partner.tapOn(startingWith(`${PACKAGE},`));
+  await partner.tapOn(startingWith(PACKAGE));
   await partner.enter("Travellers", 20);
   await partner.see("Gold discount 6%");
   await partner.tapOn("Book");

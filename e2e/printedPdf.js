@@ -27,6 +27,6 @@ export async function exportAndPrint(page, name) {
       .slice(0, -1)
       .map((text) => text.replace(/\s+/g, " ")),
     metadata: ["-isodates", "-meta", "-url"].map((view) => read("pdfinfo", view, path)).join("\n"),
-    pictures: read("pdfimages", "-list", path).match(/ image /g)?.length ?? 0,
+    pictures: read("pdfimages", "-list", path).match(/\d image /g)?.length ?? 0,
   };
 }

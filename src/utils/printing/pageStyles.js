@@ -22,11 +22,11 @@ export const pageStyles = (footer) => `${pageRules(footer)}
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 10pt/1.45 ${FONTS}; color: ${ink}; overflow-wrap: anywhere; font-variant-ligatures: none; }
 ol, ul { list-style: none; }
-section + section { margin-top: 11mm; }
+section ~ section { margin-top: 11mm; }
 h2 { margin-bottom: 4mm; font-size: 18pt; line-height: 1.2; }
 h2::before { content: ""; display: block; width: 10mm; height: 1.2mm; margin-bottom: 2.5mm; background: ${sun}; }
 h3 { font-size: 11.5pt; line-height: 1.3; }
-h2, h3, .kind { break-after: avoid; }
+h2, h3, .kind, .kind + tr:not(:last-child) { break-after: avoid; }
 h2, li, tr, .day, .whole { break-inside: avoid; }
 .over { margin: 7mm 0 2mm; }
 .small { margin-top: 2.5mm; font-size: 8.5pt; color: ${slate}; }
@@ -75,14 +75,15 @@ h1 { margin-top: 10mm; font-size: 30pt; line-height: 1.12; text-wrap: balance; }
 .panel strong { font-size: 24pt; line-height: 1.15; }
 .panel dt { color: ${sky}; }
 .pair { display: flex; gap: 8mm; }
-.pair .list { flex: 1; }
-.list li { font-size: 9.5pt; }
+.yes { flex: 4; }
+.no { flex: 3; }
+.list li { padding-left: 5mm; font-size: 9.5pt; }
 .yes li::before { top: 1.2mm; width: 2.6mm; height: 1.4mm; border: solid ${good}; border-width: 0 0 0.45mm 0.45mm; border-radius: 0; background: none; transform: rotate(-45deg); }
 .no li::before { top: 2.2mm; width: 2.4mm; height: 0.45mm; background: ${bad}; }
 table { width: 100%; border-collapse: collapse; font-size: 9pt; }
-td { padding: 1.4mm 2.5mm; border-bottom: 0.2mm solid ${hairline}; vertical-align: top; }
-td:nth-child(2) { width: 36%; color: ${slate}; }
-td:last-child { width: 28mm; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+td { padding: 1.1mm 2.5mm; border-bottom: 0.2mm solid ${hairline}; vertical-align: top; }
+td:nth-child(2) { width: 1%; white-space: nowrap; color: ${slate}; }
+td:last-child { width: 26mm; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .kind td { border: 0; background: ${mist}; font-weight: 700; }
 .sum { break-before: avoid; }
 .sum td { padding-top: 2.5mm; border-top: 0.5mm solid ${ink}; border-bottom: 0; font-size: 11.5pt; font-weight: 700; }

@@ -39,22 +39,20 @@ export function price(copy) {
     i18next.t("proposal.pdf.availability"),
   ];
 
-  return markup`<section>
-    <div class="whole">
-      <h2>${i18next.t(preparedFor ? "proposal.pdf.netPrice" : "proposal.pdf.price")}</h2>
-      <div class="panel">
-        <p>${i18next.t("proposal.pdf.total")}<br><strong>${formatAmount(total)}</strong></p>
-        ${factBoxes(printedHeadPrices(copy))}
-      </div>
-      <p class="small">${smallPrint.filter(Boolean).join(" ")}</p>
+  return markup`${list(i18next.t("proposal.notes"), copy.notes, "whole")}
+  <section class="whole">
+    <h2>${i18next.t(preparedFor ? "proposal.pdf.netPrice" : "proposal.pdf.price")}</h2>
+    <div class="panel">
+      <p>${i18next.t("proposal.pdf.total")}<br><strong>${formatAmount(total)}</strong></p>
+      ${factBoxes(printedHeadPrices(copy))}
     </div>
-    <div class="pair whole">
+    <p class="small">${smallPrint.filter(Boolean).join(" ")}</p>
+    <div class="pair">
       ${list(i18next.t("proposal.included"), copy.inclusions, "yes")}
       ${list(i18next.t("proposal.excluded"), copy.exclusions, "no")}
     </div>
-    ${copy.lines.length > 0 && breakdown(copy)}
-    ${list(i18next.t("proposal.notes"), copy.notes)}
-  </section>`;
+  </section>
+  ${copy.lines.length > 0 && breakdown(copy)}`;
 }
 
 function costingTables(costing) {

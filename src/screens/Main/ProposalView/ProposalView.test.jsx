@@ -4,12 +4,16 @@ import { formatAmount } from "@core/money";
 import { sellingPrice } from "@core/prices";
 import { exportPdf } from "@device/pdfExport";
 import ROUTES from "@navigation/routeNames";
+import { editedRequest } from "../../../../server/testing/editedRequest";
 import {
   flaggedRequest,
   readyRequest,
   requestInReview,
 } from "../../../../server/testing/requestSteps";
 import { enter, renderApp, startServer, stopServer, tapOn } from "../../../testing/renderApp";
+
+// The steps above import it for in-process servers, and Jest cannot load it.
+jest.mock("../../../../server/requests/drafter.js", () => ({}));
 
 let server, gold, ops;
 
@@ -45,6 +49,35 @@ test("taking another hotel tier asks for it, and the next version says what chan
   await tapOn("Version 1", "radio");
   expect(await screen.findByText(/Version 2 has replaced this/)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
+
+test("a message alone keeps the days that ops wrote", async () => {
+  const written = { type: "editDay", day: 2, heading: "A day written by ops" };
+  const wishes = { pace: "relaxed", diets: [{ kind: "vegetarian", count: 2 }] };
+  const { id } = await editedRequest(server, gold, [written], { wishes });
+  await renderApp(gold, ROUTES.ChangeRequest, { rfqId: id });
+  await tapOn("Send");
+  await screen.findByText("Enter a message.");
+  await enter("What should change?", "Can dinner be earlier?");
+  await tapOn("Send");
+  await screen.findByText("Revised proposal due");
+
+  const { days, changes } = await ops.get(`/rfqs/${id}/proposal`);
+  expect(days[1].heading).toBe(written.heading);
+  expect(changes).toMatchObject({ asked: "Can dinner be earlier?", summary: [], lines: [] });
+});
+
+test("the list is searched without accents, filtered, and changes live", async () => {
+  const { id } = await requestInReview(server, gold, { title: "Chœur de Sète" });
+  await readyRequest(server, gold, { title: "Rotary club" });
+  await renderApp(gold, ROUTES.RequestList);
+  await enter("Name, place or reference", "sete");
+  await tapOn("Ready", "tab");
+  await screen.findByText("No requests here");
+
+  await ops.post(`/rfqs/${id}/approve`, { version: 1 });
+  expect(await screen.findByRole("button", { name: /Chœur de Sète/ })).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Rotary club/ })).toBeNull();
 });
 
 test("accepting without a lead name books in the user's own", async () => {
