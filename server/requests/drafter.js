@@ -40,6 +40,14 @@ export async function draftInThread(job, { log }) {
   }
 }
 
+/** Starts a thread, if none runs, while the user is still reading or typing what it will need. */
+export function warmDrafter({ bus, log }) {
+  bus.inBackground(async () => {
+    const { threads } = await (pool ??= openPool(log));
+    if (threads.length === 0) await draftInThread({ task: "start", catalogueJson: "{}" }, { log });
+  });
+}
+
 export const draftInline = async (job) => (await import(TASKS_FILE)).default(job);
 
 const catalogueTexts = new WeakMap();

@@ -10,6 +10,7 @@ import {
 } from "../drafting/index.js";
 
 const TASKS = {
+  start: () => null,
   readWishes: ({ text, today, catalogue }) => readWishes({ text, today, places: catalogue.places }),
   planDraft,
   priceDraft,

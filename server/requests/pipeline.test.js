@@ -50,15 +50,14 @@ test("each stage is stored and announced, and the SLA follows the tier", async (
   const sent = await submit(server, gold, { notes: "Two guests are vegetarian." });
   assert.equal(sent.title, "Hanoi and Hoi An");
   assert.equal(sent.slaDueAt, "2027-01-07T03:00:00.000Z");
-  await socket.waitFor(EVENTS.rfqStage, ({ stage }) => stage === "review");
-  const stages = socket.heard.filter(({ event }) => event === EVENTS.rfqStage);
-  assert.deepEqual(
-    stages.map(({ payload }) => payload),
-    ["intake", "itinerary", "pricing", "review"].map((stage) => ({ rfqId: sent.id, stage })),
-  );
+  const stages = ["intake", "itinerary", "pricing", "review"];
+  for (const stage of stages) {
+    const news = await socket.waitFor(EVENTS.rfqStage, (heard) => heard.stage === stage);
+    assert.deepEqual(news, { rfqId: sent.id, stage });
+  }
 
   const request = await gold.get(`/rfqs/${sent.id}`);
-  assert.deepEqual(Object.keys(request.reachedAt), ["intake", "itinerary", "pricing", "review"]);
+  assert.deepEqual(Object.keys(request.reachedAt), stages);
   assert.deepEqual([request.holder, request.managerName], ["manager", "Linh Trần"]);
   assert.deepEqual(request.wishes.diets, [{ kind: "vegetarian", count: 2 }]);
 });

@@ -3,6 +3,7 @@ import { getToday } from "../accounts/operator.js";
 import { notFound } from "../platform/errors.js";
 import { isOps } from "../platform/scope.js";
 import { compareDrafts } from "./comparison.js";
+import { warmDrafter } from "./drafter.js";
 import { findRequest } from "./moves.js";
 import { partnerProposal } from "./proposalAnswers.js";
 import { loadVersion } from "./versions.js";
@@ -49,6 +50,7 @@ export async function getApprovedProposal(ctx, viewer, rfqId, version) {
 export async function getProposal(ctx, viewer, rfqId, version) {
   if (!isOps(viewer)) return getApprovedProposal(ctx, viewer, rfqId, version);
   const request = await findRequest(ctx, viewer, rfqId);
+  if (request.stage === "review") warmDrafter(ctx);
   const { newest } = await ctx.db
     .selectFrom("proposals")
     .select((eb) => eb.fn.countAll().as("newest"))

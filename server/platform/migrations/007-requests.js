@@ -32,7 +32,7 @@ export async function up(db) {
     .execute();
   await indexOn(db, "rfqs", "partnerId", "createdAt", "id", "stage").execute();
   await indexOn(db, "rfqs", "createdAt", "id", "partnerId", "stage").execute();
-  await indexOn(db, "rfqs", "stage", "partnerId", "flagged", "slaDueAt", "id").execute();
+  await indexOn(db, "rfqs", "stage", "createdAt", "id", "partnerId").execute();
   await indexOn(db, "rfqs", "workFrom").where("workFrom", "is not", null).execute();
 
   // What is too large for a list's rows.

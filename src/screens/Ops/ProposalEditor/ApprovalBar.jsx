@@ -30,6 +30,7 @@ const ApprovalBar = ({ request, proposal, openSheet, startsLocked = false }) => 
 
   const moveOn = () => {
     announce(t("desk.approved", { partner: request.partnerName }));
+    if (!navigation.isFocused()) return;
     if (!next) return navigation.goBack();
     navigation.replace(ROUTES.ProposalEditor, { rfqId: next.id, followsApproval: true });
   };
