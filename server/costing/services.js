@@ -19,7 +19,7 @@ const LONGEST_INTERCITY_RUN = 4 * HOUR;
 const isCarrier = (slot) => slot.kind === "travel" && !["road", "transfer"].includes(slot.mode);
 
 /** The coach work between one flight or boat and the next, since each side hires its own. */
-export function coachRuns(day) {
+function coachRuns(day) {
   const stretches = [[]];
   for (const slot of day.slots) {
     if (isCarrier(slot)) stretches.push([]);
@@ -39,7 +39,7 @@ export function coachRuns(day) {
   });
 }
 
-export const needsGuide = (day) =>
+const needsGuide = (day) =>
   coachRuns(day).length > 0 || day.slots.some((slot) => ["cruise", "travel"].includes(slot.kind));
 
 function buyer(atlas, day) {

@@ -3,7 +3,7 @@ import { costPlan } from "../costing/index.js";
 import { blocking, warning } from "../planner/checker/findings.js";
 import { checkPlan, mostSeriousFirst } from "../planner/checker/index.js";
 import { formatTime } from "../planner/clock.js";
-import { placesOn } from "../planner/plan.js";
+import { placesOn, staysOf } from "../planner/planned.js";
 import { isSwappable } from "../planner/swaps.js";
 import { writeDays } from "../planner/text/dayText.js";
 import { writeNotes } from "../planner/text/notes.js";
@@ -103,15 +103,13 @@ function handmadeDays(trip, hand) {
   });
 }
 
-function routeOf(trip, days) {
-  const stays = [];
-  for (const { day, overnight } of days.filter((entry) => entry.overnight)) {
-    const scene = trip.atlas.place(overnight)?.scene ?? "city";
-    if (stays.at(-1)?.place === overnight) stays.at(-1).nights += 1;
-    else stays.push({ place: overnight, nights: 1, day, scene });
-  }
-  return stays;
-}
+const routeOf = (trip, days) =>
+  staysOf(days).map(({ place, nights, day }) => ({
+    place,
+    nights,
+    day: day.day,
+    scene: trip.atlas.place(place)?.scene ?? "city",
+  }));
 
 function textFindings(trip, plan, hand, days) {
   const found = days.map(({ items, byHand }, index) => {

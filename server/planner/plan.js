@@ -4,23 +4,14 @@ import { minutesOf } from "./clock.js";
 import { fillDays } from "./days/fillDays.js";
 import { outlineDays } from "./days/outline.js";
 import { roomsInAll } from "./group.js";
-import { sortBy, sum, unique } from "./lists.js";
+import { sortBy, sum } from "./lists.js";
+import { placesIn } from "./planned.js";
 import { DraftRefusal } from "./refusal.js";
 import { fewestDays, searchRoute } from "./route/search.js";
 import { assignSuppliers, canBeSupplied } from "./suppliers.js";
 import { listOf, plural } from "./words.js";
 
 const SIGHTSEEING_HOURS_A_DAY = 5;
-
-/** Where the group spends time on a day, in order, not counting airports and places driven past. */
-export function placesOn(day) {
-  const stops = day.slots.filter(({ kind }) => !["arrive", "depart", "travel"].includes(kind));
-  const places = unique([...stops.map((slot) => slot.place), day.overnight].filter(Boolean));
-  return places.length > 0 ? places : [day.from];
-}
-
-export const placesIn = (days) =>
-  unique(days.flatMap((day) => [day.via, day.overnight]).filter(Boolean));
 
 /** A stay that outlasts its own sights gains the day trips that the catalogue sells from there. */
 function withExtraDayTrips(trip, route) {

@@ -78,7 +78,7 @@ export function restaurantsFor(trip, slot, date) {
   );
 }
 
-export function rankedVenues(trip, slot, date) {
+function rankedVenues(trip, slot, date) {
   const place = trip.atlas.place(slot.place);
   const { pax } = trip.group;
   return sortBy(

@@ -41,7 +41,7 @@ function readEvent(atlas, { pax, dates, avoided }, wish, index) {
   };
 }
 
-export function datesOf({ startDate, endDate }) {
+function datesOf({ startDate, endDate }) {
   const length = tourLength(startDate, endDate);
   if (length > MAX_TOUR_DAYS) {
     throw new DraftRefusal(

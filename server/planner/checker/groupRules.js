@@ -2,10 +2,10 @@
 import { formatDay } from "../../../core/days.js";
 import { coachesFor, roomsIn, shareRooms } from "../group.js";
 import { sum, unique } from "../lists.js";
-import { placesOn } from "../plan.js";
+import { placesOn, sightsOn } from "../planned.js";
 import { splitsIn } from "../text/notes.js";
 import { dietName, eventName, listOf, plural } from "../words.js";
-import { eachSlot, hard, slotsOf, warning } from "./findings.js";
+import { eachSlot, hard, warning } from "./findings.js";
 
 /** Diets that an ordinary kitchen cannot improvise. */
 const CERTIFIED_DIETS = ["halal", "kosher"];
@@ -94,7 +94,7 @@ const events = ({ trip, days }) =>
   });
 
 /** The restaurants in the plan that do not list a diet. */
-export const kitchensWithout = (trip, days, diet) =>
+const kitchensWithout = (trip, days, diet) =>
   eachSlot(days, ["meal"], (slot) => {
     const restaurant = slot.table === "restaurants" && trip.atlas.entry("restaurants", slot);
     return restaurant && !restaurant.diets.includes(diet) ? [slot.name] : [];
@@ -105,11 +105,8 @@ export const needsOwnCaterer = (trip, days, diet) =>
 
 export const strenuousSights = (trip, days) =>
   days.flatMap((day) =>
-    slotsOf(day, "visit", "cruise")
-      .flatMap(({ place, name, excursions = [name] }) =>
-        excursions.map((sight) => ({ place, name: sight })),
-      )
-      .filter((sight) => trip.atlas.entry("sights", sight)?.strenuous)
+    sightsOn(trip.atlas, day)
+      .filter((sight) => sight.strenuous)
       .map(({ name }) => ({ name, day })),
   );
 

@@ -1,22 +1,12 @@
 // Is this the tour that was asked for, and can it be travelled?
 import { shareRooms } from "../group.js";
 import { groupBy, sum, unique } from "../lists.js";
-import { placesOn } from "../plan.js";
+import { placesOn, staysOf } from "../planned.js";
 import { duration, plural } from "../words.js";
 import { eachSlot, hard, slotsOf, warning } from "./findings.js";
 
 const TABLE_OF = { visit: "sights", event: "venues" };
 const MOST_STAYS_TO_REORDER = 20;
-
-/** Runs of nights in one place, read from the days and not from the route that was searched. */
-export function staysOf(days) {
-  const stays = [];
-  for (const day of days.filter(({ overnight }) => overnight)) {
-    if (stays.at(-1)?.place === day.overnight) stays.at(-1).nights += 1;
-    else stays.push({ place: day.overnight, nights: 1, day });
-  }
-  return stays;
-}
 
 const dates = ({ trip, days }) => [
   days.map((day) => day.date).join() !== trip.dates.join() &&

@@ -8,10 +8,10 @@ import {
 } from "../calendar.js";
 import { at, formatTime, HOUR, lengthOf, minutesOf } from "../clock.js";
 import { sum } from "../lists.js";
+import { sightsOn, staysOf } from "../planned.js";
 import { weatherIn } from "../text/notes.js";
 import { duration, plural } from "../words.js";
 import { eachSlot, hard, slotsOf, warning } from "./findings.js";
-import { staysOf } from "./routeRules.js";
 
 const HALF_DAY = 3 * HOUR;
 const DAYS_FOR_EACH_REST = 5;
@@ -173,14 +173,9 @@ function pace({ trip, days }) {
 function season({ trip, days }) {
   const { atlas } = trip;
   const closed = days.flatMap((day) => {
-    const sights = day.slots.flatMap(({ kind, place, name, excursions = [] }) =>
-      (kind === "visit" ? [name] : excursions).map((sight) =>
-        atlas.entry("sights", { place, name: sight }),
-      ),
-    );
     const ship =
       day.afloat && atlas.entry("cruises", { place: day.overnight, name: day.beds?.names[0] });
-    return [...sights, ship, ...slotsOf(day, "travel").map(atlas.link)]
+    return [...sightsOn(atlas, day), ship, ...slotsOf(day, "travel").map(atlas.link)]
       .filter((entry) => entry && inClosedSeason(entry, day.date))
       .map(({ name, mode, to }) =>
         hard(`${name ?? `The ${mode} to ${to}`} is in its closed season.`, day),

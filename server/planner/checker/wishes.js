@@ -4,7 +4,7 @@ import { formatAmount } from "../../../core/money.js";
 import { HOUR, lengthOf } from "../clock.js";
 import { shareRooms } from "../group.js";
 import { sum, unique } from "../lists.js";
-import { placesIn } from "../plan.js";
+import { placesIn, sightsOn } from "../planned.js";
 import { capitalised, dietName, languageName, listOf, plural } from "../words.js";
 import { slotsOf } from "./findings.js";
 import { judgeEvent, needsOwnCaterer, strenuousSights } from "./groupRules.js";
@@ -138,11 +138,7 @@ function comforts({ trip, days }) {
 }
 
 function interests({ trip, days }) {
-  const sights = days
-    .flatMap((day) => slotsOf(day, "visit", "cruise"))
-    .flatMap(({ place, name, excursions = [name] }) =>
-      excursions.map((sight) => trip.atlas.entry("sights", { place, name: sight })),
-    );
+  const sights = days.flatMap((day) => sightsOn(trip.atlas, day));
   const stayedAt = unique(days.map((day) => trip.atlas.place(day.overnight)));
   return (trip.wishes.interests ?? []).map((interest) => {
     const suits = (entry) => entry?.interests.includes(interest);

@@ -1,6 +1,7 @@
 // Turns outlined days into timed ones.
 import { at, clamp, DUSK, HOUR, lengthOf, minutesOf } from "../clock.js";
 import { sortBy, sum } from "../lists.js";
+import { sightsOn } from "../planned.js";
 import { cruisesFor } from "../suppliers.js";
 import { travelOf } from "./outline.js";
 import { isSignature, LUNCH, openSights, sightLog } from "./sightseeing.js";
@@ -197,11 +198,7 @@ function fillDay(context) {
 export function fillDays(trip, outlines, kept = new Map()) {
   const { atlas } = trip;
   const log = sightLog(trip, outlines);
-  for (const slot of [...kept.values()].flatMap((day) => day.slots)) {
-    const names = slot.kind === "visit" ? [slot.name] : (slot.excursions ?? []);
-    const sights = names.map((name) => atlas.entry("sights", { place: slot.place, name }));
-    sights.filter(Boolean).forEach(log.mark);
-  }
+  for (const day of kept.values()) sightsOn(atlas, day).forEach(log.mark);
   const shipOf = (outline) =>
     outline?.afloat ? cruisesFor(trip, atlas.place(outline.to), trip.dates[0])[0] : null;
   const days = [];

@@ -3,7 +3,7 @@ import { hasBadWeather } from "../calendar.js";
 import { formatTime } from "../clock.js";
 import { shareRooms } from "../group.js";
 import { unique } from "../lists.js";
-import { placesOn } from "../plan.js";
+import { placesOn } from "../planned.js";
 import { shipsNeeded } from "../suppliers.js";
 import { listOf, plural } from "../words.js";
 

@@ -1,6 +1,6 @@
 // The title and the introduction.
 import { groupBy, sortBy, unique } from "../lists.js";
-import { placesIn } from "../plan.js";
+import { placesIn } from "../planned.js";
 import { capitalised, EVENT_NAMES, listOf, plural } from "../words.js";
 import { withArticles } from "./phrasebook.js";
 
