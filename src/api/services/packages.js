@@ -1,7 +1,8 @@
 import http from "../http";
 import PATHS from "../paths";
+import upload from "../upload";
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+const PHOTO_TIMEOUT_MS = 60_000;
 
 const at = (id, action = "") => `${PATHS.packages}/${id}${action}`;
 
@@ -21,17 +22,13 @@ export const copyPackage = (id, once) => http.post(at(id, "/copy"), {}, once);
 
 export const setOnSale = (id, onSale) => http.post(at(id, onSale ? "/restore" : "/retire"), {});
 
-export function uploadCover(id, picked) {
-  const form = new FormData();
-  form.append("file", picked.part);
-  return http.post(at(id, "/cover"), form, { timeout: UPLOAD_TIMEOUT_MS });
-}
+export const uploadCover = (id, file) => upload(at(id, "/cover"), { file });
 
 export const removeCover = (id) => http.delete(at(id, "/cover"));
 
 /** As a data URI, because an image in a browser cannot send the session's token. */
 export async function downloadCover(coverUrl) {
-  const photo = await http.get(coverUrl, { responseType: "blob", timeout: UPLOAD_TIMEOUT_MS });
+  const photo = await http.get(coverUrl, { responseType: "blob", timeout: PHOTO_TIMEOUT_MS });
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result);

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "@assets/colors";
 import { cardShadow, column } from "@assets/metrics";
@@ -11,6 +12,8 @@ import Page from "./Page";
 import PageColumn from "./PageColumn";
 
 const BAR_HEIGHT = 60;
+// Room for the footer, and for the lines under a field that typing in it changes.
+const ABOVE_KEYBOARD = 200;
 
 /**
  * A page under a picture. `cover` fills the hero, which runs beneath the status bar. Once it has
@@ -19,7 +22,7 @@ const BAR_HEIGHT = 60;
 const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
   const { fit, gutter } = useFit();
   const online = useOnline();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [pastHero, setPastHero] = useState(false);
   const clearance = online ? top : 0;
   const heroHeight = fit(280);
@@ -30,7 +33,8 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
   return (
     <Page underStatusBar={online}>
       <View style={styles.fill}>
-        <ScrollView
+        <KeyboardAwareScrollView
+          bottomOffset={ABOVE_KEYBOARD}
           tabIndex={0}
           onScroll={follow}
           scrollEventThrottle={32}
@@ -50,7 +54,7 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
             ) : null}
           </View>
           <PageColumn style={styles.content}>{children}</PageColumn>
-        </ScrollView>
+        </KeyboardAwareScrollView>
         <View style={[styles.bar, pastHero && styles.solid, { paddingTop: clearance }]}>
           <View style={[styles.buttons, { paddingHorizontal: gutter - 6 }]}>
             <BackButton />
@@ -63,7 +67,7 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
           </View>
         </View>
       </View>
-      {footer}
+      <KeyboardStickyView offset={{ opened: bottom }}>{footer}</KeyboardStickyView>
     </Page>
   );
 };

@@ -20,6 +20,7 @@ export default function useBookingSteps(offered, pax) {
   const book = useBookPackage();
   const [review, setReview] = useState(null);
   const [reviewing, setReviewing] = useState(false);
+  const [bookingId, setBookingId] = useState(null);
   const close = () => setReviewing(false);
 
   // The chosen day may be closed, or become today, while the form is open.
@@ -50,11 +51,19 @@ export default function useBookingSteps(offered, pax) {
     book.run(
       { ...review.order, expectedNet: review.quote.netPrice },
       {
-        onSuccess: ({ id }) => navigation.replace(ROUTES.BookingView, { bookingId: id }),
+        onSuccess: ({ id }) => setBookingId(id),
         onError: explainRefusal,
       },
     );
 
-  const sheet = { review, visible: reviewing, busy: book.busy, onConfirm: confirm, onClose: close };
+  const sheet = {
+    review,
+    visible: reviewing && !bookingId,
+    // Still busy while it slides away, since another tap would carry a new key.
+    busy: book.busy || Boolean(bookingId),
+    onConfirm: confirm,
+    onClose: () => !book.busy && close(),
+    onHidden: () => bookingId && navigation.replace(ROUTES.BookingView, { bookingId }),
+  };
   return { form, openReview, sheet };
 }

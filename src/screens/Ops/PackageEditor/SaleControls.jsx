@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import ConfirmSheet from "@components/ConfirmSheet";
+import ConfirmButton from "@components/ConfirmButton";
 import PillButton from "@components/PillButton";
 import StatusChip from "@components/StatusChip";
 import { useCopyPackage, useSetOnSale } from "@hooks/usePackageDesk";
@@ -14,7 +13,6 @@ const SaleControls = ({ stored: { id, active }, hasChanges }) => {
   const navigation = useNavigation();
   const sale = useSetOnSale(id);
   const copy = useCopyPackage();
-  const [retiring, setRetiring] = useState(false);
   const button = { compact: true, needsServer: true };
 
   const openCopy = (made) => navigation.replace(ROUTES.PackageEditor, { packageId: made.id });
@@ -36,11 +34,14 @@ const SaleControls = ({ stored: { id, active }, hasChanges }) => {
         onPress={() => copy.run(id, { onSuccess: openCopy })}
       />
       {active ? (
-        <PillButton
-          {...button}
-          kind="danger"
-          title={t("packages.retire")}
-          onPress={() => setRetiring(true)}
+        <ConfirmButton
+          button={{ compact: true, kind: "danger", title: t("packages.retire") }}
+          title={t("packages.retireTitle")}
+          text={t("packages.retireText")}
+          confirmTitle={t("packages.retireConfirm")}
+          danger
+          action={sale}
+          input={false}
         />
       ) : (
         <PillButton
@@ -52,16 +53,6 @@ const SaleControls = ({ stored: { id, active }, hasChanges }) => {
           onPress={() => sale.run(true)}
         />
       )}
-      <ConfirmSheet
-        visible={retiring}
-        title={t("packages.retireTitle")}
-        text={t("packages.retireText")}
-        confirmTitle={t("packages.retireConfirm")}
-        danger
-        busy={sale.busy}
-        onConfirm={() => sale.run(false, { onSuccess: () => setRetiring(false) })}
-        onClose={() => setRetiring(false)}
-      />
     </View>
   );
 };
