@@ -63,7 +63,7 @@ test("the queue fills live, in order, and is cleared with one tap a request", as
 test("lines, hotels, nights and text are edited, and hand-set lines survive a new plan", async (t) => {
   const { page, readDraft } = await openRequest(t);
   const drafted = await readDraft();
-  const seeTotal = (total) => page.see(`per guest · ${formatAmount(total)}`);
+  const seeTotal = (total) => page.see(`per guest · ${formatAmount(total)} total`);
 
   await page.tapOn("Price", "tab");
   await page.tapOn("Add a line");

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { extractionSchema } from "../../core/schemas/request.js";
+import { warmDrafter } from "../requests/drafter.js";
 import { extractRequest } from "./extraction.js";
 
 const count = z.number().nullable();
@@ -31,6 +32,9 @@ export const extractionRoutes = [
     summary: "Read a client's email into a request's fields; nothing is stored",
     body: extractionSchema,
     answer: extractionAnswer,
-    handle: (ctx, { body }) => extractRequest(ctx, body.text),
+    handle(ctx, { body }) {
+      warmDrafter(ctx);
+      return extractRequest(ctx, body.text);
+    },
   },
 ];

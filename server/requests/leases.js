@@ -4,7 +4,7 @@ import { newId } from "../platform/database.js";
 import { DRAFTING_TIMEOUT_MS } from "./drafter.js";
 import { tierOrder } from "./listing.js";
 
-const LEASE_MS = DRAFTING_TIMEOUT_MS + 5000;
+export const LEASE_MS = DRAFTING_TIMEOUT_MS + 5000;
 
 /** On the bus: a request can be leased. */
 export const WORK_WAITING = "requests:workWaiting";

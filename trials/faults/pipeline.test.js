@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setTimeout as wait } from "node:timers/promises";
 import { EVENTS } from "../../core/events.js";
 import { AUTOMATIC_STAGES } from "../../core/requestStages.js";
+import { LEASE_MS } from "../../server/requests/leases.js";
 import { scratchFolder, startChildServer } from "../../server/testing/childServer.js";
 import { briefFromNow, settledRequest } from "../../server/testing/requestSteps.js";
 import { scratchPostgresUrl } from "../../server/testing/scratchDatabase.js";
@@ -75,4 +77,19 @@ test("two processes share a burst, and draft each request once", needsPostgres, 
   );
   const ids = sent.map(({ id }) => id);
   assert.equal(await assertOneDraftEach(servers[0], ids, ""), ids.length);
+});
+
+test("a process takes over from one that was killed", needsPostgres, async (t) => {
+  const env = await newStorage();
+  const [survivor, victim] = [
+    await startChildServer(t, { env }),
+    await startChildServer(t, { env }),
+  ];
+  const ids = await killDuring(victim, "itinerary");
+  const killedAt = new Date().toISOString();
+  await wait(LEASE_MS);
+  assert.ok(
+    (await assertOneDraftEach(survivor, ids, killedAt)) > 0,
+    "the kill interrupted nothing",
+  );
 });

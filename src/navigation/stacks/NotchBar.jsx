@@ -55,15 +55,12 @@ const NotchBar = ({ state, navigation, insets, icons, counts }) => {
                 onPress={() => open(route)}
                 style={styles.tab}
               >
-                <View>
-                  <Glyph
-                    icon={icons[route.name]}
-                    size={22}
-                    tone={tone}
-                    strokeWidth={active ? 2.5 : 1.8}
-                  />
-                  <CountDot count={count} style={styles.count} />
-                </View>
+                <Glyph
+                  icon={icons[route.name]}
+                  size={22}
+                  tone={tone}
+                  strokeWidth={active ? 2.5 : 1.8}
+                />
                 <AppText
                   variant={active ? "tagBold" : "tag"}
                   tone={tone}
@@ -72,6 +69,8 @@ const NotchBar = ({ state, navigation, insets, icons, counts }) => {
                 >
                   {tab}
                 </AppText>
+                {/* After the name, so that the visible words match the spoken label. */}
+                <CountDot count={count} style={styles.count} />
               </Tap>
             );
           })}
@@ -89,5 +88,5 @@ const styles = StyleSheet.create({
   band: { backgroundColor: colors.sky },
   row: { ...column, flexDirection: "row" },
   tab: { flex: 1, minHeight: 58, alignItems: "center", gap: 3, paddingBottom: 6 },
-  count: { position: "absolute", top: -6, left: 14 },
+  count: { position: "absolute", top: -6, left: "50%", marginLeft: 3 },
 });

@@ -37,6 +37,11 @@ const DraftSummary = ({ draft }) => {
   );
 };
 
+const StuckChip = ({ stage }) => {
+  const { t } = useTranslation();
+  return <StatusChip kind="bad" title={t("desk.stuck", { stage: t(`requests.step.${stage}`) })} />;
+};
+
 function describeQueue(t, { items, hasNextPage }, now) {
   const count = items.length;
   if (count === 0) return undefined;
@@ -58,7 +63,7 @@ const ReviewQueue = ({ navigation }) => {
       item={item}
       showPartner
       onPress={() => navigation.navigate(ROUTES.ProposalEditor, { rfqId: item.id })}
-      chip={item.draft && <DraftSummary draft={item.draft} />}
+      chip={item.flagged ? <StuckChip stage={item.stage} /> : <DraftSummary draft={item.draft} />}
     />
   );
 

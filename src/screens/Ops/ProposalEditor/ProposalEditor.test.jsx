@@ -28,7 +28,7 @@ test("an added line changes the total at once, and is what the partner gets", as
   await enter("Partner's price, each", "5");
   await tapOn("Save");
   const total = sumAmounts([totalNet, "100.00"]);
-  expect(await screen.findByText(`per guest · ${formatAmount(total)}`)).toBeVisible();
+  expect(await screen.findByText(`per guest · ${formatAmount(total)} total`)).toBeVisible();
 
   await tapOn("Approve");
   await waitFor(async () => expect((await gold.get(`/rfqs/${rfqId}`)).totalNet).toBe(total));

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RequestHistory from "@components/cards/RequestHistory";
-import StageTrack from "@components/cards/StageTrack";
 import PageFrame from "@components/frames/PageFrame";
 import QueryView from "@components/QueryView";
 import RoundButton from "@components/RoundButton";
@@ -15,12 +14,7 @@ import PricePane from "./PricePane";
 import SummaryPane from "./SummaryPane";
 import useSheetHost from "./useSheetHost";
 
-const HistoryPane = ({ request }) => (
-  <>
-    <StageTrack request={request} />
-    <RequestHistory history={request.history} />
-  </>
-);
+const HistoryPane = ({ request }) => <RequestHistory history={request.history} />;
 
 const PANES = { summary: SummaryPane, days: DaysPane, price: PricePane, history: HistoryPane };
 

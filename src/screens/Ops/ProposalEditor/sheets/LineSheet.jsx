@@ -34,7 +34,7 @@ const LineSheet = ({ sheet, proposal, line }) => {
 
   return (
     <EditSheet {...{ sheet, proposal, form, toEdit }} title={t("desk.editLine")}>
-      <FormField form={form} name="label" label={t("desk.line.label")} />
+      <FormField form={form} name="label" lines={2} label={t("desk.line.label")} />
       <FormField
         form={form}
         name="qty"

@@ -15,7 +15,7 @@ export const DayTextSheet = ({ sheet, proposal, day }) => {
   const { heading, items, city, hotel, overnight } = day;
   // In a planned draft, the route decides where the group is.
   const where = proposal.planned ? {} : { city, hotel: hotel ?? "" };
-  const form = useSchemaForm(daySchema, { heading, items: items.join("\n"), ...where });
+  const form = useSchemaForm(daySchema, { heading, items: items.join("\n\n"), ...where });
 
   return (
     <EditSheet
