@@ -14,6 +14,20 @@ const OPERATOR = /blue\W*heron|operator\.example|5550/;
 const times = (amount, factor) => toAmount(exact(amount).times(factor));
 const squeeze = (text) => text.replace(/\s/g, "");
 
+/** Stands in for the system's notifications: it grants permission when asked, and keeps a tray. */
+const keepTray = (page) =>
+  page.addInitScript(() => {
+    window.tray = [];
+    window.Notification = class {
+      static permission = "default";
+      static requestPermission = async () => (this.permission = "granted");
+      constructor(title, { body }) {
+        window.tray.push(Object.assign(this, { title, body }));
+      }
+      close() {}
+    };
+  });
+
 async function openExport(app, request) {
   const page = await app.signIn("gold");
   await openRequest(page, request);
@@ -40,7 +54,8 @@ test("acceptance check 4: SLA by tier", async (t) => {
 
 test("acceptance check 5: pipeline", async (t) => {
   const app = await startApp(t);
-  const [partner, ops] = [await app.signIn("gold"), await app.signIn("ops")];
+  const partner = await app.signIn("gold", { prepare: keepTray });
+  const ops = await app.signIn("ops");
   await extractEmail(partner, app.server);
   await partner.tapOn("Submit request");
   await seeStage(partner, "Human review");
@@ -53,6 +68,21 @@ test("acceptance check 5: pipeline", async (t) => {
   await partner.button("Accept").waitFor();
   await partner.seeNo("Proposal due");
   await assertAccessible(partner);
+
+  const [request] = (await (await app.server.as("gold")).get("/rfqs")).items;
+  await partner.waitForFunction(() => window.tray.length > 0);
+  assert.deepEqual(
+    await partner.evaluate(() => window.tray.map(({ title, body }) => [title, body])),
+    [["Your proposal is ready", request.title]],
+  );
+  await partner.evaluate(() => window.tray[0].onclick());
+  await partner.button(/^The request and its history/).waitFor();
+  await partner.button("Accept").waitFor();
+  await assertAccessible(partner);
+
+  await partner.tapOn(/^The request and its history/);
+  await partner.tapOn(/^Conversation/);
+  await partner.button(/^Send/).waitFor();
 });
 
 test("acceptance check 7: no discount on proposals", async (t) => {

@@ -1,5 +1,6 @@
 import http from "../http";
 import PATHS from "../paths";
+import upload from "../upload";
 
 const pathOf = ({ rfqId, packageId }) =>
   rfqId ? `${PATHS.requests}/${rfqId}` : `${PATHS.packages}/${packageId}`;
@@ -16,10 +17,6 @@ export const readBrand = () => http.get(PATHS.brand);
 
 export const saveBrand = (changes) => http.patch(PATHS.brand, changes);
 
-export function uploadLogo({ part }) {
-  const form = new FormData();
-  form.append("file", part);
-  return http.post(`${PATHS.brand}/logo`, form, { timeout: 60_000 });
-}
+export const uploadLogo = (file) => upload(`${PATHS.brand}/logo`, { file });
 
 export const removeLogo = () => http.delete(`${PATHS.brand}/logo`);

@@ -6,6 +6,7 @@ import AppText from "@components/AppText";
 import RequestHistory from "@components/cards/RequestHistory";
 import StageChip from "@components/cards/StageChip";
 import StageTrack from "@components/cards/StageTrack";
+import ConfirmButton from "@components/ConfirmButton";
 import CoverPhoto from "@components/CoverPhoto";
 import FoldPanel from "@components/FoldPanel";
 import PageFrame from "@components/frames/PageFrame";
@@ -14,19 +15,19 @@ import PageIntro from "@components/PageIntro";
 import QueryView from "@components/QueryView";
 import RoundButton from "@components/RoundButton";
 import { canMove } from "@core/requestStages";
-import { useProposal, useRequest } from "@hooks/useRequests";
+import { useCancelRequest, useProposal, useRequest } from "@hooks/useRequests";
 import ROUTES from "@navigation/routeNames";
 import { describeTrip } from "@utils/requestText";
 import DecisionBar from "../ProposalView/DecisionBar";
 import ProposalBody from "../ProposalView/ProposalBody";
 import BriefFacts from "./BriefFacts";
-import CancelButton from "./CancelButton";
 import RequestNotices from "./RequestNotices";
 
 const RequestView = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { rfqId } = route.params;
   const query = useRequest(rfqId);
+  const cancel = useCancelRequest(rfqId);
   const request = query.data;
   const version = request?.version ?? undefined;
   const proposalQuery = useProposal(rfqId, { version, enabled: version !== undefined });
@@ -83,7 +84,18 @@ const RequestView = ({ navigation, route }) => {
               detail={t("requests.conversationWith", { name: request.managerName })}
               onPress={openThread}
             />
-            <CancelButton rfqId={rfqId} offered={canMove("cancel", request.stage)} />
+            {canMove("cancel", request.stage) && (
+              <ConfirmButton
+                button={{ kind: "danger", title: t("requests.cancel") }}
+                action={cancel}
+                input={{}}
+                title={t("requests.cancelTitle")}
+                text={t("requests.cancelText")}
+                confirmTitle={t("requests.cancelConfirm")}
+                cancelTitle={t("requests.keep")}
+                danger
+              />
+            )}
           </>
         )}
       </QueryView>
