@@ -22,10 +22,17 @@ import {
 const MAX_BODY_BYTES = 1024 * 1024;
 const UPLOAD_LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20, fieldSize: 10_000 };
 
+// Answers are private data and never pages, so they need none of helmet's other headers.
+const API_HEADERS = {
+  "cache-control": "no-store",
+  "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+  "x-content-type-options": "nosniff",
+};
+
 export const { version } = JSON.parse(readFileSync(new URL("../package.json", import.meta.url)));
 
-async function addApiReference(app) {
-  await app.register(swagger, {
+const describeApi = (app) =>
+  app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
       info: { title: "Tour Partner API", version },
@@ -33,10 +40,21 @@ async function addApiReference(app) {
       security: [{ token: [] }],
     },
   });
-  await app.register(swaggerUi, { routePrefix: "/docs" });
-}
 
-async function addBrowserView(app) {
+/** The API reference and, when asked for, the app in a browser. */
+async function addPages(app, ctx) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", "data:", "blob:"],
+        frameSrc: ["'self'", "blob:"],
+        connectSrc: ["'self'", "data:", "blob:"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(swaggerUi, { routePrefix: "/docs" });
+  if (!ctx.config.preview) return;
   const root = fileURLToPath(new URL("../web/dist", import.meta.url));
   if (!existsSync(root)) throw new Error("The browser view is not built. Run: npm run build:web");
   await app.register(import("@fastify/static"), { root });
@@ -45,7 +63,7 @@ async function addBrowserView(app) {
 async function addApi(api, ctx) {
   api.decorateRequest("viewer", null);
   api.addHook("onRequest", async (request, reply) => {
-    reply.header("cache-control", "no-store");
+    reply.headers(API_HEADERS);
     const { access } = request.routeOptions.config;
     if (access === "public") return;
     const token = request.headers.authorization?.replace(/^Bearer /i, "");
@@ -89,18 +107,8 @@ export async function buildApp(ctx) {
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound("address"), request, reply));
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", "data:", "blob:"],
-        frameSrc: ["'self'", "blob:"],
-        connectSrc: ["'self'", "data:", "blob:"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
-  await addApiReference(app);
-  if (ctx.config.preview) await addBrowserView(app);
+  await describeApi(app);
+  await app.register((pages) => addPages(pages, ctx));
   await app.register((api) => addApi(api, ctx));
   return app;
 }

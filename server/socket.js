@@ -1,5 +1,6 @@
 import { Server } from "socket.io";
 import { EVENTS } from "../core/events.js";
+import { getPartner } from "./accounts/partners.js";
 import { ACCESS_ENDED, authenticate } from "./accounts/sessions.js";
 import { socketEvents } from "./features.js";
 import { parseOrRefuse, tooMany } from "./platform/errors.js";
@@ -23,11 +24,7 @@ async function roomsFor(ctx, { partnerId, opsOnly, userId, allOps, everyone }) {
   if (everyone) return "everyone";
   if (allOps) return "ops";
   if (userId) return `user:${userId}`;
-  const { managerId } = await ctx.db
-    .selectFrom("partners")
-    .select("managerId")
-    .where("id", "=", partnerId)
-    .executeTakeFirstOrThrow();
+  const { managerId } = await getPartner(ctx, partnerId);
   return [`user:${managerId}`, ...(opsOnly ? [] : [`partner:${partnerId}`])];
 }
 
@@ -96,6 +93,10 @@ export async function attachSocket(httpServer, ctx) {
       stopSweeping();
       io.engine.close();
     },
-    close: () => io.sockets.adapter.close(),
+    async close() {
+      // The pool serves in order, so this lets events that are still queued go out first.
+      await ctx.pool?.query("select 1").catch(() => {});
+      await io.sockets.adapter.close();
+    },
   };
 }

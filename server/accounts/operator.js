@@ -1,18 +1,18 @@
 import { dayInZone } from "../../core/days.js";
 import { EVENTS } from "../../core/events.js";
+import { compiled } from "../platform/compiled.js";
 import { transact } from "../platform/transact.js";
 
+const operatorRow = compiled((db) => db.selectFrom("operator").selectAll());
+
 export async function getOperator(ctx) {
-  const { id, demo, ...row } = await ctx.db
-    .selectFrom("operator")
-    .selectAll()
-    .executeTakeFirstOrThrow();
+  const [{ id, demo, ...row }] = await operatorRow(ctx);
   return { ...row, otherNames: JSON.parse(row.otherNames) };
 }
 
 /** The day it is at the destination. */
 export async function getToday(ctx) {
-  const { timeZone } = await ctx.db.selectFrom("operator").select("timeZone").executeTakeFirst();
+  const [{ timeZone }] = await operatorRow(ctx);
   return dayInZone(ctx.now(), timeZone);
 }
 

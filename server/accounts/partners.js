@@ -2,6 +2,7 @@ import { EVENTS } from "../../core/events.js";
 import { foldText } from "../../core/text.js";
 import { TIERS } from "../../core/tiers.js";
 import { openThread } from "../chat/threads.js";
+import { compiled } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { invalidField } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
@@ -18,10 +19,14 @@ const presentPartner = (row) => ({
   logoUrl: row.logoFileId && `/partners/${row.id}/logo?v=${row.logoFileId}`,
 });
 
+const partnerById = compiled((db, { id }) =>
+  db.selectFrom("partners").selectAll().where("id", "=", id),
+);
+
 /** With its tier's `rank`, `discountPct` and `slaHours`. Checks no scope. */
 export async function getPartner(ctx, id) {
-  const partner = ctx.db.selectFrom("partners").selectAll().where("id", "=", id);
-  return presentPartner(await partner.executeTakeFirstOrThrow());
+  const [row] = await partnerById(ctx, { id });
+  return presentPartner(row);
 }
 
 export const findPartner = async (ctx, viewer, id) =>
@@ -31,7 +36,7 @@ export function listPartners(ctx, viewer, { search, ...page }) {
   const partners = ctx.db
     .selectFrom("partners")
     .selectAll()
-    .where(inScope(viewer, "id"))
+    .where(inScope(viewer, "partners.id"))
     .where(hasWords("searchName", search));
   return readPage(partners, page, { keys: ["searchName", "id"], present: presentPartner });
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { compiled } from "../platform/compiled.js";
 import { signedOut } from "../platform/errors.js";
 import { sha256, transact } from "../platform/transact.js";
 
@@ -39,17 +40,20 @@ async function extendSession(ctx, { sessionId, signedInAt, expiresAt }) {
     .catch((err) => ctx.log.warn({ err }, "A session was not extended"));
 }
 
-/** The viewer: `{ id, role, name, email, partnerId, sessionId, signedInAt, expiresAt }`. */
-export async function authenticate(ctx, token) {
-  if (typeof token !== "string") throw signedOut();
-  const viewer = await ctx.db
+const viewerByToken = compiled((db, { tokenHash }) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .select(["id", "role", "name", "email", "partnerId", "expiresAt"])
     .select(["tokenHash as sessionId", "sessions.createdAt as signedInAt"])
-    .where("tokenHash", "=", sha256(token))
-    .where("active", "=", 1)
-    .executeTakeFirst();
+    .where("tokenHash", "=", tokenHash)
+    .where("active", "=", 1),
+);
+
+/** The viewer: `{ id, role, name, email, partnerId, sessionId, signedInAt, expiresAt }`. */
+export async function authenticate(ctx, token) {
+  if (typeof token !== "string") throw signedOut();
+  const [viewer] = await viewerByToken(ctx, { tokenHash: sha256(token) });
   if (!viewer || Date.parse(viewer.expiresAt) <= ctx.now()) throw signedOut();
   await extendSession(ctx, viewer);
   return viewer;

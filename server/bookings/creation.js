@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 import { EVENTS } from "../../core/events.js";
 import { getToday } from "../accounts/operator.js";
 import { openThread } from "../chat/threads.js";
+import { insertIfNew } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { sha256, transact } from "../platform/transact.js";
 import { priceColumns } from "./records.js";
@@ -19,21 +20,14 @@ async function freezePlan(ctx, { dayPlan, inclusions = [], exclusions = [] }) {
   const undated = dayPlan.map(({ date, ...day }) => day);
   const content = JSON.stringify({ dayPlan: undated, inclusions, exclusions });
   const id = sha256(content);
-  await ctx.db
-    .insertInto("frozenPlans")
-    .values({ id, content })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  await insertIfNew(ctx, "frozenPlans", { id, content }, ["id"]);
   return id;
 }
 
 async function insertWithReference(ctx, row) {
-  const { numInsertedOrUpdatedRows } = await ctx.db
-    .insertInto("bookings")
-    .values({ ...row, reference: newReference() })
-    .onConflict((clash) => clash.column("reference").doNothing())
-    .executeTakeFirst();
-  if (!numInsertedOrUpdatedRows) await insertWithReference(ctx, row);
+  const referenced = { ...row, reference: newReference() };
+  const inserted = await insertIfNew(ctx, "bookings", referenced, ["reference"]);
+  if (!inserted) await insertWithReference(ctx, row);
 }
 
 /**

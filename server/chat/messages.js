@@ -1,5 +1,6 @@
 import { EVENTS } from "../../core/events.js";
 import { mentionsManager } from "../../core/schemas/messages.js";
+import { insertRow } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { notFound } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
@@ -74,7 +75,7 @@ export function postMessage(ctx, draft) {
       createdAt,
       readAt: null,
     };
-    await ctx.db.insertInto("messages").values(row).execute();
+    await insertRow(ctx, "messages", row);
 
     const message = presentMessage(row, thread);
     if (sender) await clearUnread(ctx, sender, threadId);

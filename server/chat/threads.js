@@ -1,4 +1,5 @@
 import { EVENTS } from "../../core/events.js";
+import { insertRow } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { notFound } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
@@ -15,10 +16,7 @@ export const readerIdOf = (viewer) => (isOps(viewer) ? MANAGER_READER : viewer.i
 /** Without `bookingId`, it is the partner's Ask AI thread. Returns the id. */
 export async function openThread(ctx, { partnerId, bookingId = null, title }) {
   const id = newId();
-  await ctx.db
-    .insertInto("threads")
-    .values({ id, partnerId, bookingId, title, pinned: bookingId ? 0 : 1 })
-    .execute();
+  await insertRow(ctx, "threads", { id, partnerId, bookingId, title, pinned: bookingId ? 0 : 1 });
   return id;
 }
 

@@ -1,5 +1,6 @@
 // Which news deserves a notification, and its wording. A notice quotes no traveller's details.
 import { EVENTS } from "../../core/events.js";
+import { compiled } from "../platform/compiled.js";
 
 /** `to` is the side that is told, `kind` the setting that silences it, `mail` also emails it. */
 const REQUEST_NOTICES = {
@@ -16,10 +17,13 @@ const BOOKING_NOTICES = {
   liveNote: { to: "partner", title: "News from the tour" },
 };
 
+const titleOf = compiled((db, { id }, table) =>
+  db.selectFrom(table).select("title").where("id", "=", id),
+);
+
 async function aboutRecord(ctx, notice, { table, id, kind, opens }) {
   if (!notice) return null;
-  const record = ctx.db.selectFrom(table).select("title").where("id", "=", id);
-  const { title } = await record.executeTakeFirstOrThrow();
+  const [{ title }] = await titleOf(ctx, { id }, table);
   return { ...notice, kind, body: title, link: { kind: notice.opens ?? opens, id } };
 }
 

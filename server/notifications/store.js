@@ -1,5 +1,6 @@
 import { EVENTS } from "../../core/events.js";
 import { alertsOf } from "../accounts/users.js";
+import { compiled, insertRow } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { readPage } from "../platform/paging.js";
 
@@ -17,25 +18,26 @@ const presentNotification = ({ id, kind, title, body, link, createdAt }) => ({
   createdAt,
 });
 
-function recipientsOf(ctx, to, partnerId) {
-  const users = ctx.db.selectFrom("users").select(["id", "alerts"]).where("active", "=", 1);
-  if (to === "partner") return users.where("partnerId", "=", partnerId).execute();
-  const manager = ctx.db.selectFrom("partners").select("managerId").where("id", "=", partnerId);
-  return users.where("id", "=", manager).execute();
-}
+const recipientsOf = compiled((db, { partnerId }, to) => {
+  const users = db.selectFrom("users").select(["id", "alerts"]).where("active", "=", 1);
+  if (to === "partner") return users.where("partnerId", "=", partnerId);
+  return users.where(
+    "id",
+    "=",
+    db.selectFrom("partners").select("managerId").where("id", "=", partnerId),
+  );
+});
 
 /** Stores the notice for each person on that side who wants its kind. */
 export async function notify(ctx, partnerId, { to, kind, title, body, link, mail }) {
   const createdAt = ctx.now().toISOString();
-  for (const user of await recipientsOf(ctx, to, partnerId)) {
+  for (const user of await recipientsOf(ctx, { partnerId }, to)) {
     const wants = alertsOf(user);
     const mailDueAt = mail && wants.email && ctx.sendMail ? createdAt : null;
     if (!wants[kind] && !mailDueAt) continue;
     const row = { id: newId(), kind, title, body, link: JSON.stringify(link), createdAt };
-    await ctx.db
-      .insertInto("notifications")
-      .values({ ...row, userId: user.id, seen: wants[kind] ? 0 : 1, mailDueAt })
-      .execute();
+    const delivery = { userId: user.id, seen: wants[kind] ? 0 : 1, mailDueAt };
+    await insertRow(ctx, "notifications", { ...row, ...delivery });
     if (mailDueAt) ctx.announce(MAIL_DUE);
     if (wants[kind]) {
       ctx.announce(EVENTS.notificationNew, presentNotification(row), { userId: user.id });

@@ -10,7 +10,7 @@ const describeError = ({ name, code, message, stack }) => ({ name, code, message
 /** What every service function receives first. `now` is the server's only clock. */
 export async function openContext(config, { now = () => new Date(), logTo = process.stderr } = {}) {
   const log = pino({ level: config.logLevel, serializers: { err: describeError } }, logTo);
-  const { db, pool } = await openDatabase(config, log);
+  const { db, pool, atomically } = await openDatabase(config, log);
   try {
     await migrate(db, await loadMigrations());
   } catch (error) {
@@ -18,7 +18,7 @@ export async function openContext(config, { now = () => new Date(), logTo = proc
     throw error;
   }
   const sendMail = await createMailer(config, log);
-  return { config, log, db, pool, now, sendMail, bus: createBus(log) };
+  return { config, log, db, pool, atomically, now, sendMail, bus: createBus(log) };
 }
 
 export async function closeContext(ctx) {

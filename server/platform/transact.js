@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { insertIfNew } from "./compiled.js";
 import { newId } from "./database.js";
 import { conflict } from "./errors.js";
 
@@ -10,7 +11,7 @@ export async function transact(ctx, work) {
   if (ctx.announce) return work(ctx);
   const news = [];
   const announce = (event, payload, audience) => news.push({ event, payload, audience });
-  const result = await ctx.db.transaction().execute(async (db) => {
+  const result = await ctx.atomically(async (db) => {
     const inner = { ...ctx, db, announce };
     const value = await work(inner);
     for (const item of news) await ctx.bus.record(inner, item);
@@ -31,12 +32,9 @@ export function createOnce(ctx, viewer, { key, action, input }, create) {
     const resultId = newId();
     if (key) {
       const fingerprint = sha256(JSON.stringify([action, input]));
-      const { numInsertedOrUpdatedRows } = await ctx.db
-        .insertInto("idempotencyKeys")
-        .values({ userId: viewer.id, key, fingerprint, resultId })
-        .onConflict((clash) => clash.doNothing())
-        .executeTakeFirst();
-      if (!numInsertedOrUpdatedRows) return firstResult(ctx, viewer, key, fingerprint);
+      const claim = { userId: viewer.id, key, fingerprint, resultId };
+      const isFirst = await insertIfNew(ctx, "idempotencyKeys", claim, ["userId", "key"]);
+      if (!isFirst) return firstResult(ctx, viewer, key, fingerprint);
     }
     await create(ctx, resultId);
     return resultId;
