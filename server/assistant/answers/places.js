@@ -1,0 +1,141 @@
+import moment from "moment";
+import { formatDay, formatDayRange } from "../../../core/days.js";
+import { MONTHS, WEEKDAYS } from "../../../core/schemas/catalogueTables.js";
+import { INTERESTS } from "../../../core/schemas/wishes.js";
+import { splitWords } from "../reading/words.js";
+import { bullets, listOf, plural, unique } from "./wording.js";
+
+const MINUTES_AN_HOUR = 60;
+
+const monthName = (short) => moment.months(MONTHS.indexOf(short));
+
+export const weekdayName = (short) => moment.weekdays(WEEKDAYS.indexOf(short));
+
+const placesOf = ({ places }, { catalogue }) =>
+  places.map((name) => catalogue.places.find((place) => place.name === name));
+
+const eachPlace = (describe) => (question, knowledge) => ({
+  lines: placesOf(question, knowledge).flatMap((place) => describe(place, question, knowledge)),
+});
+
+export const aboutWeather = eachPlace(({ name, badWeather, weatherNote }, { month }) => {
+  if (badWeather.length === 0) return `${name} has no months that we warn about.`;
+  const asked = month && MONTHS[month - 1];
+  return [
+    asked &&
+      `${monthName(asked)} is ${badWeather.includes(asked) ? "one of" : "fine: it is outside"} the bad-weather months in ${name}.`,
+    `The months to avoid in ${name} are ${listOf(badWeather.map(monthName))}${weatherNote ? `, for ${weatherNote}` : ""}.`,
+  ];
+});
+
+const hoursText = (hours) =>
+  hours < 1 ? `${Math.round(hours * MINUTES_AN_HOUR)} minutes` : plural(hours, "hour");
+
+const BY = { road: "by road", flight: "by air", boat: "by boat", rail: "by train" };
+
+const linksAt = ({ catalogue }, name) =>
+  catalogue.links
+    .filter(({ from, to }) => from === name || to === name)
+    .map((link) => ({ ...link, other: link.from === name ? link.to : link.from }));
+
+const describeLink = ({ hours, mode }) => `about ${hoursText(hours)} ${BY[mode] ?? `by ${mode}`}`;
+
+function nearestAirport(name, knowledge) {
+  const hasAirport = ({ other }) => placesOf({ places: [other] }, knowledge)[0]?.airport.length > 0;
+  return linksAt(knowledge, name)
+    .filter((link) => link.mode === "road" && hasAirport(link))
+    .sort((a, b) => a.hours - b.hours)[0];
+}
+
+export const aboutAirport = eachPlace(({ name, airport, airportMinutes }, question, knowledge) => {
+  if (airport.length > 0) {
+    const away = airportMinutes ? `, about ${airportMinutes} minutes away` : "";
+    return `${name} is served by ${listOf(airport, "or")}${away}.`;
+  }
+  const nearest = nearestAirport(name, knowledge);
+  return `${name} has no airport.${nearest ? ` The nearest is at ${nearest.other}, ${describeLink(nearest)}.` : ""}`;
+});
+
+export function aboutJourney({ places }, knowledge) {
+  const [from, to] = places;
+  const leaving = linksAt(knowledge, from);
+  if (!to) {
+    const describe = (link) => `${link.other}: ${describeLink(link)}`;
+    return leaving.length > 0 && { lines: [`From ${from}:`, ...bullets(leaving, describe)] };
+  }
+  const direct = leaving.filter(({ other }) => other === to);
+  if (direct.length > 0) {
+    return { lines: [`${from} to ${to} takes ${listOf(direct.map(describeLink), "or")}.`] };
+  }
+  const [legs] = leaving
+    .flatMap((first) =>
+      linksAt(knowledge, to)
+        .filter(({ other }) => other === first.other)
+        .map((last) => [first, last]),
+    )
+    .sort(([a, b], [c, d]) => a.hours + b.hours - c.hours - d.hours);
+  if (!legs) return null;
+  const [first, last] = legs;
+  return {
+    lines: [
+      `We have no direct link. ${from} to ${first.other} is ${describeLink(first)}, and on to ${to} is ${describeLink(last)}.`,
+    ],
+  };
+}
+
+export const aboutPlace = eachPlace((place, question, { catalogue }) => {
+  const { name, region, phrase, usualNights, interests } = place;
+  const sights = catalogue.sights.filter((sight) => sight.place === name);
+  const best = sights.toSorted((a, b) => a.rank - b.rank).map((sight) => sight.name);
+  return [
+    `${[name, region && `in the ${region}`, phrase].filter(Boolean).join(", ")}.`,
+    usualNights && `Groups usually stay ${plural(usualNights, "night")}.`,
+    interests.length > 0 && `It is good for ${listOf(interests)}.`,
+    best.length > 0 && `Top sights: ${unique(best).slice(0, 5).join("; ")}.`,
+  ];
+});
+
+export const interestsIn = ({ has }) => INTERESTS.filter((interest) => has(interest));
+
+export function aboutDestinations(question, { catalogue }) {
+  const interests = interestsIn(question);
+  const names = catalogue.places
+    .filter((place) => interests.every((interest) => place.interests.includes(interest)))
+    .map(({ name }) => name);
+  const lead = interests.length > 0 ? `For ${listOf(interests)}, look at` : "We cover";
+  return names.length > 0 && { lines: [`${lead} ${listOf(names)}.`] };
+}
+
+const periodsOf = ({ catalogue, today }) => [
+  ...catalogue.seasons.map((season) => {
+    const [from, to] = [season.from, season.to].map((day) => formatDay(`2000-${day}`, "D MMM"));
+    return { ...season, dates: `${from} to ${to}` };
+  }),
+  ...catalogue.holidays
+    .filter(({ to }) => to >= today)
+    .sort((a, b) => a.from.localeCompare(b.from))
+    .filter(({ name }, at, all) => all.findIndex((other) => other.name === name) === at)
+    .map((holiday) => ({ ...holiday, dates: formatDayRange(holiday.from, holiday.to) })),
+];
+
+const COMMON_IN_NAMES = ["and", "day", "days", "new", "year", "season", "holidays"];
+
+export const periodsNamed = ({ words }, knowledge) =>
+  periodsOf(knowledge).filter(({ name }) =>
+    splitWords(name).some((word) => !COMMON_IN_NAMES.includes(word) && words.includes(word)),
+  );
+
+export function aboutSurcharges(question, knowledge) {
+  const named = periodsNamed(question, knowledge);
+  const applies = ({ place }) =>
+    !place || question.places.length === 0 || question.places.includes(place);
+  const periods = (named.length > 0 ? named : periodsOf(knowledge)).filter(applies);
+  const describe = ({ name, place, dates, surchargePct, appliesTo, shutFrom, shutTo }) =>
+    `${name}${place ? ` in ${place}` : ""}, ${dates}: ${surchargePct}% more on ${listOf(appliesTo)} rates` +
+    (shutFrom ? `. Many places shut ${formatDayRange(shutFrom, shutTo)}` : "");
+  return (
+    periods.length > 0 && {
+      lines: ["Surcharges on custom programs:", ...bullets(periods, describe, 12)],
+    }
+  );
+}

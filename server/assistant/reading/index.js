@@ -1,0 +1,100 @@
+// Reads a question, without touching the database:
+//   1. words.js    plain words, places, and typos put right
+//   2. names.js    the records, packages and catalogue entries that it names
+//   3. details.js  numbers and dates
+//   4. tags.js     what it asks, from the vocabulary
+import { readDetails } from "./details.js";
+import { bestOf, findEntries, findReferences, matchName } from "./names.js";
+import { isKnown, tagsOf } from "./tags.js";
+import { correctTypos, readTokens } from "./words.js";
+
+/** Tags that say how something is asked. Any other tag is a topic. */
+const MANNER = new Set(["greeting", "thanks", "followUp", "ours", "everything", "about", "group"]);
+
+const matchAll = (tokens, named) => named.map((one) => ({ one, ...matchName(tokens, one.words) }));
+
+/** Each group that is named: a record is dropped when a better match explains the same words. */
+function distinctMatches(matches) {
+  const named = matches.filter(({ used }) => used.some(({ place }) => !place));
+  const isOutdone = (match) =>
+    named.some(
+      (other) => other.score > match.score && match.used.every((t) => other.used.includes(t)),
+    );
+  return named.filter((match) => !isOutdone(match));
+}
+
+function readOne(text, knowledge) {
+  const { bookings, requests, packages, catalogue, today } = knowledge;
+  const { quoted, rest, unknownReference } = findReferences(text, [...bookings, ...requests]);
+  const tokens = correctTypos(readTokens(rest, catalogue.places), knowledge.nameWords);
+  const words = tokens.map(({ word }) => word);
+  const plainTags = tagsOf(words);
+  const entries = findEntries(rest, catalogue, plainTags.has("opening"));
+  const entryWords = new Set(entries.flatMap(({ words }) => words));
+  // "A conference room in Saigon" does not name the Saigon conference package.
+  const wantsVenue =
+    plainTags.has("venue") && !plainTags.has("package") && !plainTags.has("included");
+  const offers = wantsVenue ? [] : bestOf(matchAll(tokens, packages));
+  const offerScore = offers[0]?.score ?? 0;
+  const own = distinctMatches(matchAll(tokens, [...bookings, ...requests])).filter(
+    ({ used, score, rare }) =>
+      !used.every(({ word }) => entryWords.has(word)) && (rare > 0 || score > offerScore),
+  );
+  const records = [...new Set([...quoted, ...own.map(({ one }) => one)])];
+
+  const inName = new Set((own.length > 0 ? own : offers).flatMap(({ used }) => used));
+  const masked = tokens.map((token) => {
+    if (token.place) return "PLACE";
+    if (inName.has(token) || (entryWords.has(token.word) && !isKnown(token.word))) return "NAME";
+    return isKnown(token.word) ? token.word : "OTHER";
+  });
+  const tags = tagsOf(masked.filter((word, at) => word !== "NAME" || masked[at - 1] !== "NAME"));
+  return {
+    text,
+    words,
+    tags,
+    topics: [...tags].filter((tag) => !MANNER.has(tag)),
+    strangeWords: words.filter((_, at) => masked[at] === "OTHER"),
+    unknownReference,
+    records,
+    offers: offers.map(({ one }) => one),
+    namesOffer: offers.some(({ rare, used }) => rare > 0 || used.some(({ place }) => !place)),
+    spellsOffer: offers.some(({ isWhole }) => isWhole),
+    entries,
+    places: [...new Set(tokens.flatMap(({ place }) => place ?? []))],
+    ...readDetails(words, today),
+  };
+}
+
+const SUBJECT = ["records", "offers", "namesOffer", "spellsOffer", "entries", "places"];
+const SHORT_WORDS = 6;
+
+const hasSubject = ({ records, offers, entries, places }) =>
+  [records, offers, entries, places].some(({ length }) => length > 0);
+
+/** "And Kestrel?" keeps the last topic, and "how much have they paid?" the last subject. */
+function continueFrom(earlier, question) {
+  const { tags, topics, words } = question;
+  if (tags.has("greeting") && words.length <= 2) return question;
+  const leans = tags.has("followUp") || (words.length <= SHORT_WORDS && !tags.has("everything"));
+  if (!leans) return question;
+  const continued = { ...question };
+  if (!hasSubject(question) && (topics.length > 0 || question.pax || question.month)) {
+    for (const part of SUBJECT) continued[part] = earlier[part];
+  }
+  const isBare = topics.every((topic) => topic === "pax") && question.strangeWords.length === 0;
+  if (isBare && hasSubject(continued) && tags.has("followUp")) {
+    continued.topics = [...topics, ...earlier.topics];
+    continued.tags = new Set([...tags, ...earlier.topics]);
+  }
+  if (continued.records.length === 0 && earlier.offers.length + earlier.places.length > 0) {
+    continued.pax ??= earlier.pax;
+  }
+  return continued;
+}
+
+/** `texts` are the user's recent messages, oldest first. The last is the one to answer. */
+export function readQuestion(texts, knowledge) {
+  const question = texts.map((text) => readOne(text, knowledge)).reduce(continueFrom);
+  return { ...question, has: (...tags) => tags.some((tag) => question.tags.has(tag)) };
+}

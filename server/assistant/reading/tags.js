@@ -1,0 +1,33 @@
+import { PLAIN_WORDS, TAGS } from "../vocabulary/index.js";
+
+const phrasesOf = (list) => list.split(",").map((phrase) => phrase.trim().split(/\s+/));
+
+function slotPattern(slot) {
+  if (slot === "_") return "(?:[^ .]+ ){0,3}";
+  const choices = slot
+    .replace(/\?$/, "")
+    .replaceAll(".", "\\.")
+    .replaceAll("*", "[a-z]*")
+    .replaceAll("#", "\\d+");
+  return `(?:(?:${choices}) )${slot.endsWith("?") ? "?" : ""}`;
+}
+
+const PATTERNS = Object.entries(TAGS).map(([tag, list]) => {
+  const phrases = phrasesOf(list).map((slots) => slots.map(slotPattern).join(""));
+  return [tag, new RegExp(` (?:${phrases.join("|")})`)];
+});
+
+const entries = Object.values(TAGS).flatMap((list) => list.match(/[a-z]+\*?/g));
+const stems = entries.filter((entry) => entry.endsWith("*")).map((stem) => stem.slice(0, -1));
+const STEM = new RegExp(`^(?:${stems.join("|")})`);
+
+export const KNOWN_WORDS = new Set([...PLAIN_WORDS, ...entries.map((one) => one.replace("*", ""))]);
+
+export const isKnown = (word) =>
+  KNOWN_WORDS.has(word) || STEM.test(word) || !/^[a-z]{2}/.test(word);
+
+/** The tags whose phrases occur among the words. */
+export function tagsOf(words) {
+  const text = ` . ${words.join(" ")} . `;
+  return new Set(PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([tag]) => tag));
+}

@@ -1,0 +1,89 @@
+/** Everyday words that neither name a record nor make a question strange. */
+export const PLAIN_WORDS =
+  `a able about above actual actually after afternoon again against ago ahead
+all allow almost along already alright also always am an and another answer any anybody anymore anyone
+anything anyway anywhere apart apply approx approximately are area around as asap ask asked asking at
+available away back bad based basically be because been before being below best better between big bit
+boss both break breakdown briefly but by call called came can cannot case cater catch central centre
+chance chasing check checking choice city clear client close code come coming company compare compared
+corporate correct could country couple course current customer date day days decent definitely did
+difference different do does doing done double down during each early either else enough even ever
+every everybody everyone everything exact exactly expect expected explain fairly family far few find
+fine first fit folks for forgot forgotten from full fully gave general get gets getting give given go
+goes going gone good got group guess guys had half handle happen happened happens has have having he
+hear help her here high him his hold home hope hour how i idea if in indication instead into is island
+issued it its itself just keep kind know large later least left less let like likely line list little
+ll long look looking lot loud luxury made main make many max may maybe me mean meant might mind mine
+month months more most much must my name named near nearly need needed needs never new nice night
+nights no normal normally north northern not note nothing now number of off offer official often oh on
+once one ones only onto open option or order other our out over overall own part party per percent
+percentage person place places please plus point position possible possibly pretty probably program
+provide pull put question quick quickly quite rather re ready real really ref reference regarding
+remember remind right room rooms rough roughly round run said same say says second see seem sell send
+sent set shall she should show side since sit sitting situation small so some someone something soon
+sorry sort sorted south southern spend stand stands standard still stuff submitted such suit suitable
+supposed sure system take takes taking team tell than that the their them then there these they thing
+things think this those though thought through till time times to told too top tour town tried trip
+try turn type typical typically under until up upload uploaded urgent urgently us use used using usual
+usually versus very via vietnam vs wait waiting want wanted wants was way we week weeks well went were
+what whatever when where whether which while who whole whom whose why will with within wonder wondering
+work works would wrong yeah year yes yesterday yet you your yours january february march april june
+july august september october november december jan feb mar apr jun jul aug sep sept oct nov dec monday
+tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays thursdays fridays saturdays
+sundays weekend mon tue wed thu fri sat sun usd dollars adults students staff`.split(/\s+/);
+
+/** What hurried typing stands for. */
+export const SHORTHAND = {
+  "what is": "whats wats",
+  what: "wat wht",
+  "where is": "wheres",
+  "when is": "whens",
+  "who is": "whos",
+  "how is": "hows",
+  "there is": "theres",
+  "do not": "dont doesnt didnt",
+  "is not": "isnt arent wasnt",
+  "have not": "havent hasnt",
+  "i am": "im",
+  please: "pls plz pse",
+  thanks: "thx thanx ty tks ta",
+  you: "u",
+  your: "ur",
+  are: "r",
+  with: "w",
+  people: "ppl",
+  deposit: "dep depo",
+  balance: "bal",
+  booking: "bkg bkng",
+  invoice: "inv",
+  tomorrow: "tmrw tmr tomoz tmrow",
+  tonight: "tonite",
+  nights: "nts nites n",
+  days: "d",
+  itinerary: "itin",
+  hotel: "htl accom",
+  percent: "pct",
+  christmas: "xmas",
+  manager: "mgr",
+};
+
+export const NUMBER_WORDS = {
+  ...{ two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10 },
+  ...{ twelve: 12, dozen: 12, fourteen: 14, fifteen: 15, twenty: 20, thirty: 30, forty: 40 },
+  ...{ fifty: 50, sixty: 60, seventy: 70, eighty: 80, ninety: 90 },
+};
+
+/** Agents call a group by its kind: "the choir" for a choral society. */
+export const GROUP_SYNONYMS = [
+  "choir choral singers chorus",
+  "school college pupils",
+  "walkers walking hikers ramblers trekkers",
+  "alumni graduates",
+  "dentists dental",
+  "doctors medical medics",
+  "garden gardeners gardening",
+  "church parish pilgrims",
+  "golfers golf",
+  "cyclists cycling",
+  "photographers photography",
+].map((words) => words.split(" "));

@@ -1,0 +1,82 @@
+// What kind of utterance it is, whatever it is about.
+const WHOLE_DEEDS = `cancel|change|move|shift|push|postpone|reschedule|rebook|book|reserve|hold|block|\
+add|remove|delete|drop|extend|shorten|upgrade|downgrade|swap|switch|replace|amend|modify|edit|\
+correct|fix|rename|accept|approve|decline|reject|refund|reduce|increase|lower|raise|bump|cut|\
+arrange|organise|organize|mark|record|waive|apply|reinstate|reopen|revive|restore|reactivate|\
+transfer|split|merge|put|set|lock|guarantee|promise|match|knock|throw|issue|reissue|resend|\
+forward|upload|invite|deactivate|charge|rush|expedite|prioritise|prioritize|speed|hurry|chase|\
+release|withdraw|scrap|requote|redo|revise|rework|allocate|assign|secure|pencil|sort|note|log|flag`;
+
+const ASKING_TO = [
+  ". just|also|and|then|now|so|ok|okay|yes|great|thanks|hi|hello|actually?",
+  "please|kindly just|also?",
+  "can|could|would|will you please|just|also|kindly|possibly?",
+  "can|could we|i please|just|also?",
+  "need|needs|want|wants|like|wish|have|has|decided|ready|happy you? to",
+  "go ahead and",
+  "lets",
+];
+
+const askedTo = (deeds) => ASKING_TO.map((opening) => `${opening} ${deeds}`).join(",");
+
+export default {
+  greeting: "hi|hello|hey|hiya|morning|afternoon|evening, xin chao",
+  thanks: "thanks|thank|cheers|great|perfect|ok|okay|noted|brilliant|lovely|bye, got it",
+  abilities: `what can|do you do ., what can you help, what can i ask, who|what are you ., . help .,
+    are you a|an? bot|human|real|ai|robot`,
+  human: `speak|talk|chat to|with _ someone|somebody|human|person|manager|NAME, real person|human,
+    call|ring|phone me|us, callback, . tell|ask|remind _ manager|guide|driver|hotel,
+    please|you tell|ask|remind|inform|notify the|our|my manager|guide|driver|hotel,
+    let the _ know, escalate, pass this|it|that on|to, . human .`,
+  deed: `${askedTo(WHOLE_DEEDS)}, ${askedTo("update the|their|our|her|his|NAME|OTHER|pax|it")},
+    ${askedTo("take _ off|out")}, ${askedTo("confirm the? NAME booking? .|for|now|please|without")},
+    ${askedTo("confirm it|them")}, ${askedTo("go ahead")}, ${askedTo("proceed")},
+    ${askedTo("email")}, ${askedTo("pay _ later|late|in|after|next|on")},
+    ${askedTo("include")}, ${askedTo("bring _ forward")}, ${askedTo("make a|an|it|the|this|that|them|NAME")},
+    now|to # pax|people now, are|is now #, gone|going|went up|down to #, . do it, sign us|them up, dropped|pulled out,
+    needs|need changing|cancelling|moving|correcting|amending|updating, is|was spelt|spelled|misspelt`,
+  permitted:
+    "can|could we|i|they still? accept, can|could we|i|they book _ #|only|less|fewer|more, is it possible, too small|big|many|few",
+  sending: askedTo("send"),
+  howTo: "how|where do|can|should i|we, how to",
+  supposing: `if, what happens, policy|policies|terms|conditions|penalty|penalties|fee|fees|charges,
+    cost|costs _ to cancel, cancellation cost*|charge*`,
+  bargaining: `better|best|special|lower|sharper price|rate|deal|rates, extra|additional|further|bigger _ discount|off,
+    negotiat*, price match, wiggle, competitor*, give|do|offer _ # percent, can|could we|i get|have # percent, any cheaper, beat,
+    complimentary, for free, goodwill, exception`,
+  // Nothing on the server records these, so a person must answer.
+  unrecorded: `bank|iban|swift|bic|paypal|amex|visacard, credit|debit card|cards|terms|line|note|limit,
+    by card, how do|can|should i|we pay, payment link|method|methods, instalment*|installment*,
+    exchange rate, euro|euros|eur|gbp|pounds|sterling|dong|vnd|aud, commission*|kickback|rebate,
+    your margin|margins|profit|markup|cost|costs, supplier*, you _ pay|paying the|for, contract*,
+    other|another agency|agencies|agents|agent|partner|partners, vaccin*|malaria|dengue|jab|jabs|covid,
+    wheelchair*|accessib*|disabled|mobility, wifi|pool|gym|lift|elevator|laundry|sim|plug|plugs|atm|atms,
+    guide|guides|driver|drivers|leader _ mobile|phone|whatsapp|cell, guide|guides|driver|drivers name|number|contact,
+    name|number|mobile|phone|contact of|for the|our|their _ guide|driver|hotel, driver|drivers name|number,
+    who is|will _ guide|driver|guiding, which guide|driver|airline, flight number*|time*|details,
+    what time _ flight|land|lands|pickup, pnr, baggage|luggage, hotel|hotels address|phone|number,
+    child|children|kid|kids|infant|infants _ price*|rate*|discount*|policy|pay|free|cost*, foc,
+    leader _ free, free place|places, forecast, weather _ now|today|tomorrow, weather _ this|next week|weekend, temperature*, degrees, complain*|unhappy|furious|angry,
+    lost|stolen|injured|sick|ill|hospital|accident|emergency, fam, triple*, connecting|adjoining,
+    dress code, safe|safety, licence|license|vat, refund*, available on|for|in _ #,
+    how much _ tip|tips|tipping, tipping, password`,
+  // A question whose very subject is a word that is not known here.
+  foreign: `have|has|offer|provide|allow|sell|arrange a|an|any OTHER, you offer|provide|sell|do|cover|allow OTHER,
+    is|are there a|an|any OTHER, OTHER policy|fee|fees|rules|allowance|requirements,
+    much is|are|for|does a|an|the? OTHER, price|cost|rate of|for a|an|the? OTHER,
+    tours|packages|trips|anything|package|tour to|in OTHER, weather in OTHER, OTHER allowed|permitted`,
+  followUp:
+    "it|its|they|them|their|theirs|that|this|those|there|same|then, . and|also, what|how about",
+  everything: `all|any|every|each|total|altogether|overall|across|anyone|anything|list, which|what _ bookings|groups|tours|requests|ones,
+    bookings|groups|requests|quotes|proposals|deposits|manifests, which booking|group|tour|request, who`,
+  ours: "our|my|ours|we|us",
+  counting: "how many, number of, count",
+  when: "when, what|which day|date|dates, deadline*, due, eta, how soon|long",
+  next: "next|soonest|nearest|earliest, first to|out|departure|group",
+  latest: "latest|newest|last|recent",
+  biggest: "biggest|largest, most pax|people|valuable",
+  cheapest: "cheap*|lowest|budget|affordable, least expensive, entry level",
+  dearest: "dearest|priciest, most expensive|luxurious, top end",
+  shortest: "shortest|short",
+  longest: "longest",
+};

@@ -1,0 +1,34 @@
+// Packages, terms and the app itself.
+export default {
+  package:
+    "package|packages|pkg|pkgs|product|products|brochure, ready made, off the shelf, set tour|tours",
+  browsing: `packages|products|options|something|anything|recommend*|suggest*|list, what|which _ tours|trips|incentives|programs,
+    what do|have you have|got|offer|sell, which|any|a package, do you have|do|offer|sell`,
+  incentive: "incentive*|reward",
+  meeting: "meeting|meetings|conference*|mice|congress|seminar*",
+  length: "how long, how many days|nights, duration|length",
+  stars: "star|stars|category|rating, hotel class|standard|grade",
+  included:
+    "includ*|incl|inc|inclusi*|exclu*|covered|extra|extras, come|comes with, in the price, on top, part of, what do _ get",
+  visa: "visa|visas|evisa",
+  insurance: "insurance",
+  flights: "flight|flights|airfare*|air",
+  meals: "meal|meals|breakfast*|lunch*|dinner*|board",
+  tips: "tip|tips|gratuit*",
+  tickets: "entrance|entry|admission|tickets",
+  taxes: "tax|taxes",
+  drinks: "drink|drinks|water|alcohol|beverages",
+  transfers: "transfers|transfer|transport*|pickup",
+  cancelling:
+    "cancel|cancels|cancellation*|cancelation*|cancelling|canceling|cxl|refundable|penalt*, pull|pulls|back|backs out",
+  availability: "availab*|guaranteed|held|blocked|secured, on request",
+  terms: "terms|conditions|tcs|policy|policies, t and c|cs, small print",
+  groupLimits: `min|minimum|max|maximum|smallest|largest|biggest _ group|pax|size|number|numbers|people, group size|sizes,
+    minimum|maximum ., pax|size limit*, too small|big|few`,
+  currency: "currency|currencies, in usd|dollars",
+  custom: "custom|bespoke|tailor*|customised|customized",
+  enquiry: `fwd|fw|subject|dear|enquiry|inquiry|brief, client|clients|customer wants|want|asks|asked|wrote|sent|is|would|needs,
+    looking for|at|to, new request|group|lead|rfq, would like, interested in, planning`,
+  whiteLabel: "whitelabel, white label*, our|my|own logo|brand|branding",
+  colleagues: "colleague*|coworker*|teammate*",
+};
