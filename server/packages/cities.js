@@ -1,13 +1,22 @@
 import { cityKeyOf } from "../../core/packages.js";
 import { loadCatalogue } from "../catalogue/index.js";
 
+const indexes = new WeakMap();
+
+const indexNames = (places) =>
+  new Map([
+    // Later entries win, so a place's own name beats another's alias.
+    ...places.flatMap(({ name, localName, aliases }) =>
+      [localName ?? name, ...aliases].map((other) => [cityKeyOf(other), name]),
+    ),
+    ...places.map(({ name }) => [cityKeyOf(name), name]),
+  ]);
+
 /** The catalogue's name for the place that is meant, such as by "HCMC" or "Sài Gòn", if any. */
 export async function findPlaceName(ctx, typed) {
   const { places } = await loadCatalogue(ctx);
-  const key = cityKeyOf(typed);
-  return places.find(({ name, localName, aliases }) =>
-    [name, localName, ...aliases].some((known) => known && cityKeyOf(known) === key),
-  )?.name;
+  if (!indexes.has(places)) indexes.set(places, indexNames(places));
+  return indexes.get(places).get(cityKeyOf(typed));
 }
 
 /** For `.where(…)` on packages. */
