@@ -161,7 +161,9 @@ function headingOf(trip, day) {
       .filter((slot) => slot.kind === "event" || highlights.includes(slot))
       .map((slot) => EVENT_NAMES[slot.eventKind] ?? slot.name),
   );
-  return names.length > 0 ? `${to}: ${names.map(capitalised).join(" · ")}` : `${to} at leisure`;
+  if (names.length === 0) return `${to} at leisure`;
+  const program = names.map(capitalised).join(" · ");
+  return program.includes(to) ? program : `${to}: ${program}`;
 }
 
 /** `{ heading, items }` for each day. */
