@@ -75,7 +75,7 @@ test("ops add a row on a small phone and export the table", async (t) => {
 });
 
 test("an import names its errors, asks about dates and saves what it previewed", async (t) => {
-  const { page, findHotels } = await openTables(t);
+  const { page, findHotels } = await openTables(t, { viewport: { width: 820, height: 1100 } });
   await page.tapOn(/^Hotels/);
   await page.tapOn("Import");
   const header = "Hotel;City;Stars;Rooms;Price;Valid from\n";

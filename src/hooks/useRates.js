@@ -19,9 +19,9 @@ import { saveFile, shareSavedFile } from "@device/savedFiles";
 import useAction from "./useAction";
 import usePagedList from "./usePagedList";
 
-function useRateChange(send, doneKey) {
+function useRateChange(send, doneKey, onSuccess) {
   const { t } = useTranslation();
-  return useAction(send, { refresh: [KEYS.catalogue, KEYS.places], done: t(doneKey) });
+  return useAction(send, { refresh: [KEYS.catalogue, KEYS.places], done: t(doneKey), onSuccess });
 }
 
 export const useRateTables = () =>
@@ -51,7 +51,7 @@ export const useSaveRate = (table, stored) =>
     "rates.saved",
   );
 
-export const useRemoveRate = () => useRateChange(removeRate, "rates.removed");
+export const useRemoveRate = (onRemoved) => useRateChange(removeRate, "rates.removed", onRemoved);
 
 export const useLoadSamples = () => useRateChange(loadSamples, "rates.samplesLoaded");
 

@@ -1,7 +1,6 @@
 import http from "../http";
 import PATHS from "../paths";
-
-const UPLOAD_TIMEOUT_MS = 60_000;
+import upload from "../upload";
 
 const at = (tail) => `${PATHS.rates}/${tail}`;
 
@@ -19,16 +18,9 @@ export const removeRate = (id) => http.delete(at(id));
 
 export const loadSamples = (destination) => http.post(at("samples"), { destination });
 
-function sendFile(tail, { file, ...options }) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(options)) if (value) form.append(name, value);
-  form.append("file", file.part);
-  return http.post(at(tail), form, { timeout: UPLOAD_TIMEOUT_MS });
-}
+export const previewRateImport = (form) => upload(at("import/preview"), form);
 
-export const previewRateImport = (upload) => sendFile("import/preview", upload);
-
-export const importRates = (upload) => sendFile("import", upload);
+export const importRates = (form) => upload(at("import"), form);
 
 export const exportPath = (table, format) =>
   at(`export?format=${format}${table ? `&table=${table}` : ""}`);

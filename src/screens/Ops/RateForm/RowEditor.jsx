@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import ConfirmSheet from "@components/ConfirmSheet";
+import ConfirmButton from "@components/ConfirmButton";
 import FormFrame from "@components/frames/FormFrame";
 import Notice from "@components/Notice";
 import PillButton from "@components/PillButton";
@@ -32,11 +32,10 @@ const RowEditor = ({ table, stored, copy }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [seen, setSeen] = useState(stored);
-  const [removing, setRemoving] = useState(false);
-  const [isRemoved, setIsRemoved] = useState(false);
   const form = useSchemaForm(typedRowSchema(table), toTyped(table, stored?.values ?? copy));
   const save = useSaveRate(table, seen);
-  const remove = useRemoveRate();
+  // Once the row is gone, Back has no changes to ask about.
+  const remove = useRemoveRate(() => form.reset());
   const { isDirty, dirtyFields } = form.formState;
   const isBehind = stored?.version > seen?.version && !form.isSaved() && !save.busy;
   const { naming, rate, details } = groupColumns(table);
@@ -53,24 +52,10 @@ const RowEditor = ({ table, stored, copy }) => {
     if (dirtyFields.rate) form.setValue("sample", false);
   }, [form, dirtyFields.rate]);
 
-  // Leaving waits a render, so that the guard on Back sees a form with nothing to lose.
-  useEffect(() => {
-    if (isRemoved) navigation.goBack();
-  }, [isRemoved, navigation]);
-
   const fields = (columns) =>
     columns.map((column) => <ColumnField key={column.key} form={form} column={column} />);
 
   const copyRow = () => navigation.push(ROUTES.RateForm, { table, copy: stored.values });
-
-  const removeRow = () =>
-    remove.run(stored.id, {
-      onSuccess: () => {
-        form.reset();
-        setIsRemoved(true);
-      },
-      onError: () => setRemoving(false),
-    });
 
   return (
     <FormFrame
@@ -98,16 +83,15 @@ const RowEditor = ({ table, stored, copy }) => {
       {stored && (
         <>
           <PillButton kind="second" title={t("rates.copy")} onPress={copyRow} />
-          <PillButton kind="danger" title={t("rates.remove")} onPress={() => setRemoving(true)} />
-          <ConfirmSheet
-            visible={removing}
+          <ConfirmButton
+            button={{ kind: "danger", title: t("rates.remove") }}
             title={t("rates.removeTitle", { name: rowTitle(table, stored.values) })}
             text={t("rates.removeText")}
             confirmTitle={t("rates.removeNow")}
             danger
-            busy={remove.busy}
-            onConfirm={removeRow}
-            onClose={() => setRemoving(false)}
+            action={remove}
+            input={stored.id}
+            onDone={() => navigation.goBack()}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
 import ChoiceField from "@components/ChoiceField";
@@ -10,6 +10,7 @@ import SubmitBar from "@components/SubmitBar";
 import SwitchCard from "@components/SwitchCard";
 import { TABLE_NAMES } from "@core/schemas/catalogueTables";
 import { pickFile } from "@device/filePicker";
+import usePickedFileCleanup from "@hooks/usePickedFileCleanup";
 import { useImportRates, useRatePreview } from "@hooks/useRates";
 import { tableLabel } from "@utils/rateText";
 import { uniqueKey } from "@utils/uniqueKey";
@@ -28,7 +29,7 @@ const RateImport = ({ navigation, route }) => {
   const asksOrder = dateOrder || report?.errors.some(({ code }) => code === "date_order");
   const change = (choices) => setUpload({ ...upload, ...choices });
 
-  useEffect(() => () => void file?.discard(), [file]);
+  usePickedFileCleanup(file);
 
   const commit = () =>
     importing.run(
