@@ -9,10 +9,12 @@ import { readDates } from "./fields/dates.js";
 import { findDurations } from "./fields/durations.js";
 import { findTiers, readHotelTier } from "./fields/hotelTier.js";
 import { readPax } from "./fields/pax.js";
-import { findPlaces, findUnknownPlaces, readPlaces } from "./fields/places.js";
-import { collectWishes, countOf } from "./fields/wishes.js";
+import { findPlaces, readPlaces } from "./fields/places.js";
+import { readFreePlaces, readSingles } from "./fields/rooming.js";
+import { findUnknownPlaces } from "./fields/unknownPlaces.js";
+import { collectWishes } from "./fields/wishes.js";
 import { markContext } from "./text/context.js";
-import { holds, is, quote } from "./text/nearby.js";
+import { is, quote } from "./text/nearby.js";
 import { placeIndex } from "./text/placeNames.js";
 import { readSentences } from "./text/sentences.js";
 import { splitThread } from "./text/thread.js";
@@ -53,29 +55,10 @@ function reconcile(messages, today) {
   );
 }
 
-function singlesOf(sentences, pax) {
-  const isSingle = (token) => token.tags.room === 1;
-  const forAll = sentences.some(({ clauses }) =>
-    clauses.some((clause) => holds(clause, "everyone") && clause.tokens.some(isSingle)),
-  );
-  return countOf(sentences, isSingle) ?? (forAll ? (pax?.value ?? null) : null);
-}
-
 function doubtfulAmong(mentions, { wanted, refused }) {
   const decided = new Set([...wanted, ...refused].map(({ name }) => name));
   const names = mentions.filter(({ status }) => status === "doubtful").map(({ name }) => name);
   return [...new Set(names)].filter((name) => !decided.has(name));
-}
-
-/** "20+1" is the trade's way to ask for one free place. */
-function freePlacesOf(sentences, pax) {
-  const [, extra] = pax?.counts ?? [];
-  const isShorthand =
-    extra?.first.previous?.key === "+" &&
-    (extra.kind === "bare" ||
-      is(extra.noun, "free") ||
-      is(extra.first.previous.previous, "number"));
-  return countOf(sentences, (token) => is(token, "free")) ?? (isShorthand ? extra.size : null);
 }
 
 /**
@@ -116,8 +99,8 @@ export function readBrief({ text, today, places: catalogue }) {
     nights: totalNights ?? null,
     destinations: places.wanted.map(({ name }) => name),
     hotelTier,
-    freePlaces: freePlacesOf(found.sentences, pax),
-    singles: singlesOf(found.sentences, pax),
+    freePlaces: readFreePlaces(found.sentences, pax),
+    singles: readSingles(found.sentences, pax),
     ...collectWishes(found, { startDate, totalNights, hotelTier, places }),
     doubtfulPlaces: doubtfulAmong(found.places, places),
     unknownPlaces: [...new Set(found.sentences.flatMap(findUnknownPlaces))].slice(0, 10),

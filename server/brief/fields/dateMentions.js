@@ -1,8 +1,20 @@
 // Finds days and ranges of days as written, before any year or order of day and month is decided.
-import { after, between, firstBut, is } from "../text/nearby.js";
+import { after, between, firstBut, is, tokensWith } from "../text/nearby.js";
 import { SPANS, UNITS } from "../text/numbers.js";
 import { relativeDayAt } from "./relativeDays.js";
 
+const OPENS_DATE = [
+  "number",
+  "ordinal",
+  "one",
+  "pair",
+  "numericDate",
+  "month",
+  "weekday",
+  "feast",
+  "relativeDay",
+  "fromToday",
+];
 const COUNTED = [...UNITS, ...SPANS, "thing", "likelyPeople", "vehicle", "diet"];
 const AROUND_LINK = ["weekday", "dayWord", "comma", "open", "close", "time", "filler"];
 
@@ -123,7 +135,7 @@ const isMarkedDay = ({ first }) =>
 export function findDateMentions(sentence, today) {
   const clock = { today, thisYear: Number(today.slice(0, 4)) };
   const points = [];
-  for (const token of sentence.tokens) {
+  for (const token of tokensWith(sentence, ...OPENS_DATE)) {
     if (token.start < points.at(-1)?.last.end) continue;
     const point = pointAt(token, clock);
     if (point) points.push(point);

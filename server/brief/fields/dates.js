@@ -1,6 +1,6 @@
 // Reconciles a message's dates and lengths with what older messages said.
 import { addDays, nightsBetween } from "../../../core/days.js";
-import { holds, is, quote } from "../text/nearby.js";
+import { holds, is, quote, tokensWith } from "../text/nearby.js";
 import { dayFrom, isTourLength, placeOnCalendar } from "./calendar.js";
 import { judgeDates } from "./dateRoles.js";
 import { adjustmentOf, readLength } from "./durations.js";
@@ -13,9 +13,9 @@ const says = (sentences, tag) => sentences.some((sentence) => holds(sentence, ta
 
 /** "In March, from the 3rd to the 9th" and "for 2028" say apart what the days leave out. */
 function surroundings(sentences, today) {
-  const loose = sentences
-    .flatMap(({ tokens }) => tokens)
-    .filter((token) => !token.aside && !token.inDate);
+  const loose = tokensWith(sentences, "year", "nextYear", "month", "nextMonth").filter(
+    (token) => !token.aside && !token.inDate,
+  );
   const nextYear = Number(today.slice(0, 4)) + 1;
   const years = loose.map(({ tags }) => (tags.nextYear ? nextYear : tags.year));
   const isNextYear = years.includes(nextYear) && !years.includes(nextYear - 1);

@@ -11,6 +11,7 @@ import {
   is,
   quote,
   until,
+  tokensWith,
 } from "../text/nearby.js";
 import { amountAt, SPANS } from "../text/numbers.js";
 
@@ -75,8 +76,8 @@ function durationAt(first, placeComesFirst) {
 /** Each is `{ first, last, nights, place? }`, where `place` is the token that it is spent in. */
 export function findDurations(sentence) {
   const durations = [];
-  for (const token of sentence.tokens) {
-    if (!is(token, "number", "one") || token.aside || token.inDate) continue;
+  for (const token of tokensWith(sentence, "number", "one")) {
+    if (token.aside || token.inDate) continue;
     if (token.start < durations.at(-1)?.last.end) continue;
     const previous = durations.at(-1);
     const placeComesFirst = previous

@@ -1,6 +1,16 @@
 // Finds every count of people: "24 guests", "party of 12", "Adults: 18", "9 couples", "5 twins".
 import { isGivenUp } from "../text/context.js";
-import { after, anyIs, before, clauseAfter, firstBut, holds, is, until } from "../text/nearby.js";
+import {
+  after,
+  anyIs,
+  before,
+  clauseAfter,
+  firstBut,
+  holds,
+  is,
+  until,
+  tokensWith,
+} from "../text/nearby.js";
 import { amountAt, SPANS } from "../text/numbers.js";
 
 const KINDS = ["couple", "leader", "child", "people", "member", "room"];
@@ -211,14 +221,14 @@ function isSomethingElse({ first, last, kind, announced }) {
 /** Each is `{ first, last, size, kind, announced }`; `kind` is "bare" when no noun says what. */
 export function findHeadCounts(sentence) {
   const counts = [];
-  for (const token of sentence.tokens) {
+  for (const token of tokensWith(sentence, "number", "one")) {
     if (
       token.start < counts.at(-1)?.last.end ||
       (token.aside && token.aside !== "absence") ||
       token.inDate
     )
       continue;
-    const found = is(token, "number", "one") && countAt(token);
+    const found = countAt(token);
     if (!found || isSomethingElse(found)) continue;
     const count = multiplied(found);
     if (count.first === counts.at(-1)?.first) counts.pop();

@@ -12,6 +12,7 @@ import {
   is,
   quote,
   until,
+  tokensWith,
 } from "../text/nearby.js";
 import { amountAt } from "../text/numbers.js";
 
@@ -93,7 +94,7 @@ const isUnticked = ({ previous }) =>
 /** Each is `{ first, last, tier, place?, forBoat }`. */
 export function findTiers(sentence) {
   const tiers = [];
-  for (const token of sentence.tokens) {
+  for (const token of tokensWith(sentence, "number", "starSign", "grade")) {
     if (token.aside || token.start < tiers.at(-1)?.last.end) continue;
     const found = starsAt(token) ?? gradeAt(token);
     if (!found || found.tier > 5) continue;

@@ -1,5 +1,14 @@
 // Picks the party that is the group, and applies the changes that come after it.
-import { after, anyIs, before, clauseBefore, holds, is, quote } from "../text/nearby.js";
+import {
+  after,
+  anyIs,
+  before,
+  clauseBefore,
+  holds,
+  is,
+  quote,
+  tokensWith,
+} from "../text/nearby.js";
 import { findParties, isNamed } from "./parties.js";
 
 const COMPANIONS = ["leader", "child"];
@@ -59,11 +68,11 @@ function writerJoining(sentences) {
     before(token, 3).length < 3 &&
     is(before(token, 2).at(-1), "plus") &&
     !anyIs(before(token, 2), "number", "one");
-  const joins = sentences
-    .filter((sentence) => !holds(sentence, "maybe", "including", "included"))
-    .flatMap(({ tokens }) =>
-      tokens.filter((token) => is(token, "writerJoins") || isAfterthought(token)),
-    );
+  const joins = tokensWith(sentences, "writerJoins", "self", "leader").filter(
+    (token) =>
+      (is(token, "writerJoins") || isAfterthought(token)) &&
+      !holds(token.sentence, "maybe", "including", "included"),
+  );
   return joins.slice(0, 1).map((token) => ({ first: token, last: token, size: 1 }));
 }
 

@@ -1,4 +1,5 @@
 // Judges each place that a message names: wanted, ruled out, or no part of the trip.
+import { isName } from "./unknownPlaces.js";
 import {
   after,
   anyIs,
@@ -9,8 +10,8 @@ import {
   firstBut,
   holds,
   is,
-  quote,
   until,
+  tokensWith,
 } from "../text/nearby.js";
 
 const LIST_LINKS = ["and", "or", "comma", "slash", "plus", "nor", "dayWord", "placeWord", "of"];
@@ -30,7 +31,7 @@ const SMALL_WORDS = [
 /** Places joined by "and", "or" or commas share their fate: "no Sapa or Hue". */
 function findLists(sentence) {
   const lists = [];
-  for (const token of sentence.tokens.filter((candidate) => is(candidate, "place"))) {
+  for (const token of tokensWith(sentence, "place")) {
     const gap = lists.length > 0 && between(lists.at(-1).at(-1), token, 4);
     if (
       gap &&
@@ -55,9 +56,10 @@ function isRefusedBefore(first) {
       : nearest;
   if (is(lead, "from")) return anyIs(clauseBefore(lead, 5), "change");
   if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor");
+  if (is(lead, "except")) return !anyIs(clauseBefore(lead), "never", "not");
   if (is(lead, "nor")) return anyIs(before(lead), "not");
   if (!is(lead, "not", "drop", "insteadOf", "cannot")) return false;
-  if (is(lead, "except")) return !anyIs(clauseBefore(lead), "never", "not");
+
   // "Don't skip Hue" wants it.
   return !(is(lead, "drop") && is(firstBut(before(lead, 4), ...SMALL_WORDS), "not", "cannot"));
 }
@@ -142,13 +144,15 @@ function isDoubtful({ token, status }, all) {
   const { clause, sentence } = token;
   if (
     status !== "wanted" ||
-    holds(clause, "add", "instead", "only", "settled", "swap", "never", "arrive") ||
+    holds(clause, "add", "instead", "only", "settled", "swap", "arrive", "didAlready") ||
     (holds(clause, "not") && holds(clause, "drop"))
   )
     return false;
   if (all.some((place) => place.status !== "wanted")) return false;
   return (
-    holds(clause, "not", "cannot", "drop", "pastTense") ||
+    anyIs(until(clauseBefore(token), "and", "present"), "not", "cannot") ||
+    anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
+    holds(clause, "drop", "pastTense") ||
     holds(sentence, "dropped", "droppedIt", "tooMuch", "past")
   );
 }
@@ -211,31 +215,4 @@ export function readPlaces(mentions, known) {
       : old.filter((place) => verdicts.get(place.name) !== "refused" && !lostToRival(place));
   const stillRefused = (known?.refused ?? []).filter(({ name }) => !verdicts.has(name));
   return { wanted: uniqueByName([...kept, ...wanted]), refused: [...stillRefused, ...refused] };
-}
-
-const isName = (token) => is(token, "unknown") && /^\p{Lu}\p{Ll}/u.test(token.raw);
-
-/** Names listed beside the catalogue's places, or slept in, that the catalogue does not have. */
-export function findUnknownPlaces(sentence) {
-  if (!holds(sentence, "place")) return [];
-  return sentence.tokens.flatMap((first) => {
-    if (!isName(first) || first.aside || isName(first.previous) || !first.previous) return [];
-    const words = after(first, 3);
-    const last =
-      words[words.findIndex((word) => !isName(word)) - 1] ??
-      (words.length > 0 && words.every(isName) ? words.at(-1) : first);
-    const [lead, earlier] = before(first, 2);
-    const [follower, later] = after(last, 2);
-    const links = ["and", "plus", "slash", "dash", "then"];
-    const afterPlace =
-      is(earlier, "place") &&
-      (is(lead, ...links) || (is(lead, "comma") && is(follower, "comma", ...links)));
-    const beforePlace =
-      is(later, "place") &&
-      is(follower, "comma", ...links) &&
-      !is(lead, "from", "origin", "greeting", "title", "at", "filler");
-    const sleptIn = is(lead, "at", "to") && is(earlier, "then", "extend");
-    const endsName = !is(follower, "unknown", "hotel", "people", "colon", "company");
-    return (afterPlace || beforePlace || sleptIn) && endsName ? [quote(first, last)] : [];
-  });
 }

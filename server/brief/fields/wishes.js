@@ -11,117 +11,136 @@ import {
   is,
   quoteAll,
   until,
+  tokensWith,
 } from "../text/nearby.js";
 import { dayFrom } from "./calendar.js";
 
-const UNDERSTOOD = [
-  "event",
-  "diet",
-  "mobility",
-  "pace",
-  "interest",
-  "guideLanguage",
-  "programType",
-];
-const CORE_FACTS = ["place", "star", "people", "month", "paperwork", "pair", "numericDate"];
+const TYPED = ["event", "diet", "mobility", "pace", "guideLanguage"];
+const MAIN_FIELDS = ["place", "star", "people", "month", "paperwork", "pair", "numericDate"];
+const MOST_MENTIONS = 40;
+const MOST_NOTES = 18;
 
 const isWanted = (token) =>
-  !token.aside && !anyIs(until(clauseBefore(token, 5), "with"), "not", "drop", "insteadOf");
+  !anyIs(until(clauseBefore(token, 5), "with", "and"), "not", "drop", "insteadOf");
 
-const lastByKey = (items, key) => [...new Map(items.map((item) => [item[key], item])).values()];
+const withoutUnset = (wish) =>
+  Object.fromEntries(Object.entries(wish).filter(([, value]) => value != null));
+
+/** One wish for each `key`, in which later mentions fill in or replace the details. */
+function merged(wishes, key) {
+  const byKey = new Map();
+  for (const wish of wishes)
+    byKey.set(wish[key], { ...byKey.get(wish[key]), ...withoutUnset(wish) });
+  return [...byKey.values()];
+}
 
 function eventAt(token, { durations, mentions }, startDate) {
   const { event: kind } = token.tags;
-  const inClause = ({ first }) => first.clause === token.clause;
-  const near = [...before(token, 5), ...clauseAfter(token, 5)];
-  const length = durations.find((duration) => duration.inDays && near.includes(duration.last));
-  const days = length?.count ?? (anyIs(near, "half") ? 0.5 : undefined);
-  const written = mentions.find((mention) => inClause(mention) && !mention.to && mention.from.day);
-  const place = firstBut(clauseAfter(token, 4), "at", "filler", "dayWord");
+  const near = [
+    ...until(clauseBefore(token, 5), "event", "and"),
+    ...until(clauseAfter(token, 5), "event", "and"),
+  ];
+  const length = durations.find(({ inDays, last }) => inDays && near.includes(last));
+  const days = length?.count ?? (anyIs(near, "half") ? 0.5 : null);
+  const written = mentions.find(({ first, from, to }) => near.includes(first) && !to && from.day);
   return {
     kind,
-    days: kind === "gala" || days > 10 ? undefined : days,
-    date: (written && startDate && dayFrom(written.from, startDate)) || undefined,
-    place: place?.tags.place,
+    days: kind === "gala" || days > 10 ? null : days,
+    date: written && startDate && dayFrom(written.from, startDate),
+    place: firstBut(clauseAfter(token, 4), "at", "filler", "dayWord")?.tags.place,
   };
+}
+
+function eventsOf(tokens, found, startDate) {
+  const isDropped = (kind) => !isWanted(tokens.findLast(({ tags }) => tags.event === kind));
+  const events = tokens.filter(isWanted).map((token) => eventAt(token, found, startDate));
+  return merged(events, "kind").filter(({ kind }) => !isDropped(kind));
 }
 
 function dietAt(token) {
   const { diet: kind } = token.tags;
-  const figure = until(before(token, 6), "diet", "comma", "and").find((word) => is(word, "number"));
-  const note =
-    kind === "allergy"
-      ? quoteAll(token.clause)
-          .replace(/^\P{L}+/u, "")
-          .slice(0, 200)
-      : undefined;
-  return { kind, count: figure?.inDate ? undefined : figure?.tags.number, note };
+  const figure = until(before(token, 6), "diet", "comma", "and").find(
+    (word) => is(word, "number") && !word.inDate,
+  );
+  const words = quoteAll(token.clause).replace(/^\P{L}+/u, "");
+  return {
+    kind,
+    count: figure?.tags.number,
+    note: kind === "allergy" ? words.slice(0, 200) : null,
+  };
 }
 
 /** Prices are in dollars, so a budget in another currency is left in the client's own words. */
-function budgetOf(tokens) {
-  const amount = tokens.findLast(
+function budgetOf(amounts) {
+  const amount = amounts.findLast(
     (token) =>
-      is(token, "money") &&
-      !token.aside &&
-      anyIs([token.previous, token.next], "dollar") &&
+      anyIs([token.previous, token.next, token.next?.next], "dollar") &&
       anyIs([...after(token, 4), ...before(token, 6)], "perHead") &&
-      !anyIs(after(token, 6), "night", "day"),
+      !anyIs(clauseAfter(token, 6), "night", "day"),
   );
   return amount && String(amount.tags.money);
 }
 
-function gateway(places, ...cues) {
-  const named = places.filter(({ token }) => {
-    const lead = firstBut(
-      clauseBefore(token, 4),
-      "filler",
-      "at",
-      "from",
-      "to",
-      "dayWord",
-      "airport",
-    );
-    return !token.aside && is(lead, ...cues);
-  });
-  return (cues.includes("arrive") ? named[0] : named.at(-1))?.name;
-}
+/** The places that follow a word such as "arriving" or "fly home". */
+const placesAfter = (places, ...cues) =>
+  places
+    .filter(({ token }) => {
+      const words = clauseBefore(token, 8).filter(({ inDate }) => !inDate);
+      return (
+        !token.aside &&
+        is(
+          words.find(
+            (word) =>
+              is(word, ...cues) || !is(word, "filler", "at", "from", "to", "dayWord", "airport"),
+          ),
+          ...cues,
+        )
+      );
+    })
+    .map(({ name }) => name);
 
 function staysOf({ durations, tiers }, { hotelTier, places, totalNights }) {
-  const stays = new Map();
-  const set = (place, wish) => stays.set(place, { ...stays.get(place), place, ...wish });
-  for (const { name, isDayTrip } of places.wanted) if (isDayTrip) set(name, { nights: 0 });
-  for (const { place, nights, isWhole, inDays, count, isVague } of durations) {
-    const coversList = is(place?.next, "and", "slash", "dash") && is(place.next.next, "place");
-    if (!place || isWhole || isVague || coversList || nights >= totalNights) continue;
-    set(place.tags.place, { nights: inDays && count > 1 ? count : nights });
-  }
-  for (const { place, tier } of tiers)
-    if (place && tier !== hotelTier) set(place, { hotelTier: tier });
-  return [...stays.values()].filter(
+  const isOwnStay = ({ place, nights, isWhole, isVague }) =>
+    place &&
+    !isWhole &&
+    !isVague &&
+    !(nights >= totalNights) &&
+    !(is(place.next, "and", "slash", "dash") && is(place.next.next, "place"));
+  const stays = [
+    ...places.wanted
+      .filter(({ isDayTrip }) => isDayTrip)
+      .map(({ name }) => ({ place: name, nights: 0 })),
+    ...durations
+      .filter(isOwnStay)
+      .map(({ place, nights, inDays, count }) => ({
+        place: place.tags.place,
+        nights: inDays && count > 1 ? count : nights,
+      })),
+    ...tiers
+      .filter(({ place, tier }) => place && tier !== hotelTier)
+      .map(({ place, tier }) => ({ place, hotelTier: tier })),
+  ];
+  return merged(stays, "place").filter(
     ({ place }) => !places.refused.some(({ name }) => name === place),
   );
 }
 
-/** Sentences that ask for something which no typed wish holds. */
-function notUnderstood(sentences, hasBudget) {
-  return sentences.filter((sentence) => {
-    if (sentence.tokens[0].aside || sentence.tokens.length < 3) return false;
-    if (holds(sentence, "money") && holds(sentence, "perHead")) return !hasBudget;
-    const isListed = sentence.isBullet && !holds(sentence, "number");
-    const isRefusal = is(sentence.tokens[0], "not") && !holds(sentence, "datesOpen");
-    const asks = holds(sentence, "wish") || isListed || isRefusal;
-    const understood = sentence.tokens.some(
-      (token) => is(token, ...UNDERSTOOD) && !is(token, "interest") && isWanted(token),
-    );
-    return asks && !understood && !holds(sentence, ...CORE_FACTS);
-  });
+/** Whether a sentence asks for something that no typed wish holds. */
+function isNotUnderstood(sentence, hasBudget) {
+  const { tokens, isBullet } = sentence;
+  if (tokens[0].aside || tokens.length < 3) return false;
+  if (holds(sentence, "money") && holds(sentence, "perHead")) return !hasBudget;
+  const isRefusal = is(tokens[0], "not") && !holds(sentence, "datesOpen");
+  const asks = holds(sentence, "wish") || (isBullet && !holds(sentence, "number")) || isRefusal;
+  const understood = asks && tokens.some((token) => is(token, ...TYPED) && isWanted(token));
+  return asks && !understood && !holds(sentence, ...MAIN_FIELDS);
 }
 
 /** Keeps what the schema accepts, so that one odd figure does not cost the other wishes. */
-function validWishes(found) {
-  const entries = Object.entries(JSON.parse(JSON.stringify(found))).flatMap(([name, value]) => {
+function validWishes(wishes) {
+  const entries = Object.entries(withoutUnset(wishes)).flatMap(([name, value]) => {
     const field = wishesSchema.shape[name];
+    if (value.length === 0) return [];
     const kept = Array.isArray(value)
       ? value.filter((item) => field.safeParse([item]).success)
       : value;
@@ -133,70 +152,50 @@ function validWishes(found) {
 
 /** `{ wishes, notes }` from all that the thread's messages hold; later mentions win. */
 export function collectWishes(found, trip) {
-  const tokens = found.sentences.flatMap((sentence) => sentence.tokens);
-  const tagged = (tag) => tokens.filter((token) => is(token, tag) && isWanted(token)).slice(-40);
-  const values = (tag) => [...new Set(tagged(tag).map(({ tags }) => tags[tag]))];
-  const lastEvents = lastByKey(
-    tokens
-      .filter((token) => is(token, "event") && !token.aside)
-      .map((token) => ({ kind: token.tags.event, token })),
-    "kind",
-  );
-  const refusedEvents = lastEvents.filter(({ token }) => !isWanted(token)).map(({ kind }) => kind);
-  const events = new Map();
-  for (const event of tagged("event").map((token) => eventAt(token, found, trip.startDate))) {
-    if (!refusedEvents.includes(event.kind))
-      events.set(event.kind, { ...events.get(event.kind), ...JSON.parse(JSON.stringify(event)) });
-  }
-  const budgetPerPax = budgetOf(tokens);
-  const other = notUnderstood(found.sentences, !!budgetPerPax).slice(0, 30);
-  const programTypes = values("programType");
-  const languages = tagged("guideLanguage").filter(({ clause }) =>
-    holds(clause, "hired", "speaking"),
-  );
+  const mentionsOf = (tag) =>
+    tokensWith(found.sentences, tag)
+      .filter((token) => !token.aside)
+      .slice(-MOST_MENTIONS);
+  const valuesOf = (tag, test = isWanted) => [
+    ...new Set(
+      mentionsOf(tag)
+        .filter(test)
+        .map(({ tags }) => tags[tag]),
+    ),
+  ];
+
+  const budgetPerPax = budgetOf(mentionsOf("money"));
+  const other = found.sentences
+    .filter((sentence) => isNotUnderstood(sentence, budgetPerPax))
+    .slice(0, MOST_NOTES);
+  const programTypes = valuesOf("programType");
   const wishes = validWishes({
     programType: programTypes.includes("incentive") ? "incentive" : programTypes[0],
     budgetPerPax,
-    events: [...events.values()],
-    diets: lastByKey(
-      tokens
-        .filter((token) => is(token, "diet") && !token.aside)
-        .slice(-40)
+    events: eventsOf(mentionsOf("event"), found, trip.startDate),
+    diets: merged(
+      mentionsOf("diet")
+        .filter(({ previous }) => !is(previous, "not"))
         .map(dietAt),
       "kind",
     ),
-    limitedMobility:
-      tokens.some((token) => is(token, "mobility") && !token.aside && !is(token.previous, "not")) ||
-      undefined,
-    pace: values("pace").at(-1),
-    interests: values("interest"),
+    limitedMobility: valuesOf("mobility", ({ previous }) => !is(previous, "not"))[0],
+    pace: valuesOf("pace").at(-1),
+    interests: valuesOf("interest"),
     stays: staysOf(found, trip),
-    arrivalPlace: gateway(found.places, "arrive"),
-    departurePlace: gateway(found.places, "goHome", "depart"),
+    arrivalPlace: placesAfter(found.places, "arrive")[0],
+    departurePlace: placesAfter(found.places, "goHome", "depart").at(-1),
     avoidPlaces: trip.places.refused.map(({ name }) => name),
-    guideLanguage: languages.at(-1)?.tags.guideLanguage,
+    guideLanguage: valuesOf("guideLanguage", ({ clause }) => holds(clause, "hired", "speaking")).at(
+      -1,
+    ),
     other: [...new Set(other.map(quoteAll))],
   });
+
   const telling = new Set([
     ...other,
-    ...UNDERSTOOD.filter((tag) => tag !== "programType" && tag !== "guideLanguage")
-      .flatMap(tagged)
-      .map(({ sentence }) => sentence),
+    ...[...TYPED, "interest"].flatMap(mentionsOf).map(({ sentence }) => sentence),
   ]);
-  const notes = [
-    ...new Set(found.sentences.filter((sentence) => telling.has(sentence)).map(quoteAll)),
-  ].slice(0, 18);
-  return { wishes, notes: notes.join("\n") };
-}
-
-/** The number before a word such as "singles" or "FOC", in the newest mention. */
-export function countOf(sentences, test) {
-  const noun = sentences
-    .flatMap(({ tokens }) => tokens)
-    .findLast(
-      (token) =>
-        test(token) && !token.aside && anyIs([token.previous, token.previous?.previous], "number"),
-    );
-  const figure = noun && firstBut(before(noun, 2), "roomWord", "times", "leader");
-  return figure?.tags.number ?? null;
+  const notes = new Set(found.sentences.filter((sentence) => telling.has(sentence)).map(quoteAll));
+  return { wishes, notes: [...notes].slice(0, MOST_NOTES).join("\n") };
 }

@@ -1,5 +1,5 @@
 // Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
-import { after, anyIs, before, clauseBefore, firstBut, holds, is } from "./nearby.js";
+import { after, anyIs, before, clauseBefore, firstBut, holds, is, tokensWith } from "./nearby.js";
 import { markOptionsNotChosen } from "./options.js";
 
 const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
@@ -57,9 +57,11 @@ function markSentence(sentence, thisYear) {
   const { previous, tokens } = sentence;
   // "Wait, no." corrects with the sentence that follows it.
   let corrects = holds(previous, "correction") && !holds(previous, ...FACTS);
-  for (const token of tokens) {
+  for (const token of tokensWith(sentence, "year", "pastTense", "didAlready", ...ASIDES)) {
     const reason = token.aside ? null : asideOf(token, thisYear);
     if (reason) markAside(token, reason);
+  }
+  for (const token of corrects || holds(sentence, "correction") ? tokens : []) {
     corrects ||= is(token, "correction");
     token.corrects = corrects;
   }
@@ -68,6 +70,7 @@ function markSentence(sentence, thisYear) {
 
 /** "The same size of group as last time" makes last time's figure this trip's too. */
 function recallRepeatedFacts(sentences) {
+  if (!sentences.some((sentence) => holds(sentence, "same"))) return;
   const repeats = (tag) =>
     sentences.some(({ clauses }) =>
       clauses.some((clause) => holds(clause, "same") && holds(clause, tag)),

@@ -3,13 +3,16 @@ import { distance } from "fastest-levenshtein";
 import { foldText } from "../../../core/text.js";
 import { COMMON, LANGUAGES, phrasesOf } from "../vocabulary/index.js";
 import { nextPiece, scan } from "./scan.js";
+import { meaningOf } from "./tagSets.js";
 
 /** Agents mix languages, so these are understood in any of them unless the word is taken. */
 const BORROWED = ["month", "people", "member", "child", "leader", "star", "night", "room", "hotel"];
 const BORROWED_FROM_ENGLISH = ["arrive", "depart", "goHome", "total", "countLabel", "paperwork"];
 /** Beside a figure, a typo in a month or in one of these is put right. */
 const CORRECTED = ["people", "member", "child", "night", "star"];
+const CODES = Object.keys(LANGUAGES);
 const STEM_INDEX = 3;
+const MOST_WORDS_KEPT = 20_000;
 
 const entriesOf = (vocabulary, tags = Object.keys(vocabulary)) =>
   tags.flatMap((tag) =>
@@ -34,7 +37,8 @@ function buildLexicon(language, spelling) {
     for (let index = 0; index < pieces.length; index = nextPiece(pieces, index)) {
       const word = pieces[index][spelling];
       node.next ??= new Map();
-      if (!node.next.has(word)) node.next.set(word, {});
+      if (!node.next.has(word))
+        node.next.set(word, { tags: null, next: null, meaning: null, isOwn: false });
       node = node.next.get(word);
     }
     if (borrowed && node.isOwn) return;
@@ -52,15 +56,16 @@ function buildLexicon(language, spelling) {
       .filter(({ phrase }) => phrase.length > 4 || other === "en")
       .forEach((entry) => add(entry, true));
   }
-  return { root, stems, correctable, spelling };
+  return { root, stems, correctable, spelling, words: new Map() };
 }
 
 const lexicons = new Map();
 
 /** Where accents tell words apart they are matched exactly, unless the writer typed none. */
 export function lexiconFor(language, pieces) {
-  const accented = pieces.filter(({ key, lower }) => key !== lower).length > pieces.length / 6;
-  const spelling = language === "vi" && accented ? "lower" : "key";
+  const isAccented = () =>
+    pieces.filter(({ key, lower }) => key !== lower).length > pieces.length / 6;
+  const spelling = language === "vi" && isAccented() ? "lower" : "key";
   const name = `${language} ${spelling}`;
   if (!lexicons.has(name)) lexicons.set(name, buildLexicon(language, spelling));
   return lexicons.get(name);
@@ -72,27 +77,30 @@ let tellingWords;
 function listTellingWords() {
   const languagesOf = new Map();
   const note = (word, language) =>
-    languagesOf.set(word, new Set(languagesOf.get(word)).add(language));
+    languagesOf.set(word, [...new Set(languagesOf.get(word)).add(language)]);
   for (const [language, vocabulary] of Object.entries(LANGUAGES)) {
     for (const { phrase, tag } of entriesOf(vocabulary)) {
       const word = foldText(phrase).replace("*", "");
       const isLong = word.length >= (language === "en" ? 3 : 6) && /^[a-z]+$/.test(word);
-      if (tag === "marker" || isLong) note(word, language);
+      if (tag === "marker" || isLong) note(word, CODES.indexOf(language));
     }
   }
   return languagesOf;
 }
 
-/** The language with the most common words in the text, or `usual` when too few tell. */
-export function languageOf(pieces, usual, needed) {
+/** How many of the pieces speak for each language, in the order of `LANGUAGES`. */
+export function votesOf(pieces) {
   tellingWords ??= listTellingWords();
-  const votes = { [usual]: 0.5 };
-  for (const { key } of pieces) {
-    for (const language of tellingWords.get(key) ?? [])
-      votes[language] = (votes[language] ?? 0) + 1;
-  }
-  const [best, count] = Object.entries(votes).reduce((a, b) => (b[1] > a[1] ? b : a));
-  return count >= needed ? best : usual;
+  const votes = CODES.map(() => 0);
+  for (const { key } of pieces)
+    tellingWords.get(key)?.forEach((language) => (votes[language] += 1));
+  return votes;
+}
+
+/** The language with the most votes, or `usual` in a tie or when it has fewer than `needed`. */
+export function languageOf(votes, usual, needed) {
+  const most = Math.max(...votes);
+  return most < needed || votes[CODES.indexOf(usual)] === most ? usual : CODES[votes.indexOf(most)];
 }
 
 function stemTags({ stems }, word) {
@@ -115,21 +123,40 @@ export function isTypoOf(typed, word) {
   return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
 }
 
-/** The longest entry that starts at a piece, as `{ last, tags }`, or null. */
+/** A word's own tags with those of any stem that it has. Common words recur, so they are kept. */
+function meaningOfWord(lexicon, word, own) {
+  let meaning = lexicon.words.get(word);
+  if (meaning === undefined) {
+    const stem = own?.neutral ? null : stemTags(lexicon, word);
+    meaning = own || stem ? meaningOf({ ...stem, ...own }) : null;
+    if (lexicon.words.size >= MOST_WORDS_KEPT) lexicon.words.clear();
+    if (word.length < 30) lexicon.words.set(word, meaning);
+  }
+  return meaning;
+}
+
+const isFigure = (piece) => piece?.shape === "digits";
+
+/** The longest entry that starts at a piece, as `{ last, meaning }`, or null. */
 export function lookUp(lexicon, pieces, first) {
+  const spell = (piece) => (lexicon.spelling === "key" ? piece.key : piece.lower);
   let found = null;
+  let last = first;
   let branches = lexicon.root;
   for (let index = first; branches && index < pieces.length; index = nextPiece(pieces, index)) {
-    const node = branches.get(pieces[index][lexicon.spelling]);
-    if (node?.tags) found = { last: index, tags: node.tags };
+    const node = branches.get(spell(pieces[index]));
+    if (node?.tags) [found, last] = [node, index];
     branches = node?.next;
   }
-  const word = pieces[first][lexicon.spelling];
-  if (pieces[first].shape !== "word" || found?.last > first || found?.tags.neutral) return found;
-  if (found) return { last: first, tags: { ...stemTags(lexicon, word), ...found.tags } };
-  const besideFigure = [-2, -1, 1].some((step) => pieces[first + step]?.shape === "digits");
-  const meant =
-    besideFigure && word.length > 3 && lexicon.correctable.find(({ name }) => isTypoOf(word, name));
-  const tags = meant ? meant.tags : stemTags(lexicon, word);
-  return tags && { last: first, tags };
+  if (last > first || pieces[first].shape !== "word") {
+    return found && { last, meaning: (found.meaning ??= meaningOf(found.tags)) };
+  }
+  const word = spell(pieces[first]);
+  const besideFigure =
+    !found &&
+    word.length > 3 &&
+    [first - 2, first - 1, first + 1].some((at) => at >= 0 && isFigure(pieces[at]));
+  const meant = besideFigure && lexicon.correctable.find(({ name }) => isTypoOf(word, name));
+  const meaning = meant ? meaningOf(meant.tags) : meaningOfWord(lexicon, word, found?.tags);
+  return meaning && { last, meaning };
 }

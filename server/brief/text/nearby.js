@@ -1,39 +1,55 @@
 // How the later stages look around a token. Every look is bounded, which keeps reading linear.
 
+import { hasAny } from "./tagSets.js";
+
 const WIDEST = 30;
 
-export const is = (token, ...tags) => !!token && tags.some((tag) => token.tags[tag] !== undefined);
+export const is = (token, ...tags) => !!token && hasAny(token.bits, tags);
 
-function walk(token, direction, most) {
+/** Earlier tokens of the sentence, nearest first. */
+export function before(token, most = WIDEST) {
   const seen = [];
-  for (let at = token[direction]; at && seen.length < most; at = at[direction]) seen.push(at);
+  for (let at = token.previous; at && seen.length < most; at = at.previous) seen.push(at);
   return seen;
 }
 
-/** Earlier tokens of the sentence, nearest first. */
-export const before = (token, most = WIDEST) => walk(token, "previous", most);
+export function after(token, most = WIDEST) {
+  const seen = [];
+  for (let at = token.next; at && seen.length < most; at = at.next) seen.push(at);
+  return seen;
+}
 
-export const after = (token, most = WIDEST) => walk(token, "next", most);
+export const clauseBefore = (token, most = WIDEST) =>
+  before(token, Math.min(most, token.placeInClause));
 
-export const clauseBefore = (token, most) =>
-  before(token, most).filter(({ clause }) => clause === token.clause);
+export const clauseAfter = (token, most = WIDEST) =>
+  after(token, Math.min(most, token.clause.tokens.length - token.placeInClause - 1));
 
-export const clauseAfter = (token, most) =>
-  after(token, most).filter(({ clause }) => clause === token.clause);
+/** The tokens of a sentence, or of several, that have one of the tags. */
+export function tokensWith(sentences, ...tags) {
+  const found = [];
+  for (const { bits, tokens } of sentences.tokens ? [sentences] : sentences) {
+    if (hasAny(bits, tags))
+      for (const token of tokens) if (hasAny(token.bits, tags)) found.push(token);
+  }
+  return found;
+}
 
-export const anyIs = (tokens, ...tags) => tokens.some((token) => is(token, ...tags));
+export const anyIs = (tokens, ...tags) =>
+  tokens.some((token) => !!token && hasAny(token.bits, tags));
 
 /** The tokens up to, but without, the first that has one of the tags. */
 export function until(tokens, ...tags) {
-  const stop = tokens.findIndex((token) => is(token, ...tags));
+  const stop = tokens.findIndex(({ bits }) => hasAny(bits, tags));
   return stop < 0 ? tokens : tokens.slice(0, stop);
 }
 
 /** The first of the tokens that has none of the tags. */
-export const firstBut = (tokens, ...tags) => tokens.find((token) => !is(token, ...tags));
+export const firstBut = (tokens, ...tags) =>
+  tokens.find((token) => !token || !hasAny(token.bits, tags));
 
 /** Whether a sentence or a clause holds one of the tags. */
-export const holds = (part, ...tags) => !!part && tags.some((tag) => part.tags.has(tag));
+export const holds = is;
 
 /** The tokens strictly between two of one sentence, or null when they are further apart. */
 export function between(left, right, most = WIDEST) {

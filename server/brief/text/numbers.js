@@ -1,10 +1,9 @@
 // Stage 2d: turn figures and number words into numbers, and set money, times and codes apart.
 import { is } from "./nearby.js";
+import { reread } from "./tagSets.js";
 
 export const UNITS = ["people", "member", "child", "leader", "couple", "room", "roomWord", "star"];
 export const SPANS = ["night", "day", "week"];
-
-const merged = (first, last, tags) => ({ ...first, end: last.end, tags });
 
 /** "twenty-four", "quatre-vingt-dix", "two dozen", "a hundred and ten". */
 function numberInWords(tokens, first) {
@@ -60,16 +59,16 @@ function readFigures(tokens) {
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
     const previous = read.at(-1);
-    const words = token.shape === "word" && numberInWords(tokens, index);
+    const words = is(token, "numeral", "multiplier", "one") && numberInWords(tokens, index);
     if (words && !(is(token, "month") && is(previous, "number", "ordinal"))) {
       const alone = words.last === index ? token.tags : {};
-      read.push(merged(token, tokens[words.last], { ...alone, number: words.value }));
+      read.push(reread(token, { ...alone, number: words.value }, tokens[words.last]));
       index = words.last;
     } else if (["digits", "pair", "amount"].includes(token.shape)) {
       const tags = figure(token, [read.at(-2), previous], tokens.slice(index + 1, index + 3));
-      read.push({ ...token, tags });
+      read.push(reread(token, tags));
     } else if (token.shape === "numericDate" || token.shape === "time") {
-      read.push({ ...token, tags: { [token.shape]: true } });
+      read.push(reread(token, { [token.shape]: true }));
     } else read.push(token);
   }
   return read;
@@ -79,31 +78,36 @@ function readFigures(tokens) {
 function attach(tokens, language) {
   const read = [];
   for (let index = 0; index < tokens.length; index += 1) {
-    const [token, next, third] = [tokens[index], tokens[index + 1], tokens[index + 2]];
+    const token = tokens[index];
+    if (!is(token, "number", "pair", "monthWord")) {
+      read.push(token);
+      continue;
+    }
+    const [next, third] = tokens.slice(index + 1, index + 3);
     const { number } = token.tags;
     const dotted = next?.key === "." && next.glued && token.shape !== "word";
     const goesOn = is(third, "month", "to", "and") || /^\p{Ll}/u.test(third?.raw);
     const germanDot = language === "de" && is(read.at(-1), "dayWord", "from", "to");
     if (is(token, "monthWord") && next?.tags.number <= 12) {
-      read.push(merged(token, next, { month: next.tags.number }));
+      read.push(reread(token, { month: next.tags.number }, next));
       index += 1;
     } else if (is(token, "monthWord") && is(next, "numericDate", "pair")) {
-      read.push(merged(token, next, { code: true }));
+      read.push(reread(token, { code: true }, next));
       index += 1;
     } else if (number <= 31 && is(next, "ordinalMark") && next.glued) {
-      read.push(merged(token, next, { ordinal: number }));
+      read.push(reread(token, { ordinal: number }, next));
       index += 1;
     } else if (number <= 31 && dotted && (is(third, "month", "to") || germanDot)) {
-      read.push(merged(token, goesOn ? next : token, { ordinal: number }));
+      read.push(reread(token, { ordinal: number }, goesOn ? next : token));
       index += goesOn ? 1 : 0;
     } else if (is(token, "pair") && dotted && goesOn) {
-      read.push(merged(token, next, token.tags));
+      read.push(reread(token, token.tags, next));
       index += 1;
     } else if (is(token, "pair") && isSlashRange(token, next)) {
       const [low, high] = token.raw.split("/").map(Number);
-      read.push({ ...token, tags: { number: high, low } });
+      read.push(reread(token, { number: high, low }));
     } else if (token.tags.numeral >= 20 && is(next, "ordinal")) {
-      read.push(merged(token, next, { ordinal: number + next.tags.ordinal }));
+      read.push(reread(token, { ordinal: number + next.tags.ordinal }, next));
       index += 1;
     } else read.push(token);
   }

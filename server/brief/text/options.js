@@ -24,7 +24,7 @@ function findOffers(sentences) {
   for (const sentence of sentences) {
     if (sentence.paragraph !== sentence.previous?.paragraph) open = null;
     for (const token of sentence.tokens) {
-      const rank = offeredRank(token);
+      const rank = (token.opensLine || is(token, "option")) && offeredRank(token);
       if (rank) open = rank === offers.length + 1 && rank <= MOST_OPTIONS ? { tokens: [] } : null;
       if (rank && open) offers.push(open);
       open?.tokens.push(token);
@@ -62,8 +62,9 @@ export function markOptionsNotChosen(messages) {
     const fresh = findOffers(sentences);
     const inFresh = new Set(fresh.flatMap(({ tokens }) => tokens));
     if (fresh.length > 0) offers = fresh;
+    if (offers.length === 0) continue;
     const choices = sentences
-      .flatMap(({ tokens }) => (offers.length > 0 ? tokens : []))
+      .flatMap(({ tokens }) => tokens)
       .filter((token) => !inFresh.has(token) && (fresh.length === 0 || is(token, "option")))
       .filter((token) => offerMeantBy(token, offers) && !isTurnedDown(token));
     const choice = choices.find(({ clause }) => holds(clause, "choose")) ?? choices[0];

@@ -24,7 +24,11 @@ function buildIndex(places) {
       if (!airports.has(code)) airports.set(code, place.name);
     }
   }
-  const longNames = [...names].filter(([key]) => key.length >= SHORTEST_TYPO);
+  const longNames = new Map();
+  for (const entry of [...names].filter(([key]) => key.length >= SHORTEST_TYPO)) {
+    const initial = entry[0][0];
+    longNames.set(initial, [...(longNames.get(initial) ?? []), entry]);
+  }
   return { names, airports, beginnings, longNames };
 }
 
@@ -51,6 +55,7 @@ export function findPlace({ names, airports, beginnings }, pieces, first) {
   if (found) return found;
   // "my dad" is no airport, so a code in lower case counts only inside a route such as han-dad.
   const { raw } = pieces[first];
+  if (raw.length !== 3 || !airports.has(raw.toUpperCase())) return null;
   const inRoute = [first - 1, first + 1].some((at) => /^[-/>]$/.test(pieces[at]?.key));
   const code = inRoute || !/[aeiou]/.test(raw) ? raw.toUpperCase() : raw;
   const place = airports.get(code);
@@ -60,6 +65,8 @@ export function findPlace({ names, airports, beginnings }, pieces, first) {
 
 /** A name with one slip in it. `isKnown` keeps ordinary words from being read as names. */
 export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKnown) {
+  const candidates = longNames.get(pieces[first].key[0]);
+  if (!candidates) return null;
   let key = "";
   let index = first;
   for (let words = 1; words <= MOST_WORDS && pieces[index]?.shape === "word"; words += 1) {
@@ -68,7 +75,7 @@ export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKn
     if (!mayBeName && isKnown(index)) return null;
     const match =
       key.length >= SHORTEST_TYPO &&
-      longNames.find(
+      candidates.find(
         ([name, entry]) =>
           isTypoOf(key, name) &&
           words <= entry.words &&
@@ -76,6 +83,8 @@ export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKn
           isTelling(key, name, pieces[first], pieces[first - 1]),
       );
     if (match) return { last: index, tags: { place: match[1].name, typo: true } };
+    // A name may have only one slip, so its first word cannot be far from a name's beginning.
+    if (words > 1 && !beginnings.has(key) && !beginnings.has(pieces[first].key)) return null;
     index = nextPiece(pieces, index);
   }
   return null;

@@ -1,51 +1,94 @@
 // Stage 2a: cut text into words, figures and marks, each with its position.
 import { foldText } from "../../../core/text.js";
 
-const SHAPES = [
-  ["numericDate", /\d{4}[-/.]\d\d?[-/.]\d\d?(?!\d)/],
-  ["numericDate", /\d\d?(?:\/\d\d?\/|\.\d\d?\.|-\d\d?-)(?:20\d\d|\d\d)(?!\d)/],
-  ["time", /\d\d?[:h]\d\d(?!\d)/],
-  ["amount", /\d{1,3}(?:[,.\u00a0\u202f]\d{3}){1,3}(?!\d)/],
-  ["pair", /\d\d?[./]\d\d?(?!\d)/],
-  ["digits", /\d+/],
-  ["word", /[\p{L}\p{M}]+/u],
-  ["mark", /->|=>|\.{4,}|_{3,}|\n|[^\s\ufe0f\u20e3]/u],
+const FIGURES = [
+  ["numericDate", /\d{4}[-/.]\d\d?[-/.]\d\d?(?!\d)/y],
+  ["numericDate", /\d\d?(?:\/\d\d?\/|\.\d\d?\.|-\d\d?-)(?:20\d\d|\d\d)(?!\d)/y],
+  ["time", /\d\d?[:h]\d\d(?!\d)/y],
+  ["amount", /\d{1,3}(?:[,.\u00a0\u202f]\d{3}){1,3}(?!\d)/y],
+  ["pair", /\d\d?[./]\d\d?(?!\d)/y],
+  ["digits", /\d+/y],
 ];
-const PIECE = new RegExp(SHAPES.map(([, shape]) => `(${shape.source})`).join("|"), "gu");
-const SAME_MARK = { "’": "'", "‘": "'", "´": "'", "–": "-", "—": "-", "‑": "-", "−": "-" };
-const PLAIN = /^[ -~]*$/;
+const PLAIN_WORD = [["word", /[a-zA-Z]+(?![a-zA-Z\u00aa-\u1fff])/y]];
+const OTHERS = [
+  ["word", /[\p{L}\p{M}]+/uy],
+  ["mark", /->|=>|\.{4,}|_{3,}|-{3,}|\n|[^\s\ufe0f\u20e3]/uy],
+];
+const WORDS = [...PLAIN_WORD, ...OTHERS];
+const SAME_MARK = new Map(
+  Object.entries({ "’": "'", "‘": "'", "´": "'", "–": "-", "—": "-", "‑": "-", "−": "-" }),
+);
+
+function plainMark(raw) {
+  // A form may lead from a label to its value with a row of dots.
+  if (raw.length > 2) return raw[0] === "-" ? "-" : ":";
+  return SAME_MARK.get(raw) ?? raw;
+}
+
+// Later stages fill in the rest. Making every field here keeps all tokens one shape, and quick.
+const newToken = (shape, raw, lower, key, start, glued) => ({
+  shape,
+  raw,
+  lower,
+  key,
+  start,
+  end: start + raw.length,
+  glued,
+  tags: null,
+  bits: null,
+  sentence: null,
+  clause: null,
+  placeInClause: 0,
+  previous: undefined,
+  next: undefined,
+  opensLine: false,
+  aside: undefined,
+  corrects: false,
+  inDate: false,
+});
+
+function pieceAt(text, start, glued) {
+  const code = text.charCodeAt(start);
+  const forms = code >= 48 && code <= 57 ? FIGURES : code >= 65 && code <= 122 ? WORDS : OTHERS;
+  for (const form of forms) {
+    const [shape, pattern] = form;
+    pattern.lastIndex = start;
+    if (!pattern.test(text)) continue;
+    const raw = text.slice(start, pattern.lastIndex);
+    const lower = shape === "mark" ? plainMark(raw) : raw.toLowerCase();
+    const key = form === OTHERS[0] ? foldText(lower).replaceAll("ß", "ss") : lower;
+    return newToken(shape, raw, lower, key, start, glued);
+  }
+  return null;
+}
 
 /** `key` is the piece without case or accents; `glued` means that no space comes before it. */
 export function scan(text) {
   const pieces = [];
-  for (const match of text.matchAll(PIECE)) {
-    const raw = match[0];
-    // A form may lead from a label to its value with a row of dots.
-    const lower = SAME_MARK[raw] ?? (/^[._]{3}/.test(raw) ? ":" : raw.toLowerCase());
-    pieces.push({
-      shape: SHAPES[match.indexOf(raw, 1) - 1][0],
-      raw,
-      lower,
-      key: PLAIN.test(lower) ? lower : foldText(lower).replaceAll("ß", "ss"),
-      start: match.index,
-      end: match.index + raw.length,
-      glued: pieces.at(-1)?.end === match.index,
-    });
+  let end = -1;
+  for (let at = 0; at < text.length; at = Math.max(at + 1, end)) {
+    const piece = text[at] !== " " && pieceAt(text, at, at === end);
+    if (piece) {
+      pieces.push(piece);
+      end = piece.end;
+    }
   }
   return pieces;
 }
 
 /** The index of the piece after this one, passing over the hyphen in "check-in". */
 export function nextPiece(pieces, index) {
-  const [word, hyphen, more] = [pieces[index], pieces[index + 1], pieces[index + 2]];
-  const joins = hyphen?.raw === "-" && hyphen.glued && more?.glued && more.shape === "word";
-  return joins && word.shape === "word" ? index + 2 : index + 1;
+  if (pieces[index + 1]?.raw !== "-") return index + 1;
+  const more = pieces[index + 2];
+  const joins = pieces[index + 1].glued && more?.glued && more.shape === "word";
+  return joins && pieces[index].shape === "word" ? index + 2 : index + 1;
 }
 
 const STARTS_ITEM = /^(?:[-*•–·>]|\d\d?[.)] |[^:.]{1,25}:|\S{1,9} \d)/;
 
 /** Joins lines that a mail program broke at a fixed width. */
 export function unwrap(paragraph) {
+  if (!paragraph.includes("\n")) return paragraph;
   const lines = paragraph.split("\n");
   const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
   const isProse = width >= 45 && width <= 82 && /[.?!:)]$/.test(paragraph.trimEnd());

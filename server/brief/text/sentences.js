@@ -1,32 +1,48 @@
 // Stage 2: a message becomes sentences and clauses of tagged tokens.
-import { languageOf, lexiconFor, lookUp } from "./lexicon.js";
+import { languageOf, lexiconFor, lookUp, votesOf } from "./lexicon.js";
 import { is } from "./nearby.js";
 import { readNumbers } from "./numbers.js";
 import { findMistypedPlace, findPlace } from "./placeNames.js";
 import { scan, unwrap } from "./scan.js";
+import { addAll, emptySet, meaningOf } from "./tagSets.js";
+
+/** Longer ones are cut, so that work within a sentence stays bounded. */
+const LONGEST_SENTENCE = 150;
+
+const UNKNOWN_WORD = meaningOf({ unknown: true });
+const NO_MEANING = meaningOf({});
+
+function meaningAt(pieces, index, lexicon, places) {
+  const phrase = lookUp(lexicon, pieces, index);
+  if (pieces[index].shape !== "word") return phrase;
+  const isKnown = (at) => (at === index ? phrase : lookUp(lexicon, pieces, at)) !== null;
+  const place =
+    findPlace(places, pieces, index) ?? findMistypedPlace(places, pieces, index, isKnown);
+  if (!place || phrase?.last > place.last) return phrase;
+  // "my son" is also the name of a sight, which is written with capitals.
+  const isPlainWords =
+    phrase?.meaning.tags.neutral && pieces[phrase.last].raw === pieces[phrase.last].lower;
+  return isPlainWords ? phrase : { last: place.last, meaning: meaningOf(place.tags) };
+}
 
 function tagPieces(pieces, lexicon, places) {
   const tokens = [];
-  const isKnown = (index) => lookUp(lexicon, pieces, index) !== null;
   for (let index = 0; index < pieces.length; index += 1) {
-    const piece = pieces[index];
-    const phrase = lookUp(lexicon, pieces, index);
-    const place =
-      piece.shape === "word" &&
-      (findPlace(places, pieces, index) ?? findMistypedPlace(places, pieces, index, isKnown));
-    // "my son" is also the name of a sight, which is written with capitals.
-    const isPlainWords =
-      phrase?.tags.neutral && pieces[phrase.last].raw === pieces[phrase.last].lower;
-    const found = place && !(phrase?.last > place.last) && !isPlainWords ? place : phrase;
+    const token = pieces[index];
+    const found = meaningAt(pieces, index, lexicon, places);
+    const { tags, bits } = found?.meaning ?? (token.shape === "word" ? UNKNOWN_WORD : NO_MEANING);
     index = found?.last ?? index;
-    const tags = found?.tags ?? (piece.shape === "word" ? { unknown: true } : {});
-    tokens.push({ ...piece, end: pieces[index].end, tags });
+    token.tags = tags;
+    token.bits = bits;
+    token.end = pieces[index].end;
+    tokens.push(token);
   }
   return tokens;
 }
 
 /** Marks that carry no meaning: the hyphen in "4-star", the dot in "approx.", a list's bullet. */
 function isIdle(token, previous, next) {
+  if (token.shape !== "mark") return false;
   if (is(token, "quoteMark")) return true;
   if (token.key === "\n") return previous?.key === ":" && !is(next, "bullet");
   if (!previous || previous.key === "\n") return is(token, "bullet") && !is(next, "star");
@@ -56,12 +72,12 @@ function startsClause(token, previous, next) {
     const isRange = is(next, "number", "ordinal", "pair", "numericDate", "month", "weekday");
     return !isRange && !(is(previous, "place") && is(next, "place")) && token.shape === "mark";
   }
+  if (!is(token, "comma")) return is(token, "pause", "contrast", "because", "open", "close");
   const inList = is(previous, "place") && is(next, "place") && !is(previous.previous, "and");
-  if (is(token, "comma")) return !inList && !is(next, "year") && !is(previous, "weekday");
-  return is(token, "pause", "contrast", "because", "open", "close");
+  return !inList && !is(next, "year") && !is(previous, "weekday");
 }
 
-function group(tokens, paragraph) {
+function group(tokens, { source, paragraph, language, isReply }) {
   const sentences = [];
   let sentence, clause;
   let startsLine = true;
@@ -73,26 +89,42 @@ function group(tokens, paragraph) {
       startsLine = token.key === "\n";
       return;
     }
+    if (sentence?.tokens.length >= LONGEST_SENTENCE) sentence = undefined;
     const previous = sentence?.tokens.at(-1);
     if (!sentence) {
       const isBullet = startsLine && is(tokens[index - 1], "bullet");
-      sentence = { ...paragraph, startsLine, isBullet, tokens: [], clauses: [], tags: new Set() };
+      sentence = {
+        source,
+        paragraph,
+        language,
+        isReply,
+        startsLine,
+        isBullet,
+        tokens: [],
+        clauses: [],
+        bits: emptySet(),
+        previous: undefined,
+        next: undefined,
+        endsInPast: false,
+      };
       sentences.push(sentence);
     }
     if (!previous || startsClause(token, previous, next)) {
-      clause = { tokens: [], tags: new Set() };
+      clause = { tokens: [], bits: emptySet() };
       sentence.clauses.push(clause);
     }
-    const opensLine =
+    token.opensLine =
       index === 0 ||
       tokens[index - 1].key === "\n" ||
       (is(tokens[index - 1], "bullet") && !previous);
-    Object.assign(token, { sentence, clause, previous, next: undefined, opensLine });
+    token.sentence = sentence;
+    token.clause = clause;
+    token.placeInClause = clause.tokens.push(token) - 1;
+    token.previous = previous;
     if (previous) previous.next = token;
-    for (const part of [sentence, clause]) {
-      part.tokens.push(token);
-      for (const tag in token.tags) part.tags.add(tag);
-    }
+    sentence.tokens.push(token);
+    addAll(clause.bits, token.bits);
+    addAll(sentence.bits, token.bits);
   });
   return sentences;
 }
@@ -106,15 +138,19 @@ export function readSentences({ text, isReply }, places) {
     .split(/\n{2,}/)
     .map(unwrap)
     .map((source) => ({ source, pieces: scan(source) }));
-  const allPieces = paragraphs.flatMap(({ pieces }) => pieces);
-  const usual = languageOf(allPieces, "en", 1);
+  const votes = paragraphs.map(({ pieces }) => votesOf(pieces));
+  const allVotes = votes.reduce((totals, more) =>
+    totals.map((total, index) => total + more[index]),
+  );
+  const usual = languageOf(allVotes, "en", 1);
   const sentences = paragraphs.flatMap(({ source, pieces }, paragraph) => {
-    const language = languageOf(pieces, usual, 3);
+    const language = languageOf(votes[paragraph], usual, 3);
     const tagged = tagPieces(pieces, lexiconFor(language, pieces), places);
     return group(readNumbers(tagged, language), { source, paragraph, language, isReply });
   });
   sentences.forEach((sentence, index) => {
-    Object.assign(sentence, { previous: sentences[index - 1], next: sentences[index + 1] });
+    sentence.previous = sentences[index - 1];
+    sentence.next = sentences[index + 1];
   });
   return sentences;
 }

@@ -22,7 +22,8 @@ const LONGEST_MARKER = 240;
 function toLine(raw) {
   const marks = QUOTE_MARKS.exec(raw)?.[0] ?? "";
   const text = raw.slice(marks.length).trim();
-  const key = foldText(text.slice(0, LONGEST_MARKER));
+  const start = text.slice(0, LONGEST_MARKER);
+  const key = /^[ -~]*$/.test(start) ? start.toLowerCase() : foldText(start);
   return { text, key, depth: marks.split(">").length - 1 };
 }
 
@@ -42,7 +43,7 @@ function headerLength(lines, first) {
 /** Mail programs wrap a long "On …, somebody wrote:" over two lines. */
 function attributionLength(lines, first) {
   const { key } = lines[first];
-  if (DIVIDER.test(key) || WROTE.test(key)) return 1;
+  if (DIVIDER.test(key) || (key.endsWith(":") && WROTE.test(key))) return 1;
   const wraps = /\d:\d\d/.test(key) && /20\d\d/.test(key) && WROTE.test(lines[first + 1]?.key);
   return wraps ? 2 : 0;
 }
@@ -67,6 +68,8 @@ function signatureStart(lines) {
   return isCard && !tail.some(({ key }) => HEAD_COUNT.test(key)) ? lastBreak : lines.length;
 }
 
+const withoutContacts = (text) => (/@|:\/\/|www\./.test(text) ? text.replace(CONTACT, " ") : text);
+
 function bodyOf(lines) {
   const end = signatureStart(lines);
   let inPostscript = false;
@@ -74,7 +77,7 @@ function bodyOf(lines) {
     inPostscript = POSTSCRIPT.test(key) || (inPostscript && key !== "");
     return index < end || inPostscript || key === "";
   });
-  return kept.map(({ text }) => text.replace(CHAT_STAMP, "").replace(CONTACT, " ")).join("\n");
+  return kept.map(({ text }) => withoutContacts(text.replace(CHAT_STAMP, ""))).join("\n");
 }
 
 /** The messages of a thread, oldest first. A subject line counts as older than any of them. */

@@ -151,7 +151,7 @@ export default {
   never: "nie, noch nicht",
   present: `dieses jahr, diesem jahr, diesmal, dieses mal, jetzt, nun, möchte*, wollen, soll, sollen,
     planen, bitte, bitten, benötigen, brauchen, neue, heuer, wünsch*`,
-  same: "gleiche*, selbe*, wie",
+  same: "gleiche*, selbe*, wie, gleich, unverändert",
   side: "inspektion*, vorreise, andere gruppe, anderes mal, nächstes mal, bewertung*, bewertet",
   fallback: "alternativ*, ausweichtermin, ersatzweise, ersatztermin, notfalls, ansonsten",
   absence:

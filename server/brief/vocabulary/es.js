@@ -157,7 +157,7 @@ export default {
   never: "nunca",
   present: `este año, esta vez, ahora, quier*, querem*, querr*, gustaría, necesit*, busc*, nuevo,
     por favor, somos, seremos, próximo`,
-  same: "mismo, misma, mismos, igual, como",
+  same: "mismo, misma, mismos, igual, como, mismas",
   side: "inspección, otro grupo, otra ocasión, otro viaje, próxima vez, reseñas, valoración",
   fallback: "alternativa, si no, en su defecto, alternativamente",
   absence: "de vacaciones, cerrada, cerrado, cerramos, ausente, fuera de la oficina, fitur, feria",
