@@ -27,6 +27,7 @@ const SegmentBar = ({ options, value, onChange, style }) => {
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
         <View role="tablist" style={styles.row}>

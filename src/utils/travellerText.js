@@ -3,13 +3,16 @@ import english from "i18n-iso-countries/langs/en.json";
 import { formatDay } from "@core/days";
 import { ROOM_TYPES } from "@core/schemas/traveller";
 
+// On Hermes, `localeCompare` builds a native collator for each comparison.
+const { compare } = new Intl.Collator("en");
+
 /** For a SelectField. A country is also found by its code and its other names. */
 export const COUNTRY_OPTIONS = Object.entries(english.countries)
   .map(([code, names]) => {
     const [label, ...otherNames] = [names].flat();
     return { value: code, label, keywords: [code, ...otherNames] };
   })
-  .sort((a, b) => a.label.localeCompare(b.label));
+  .sort((a, b) => compare(a.label, b.label));
 
 export const countryName = (code) => COUNTRY_OPTIONS.find(({ value }) => value === code)?.label;
 

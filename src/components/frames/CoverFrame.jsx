@@ -56,6 +56,7 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
           <PageColumn style={styles.content}>{children}</PageColumn>
         </KeyboardAwareScrollView>
         <View style={[styles.bar, pastHero && styles.solid, { paddingTop: clearance }]}>
+          <View style={[styles.veil, { height: clearance }]} />
           <View style={[styles.buttons, { paddingHorizontal: gutter - 6 }]}>
             <BackButton />
             {pastHero && (
@@ -81,6 +82,15 @@ const styles = StyleSheet.create({
   caption: { gap: 2, paddingTop: 12, paddingBottom: 12 },
   content: { paddingTop: 16 },
   bar: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
+  // The status bar's dark clock and icons would vanish on a night scene or a photo.
+  veil: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.paper,
+    opacity: 0.7,
+  },
   solid: { backgroundColor: colors.paper, pointerEvents: "auto", ...cardShadow },
   buttons: {
     ...column,
