@@ -27,10 +27,10 @@ async function openPool(log) {
 
 /** Running out of time ends the thread, so a search that never stops cannot hold it. */
 export async function draftInThread(job, { log }) {
-  const threads = await (pool ??= openPool(log));
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), DRAFTING_TIMEOUT_MS);
   try {
+    const threads = await (pool ??= openPool(log));
     return await threads.run(job, { signal: patience.signal });
   } catch (error) {
     if (!patience.signal.aborted) throw error;

@@ -3,7 +3,7 @@ import { centsToAmount } from "../../core/money.js";
 import { AUTOMATIC_STAGES, CLOSED_STAGES, PIPELINE_STAGES } from "../../core/requestStages.js";
 import { TIERS } from "../../core/tiers.js";
 import { readPage } from "../platform/paging.js";
-import { inScope, isOps } from "../platform/scope.js";
+import { inScope } from "../platform/scope.js";
 import { hasWords } from "../platform/search.js";
 import { referenceOf } from "./brief.js";
 
@@ -14,16 +14,13 @@ const tierCases = Object.entries(TIERS).map(
 /** Sorts the highest tier first, by the tier that the partner has now. */
 export const tierOrder = sql`case partners.tier ${sql.join(tierCases, sql` `)} end`;
 
-// Hidden from the partner index, so a manager's list is read newest first instead of sorted whole.
-const ownerUnindexed = sql`(${sql.ref("rfqs.partnerId")} || '')`;
-
 export const visibleRequests = (ctx, viewer) =>
   ctx.db
     .selectFrom("rfqs")
     .leftJoin("partners", "partners.id", "rfqs.partnerId")
     .selectAll("rfqs")
     .select(["companyName as partnerName", "tier as partnerTier"])
-    .where(inScope(viewer, isOps(viewer) ? ownerUnindexed : "rfqs.partnerId"));
+    .where(inScope(viewer, "rfqs.partnerId"));
 
 const amountOf = (cents) => (cents === null ? null : centsToAmount(cents));
 
