@@ -1,5 +1,6 @@
 // The allow-lists of a proposal: a key that is not named here reaches nobody.
 import { z } from "zod";
+import { packageDayAnswer } from "../packages/answers.js";
 import { tripAnswer } from "./answers.js";
 
 const text = z.string();
@@ -7,17 +8,7 @@ const number = z.number();
 const texts = z.array(text);
 const listOf = (shape) => z.array(z.object(shape));
 
-const day = z.object({
-  day: number,
-  date: text,
-  city: text,
-  overnight: text.nullable(),
-  places: texts,
-  heading: text,
-  items: texts,
-  hotel: text.nullable(),
-  meals: texts,
-});
+const day = packageDayAnswer.extend({ date: text });
 
 const line = z.object({
   id: text,
