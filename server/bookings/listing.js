@@ -1,17 +1,10 @@
 import { centsToAmount } from "../../core/money.js";
 import { getToday } from "../accounts/operator.js";
-import { readPage } from "../platform/paging.js";
+import { compiledPage } from "../platform/paging.js";
 import { inScope, isOps } from "../platform/scope.js";
 import { CARD_COLUMNS, presentCard } from "./records.js";
 
 const BY_START = ["startDate", "bookings.id"];
-
-const ORDERS = {
-  upcoming: { keys: BY_START },
-  live: { keys: BY_START },
-  past: { keys: BY_START, direction: "desc" },
-  all: { keys: ["bookings.id"], direction: "desc" },
-};
 
 const partnerName = (eb) =>
   eb
@@ -20,13 +13,28 @@ const partnerName = (eb) =>
     .whereRef("partners.id", "=", "bookings.partnerId")
     .as("partnerName");
 
+const listOf = (segment, order) =>
+  compiledPage(
+    (db, viewer) =>
+      db
+        .selectFrom("bookings")
+        .select(CARD_COLUMNS)
+        .where(inScope(viewer))
+        .$if(Boolean(segment), (all) => all.where("segment", "=", segment))
+        .$if(isOps(viewer), (all) => all.select(partnerName)),
+    { ...order, present: presentCard },
+  );
+
+const LISTS = {
+  upcoming: listOf("upcoming", { keys: BY_START }),
+  live: listOf("live", { keys: BY_START }),
+  past: listOf("past", { keys: BY_START, direction: "desc" }),
+  all: listOf(null, { keys: ["bookings.id"], direction: "desc" }),
+};
+
 /** A segment lists the tours nearest to today first. Without one, the newest booking leads. */
-export function listBookings(ctx, viewer, { segment, ...page } = {}) {
-  let bookings = ctx.db.selectFrom("bookings").select(CARD_COLUMNS).where(inScope(viewer));
-  if (segment) bookings = bookings.where("segment", "=", segment);
-  if (isOps(viewer)) bookings = bookings.select(partnerName);
-  return readPage(bookings, page, { ...ORDERS[segment ?? "all"], present: presentCard });
-}
+export const listBookings = (ctx, viewer, { segment = "all", ...page } = {}) =>
+  LISTS[segment](ctx, viewer, page);
 
 /** What was booked since 1 January, whenever it travels, without cancelled bookings. */
 export async function sumYearToDate(ctx, viewer) {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_PAGE_SIZE } from "../../core/limits.js";
+import { compiled } from "./compiled.js";
 import { invalidField } from "./errors.js";
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -33,21 +34,39 @@ function writeCursor(row, keys) {
   return Buffer.from(JSON.stringify(values)).toString("base64url");
 }
 
-/**
- * One page of a select, by keyset. The `keys` columns are selected, never null and unique
- * together, and all run in one direction. `present` turns a row into an item.
- */
-export async function readPage(query, { limit = DEFAULT_PAGE_SIZE, cursor }, order) {
-  const { keys, direction = "asc", present = (row) => row } = order;
-  let page = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query).limit(limit + 1);
-  if (cursor) {
-    const after = direction === "asc" ? ">" : "<";
-    const values = readCursor(cursor, keys);
-    page = page.where((eb) => eb(eb.refTuple(...keys), after, eb.tuple(...values)));
-  }
-  const rows = await page.execute();
+function selectPage(query, { keys, direction = "asc" }, rowCount, after) {
+  const sorted = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+  const beyond = direction === "asc" ? ">" : "<";
+  const page = sorted.limit(rowCount);
+  return after ? page.where((eb) => eb(eb.refTuple(...keys), beyond, eb.tuple(...after))) : page;
+}
+
+// One row more than the page holds tells whether another page follows.
+async function fetchPage({ limit = DEFAULT_PAGE_SIZE, cursor }, order, fetchRows) {
+  const { keys, present = (row) => row } = order;
+  const rows = await fetchRows(limit + 1, cursor && readCursor(cursor, keys));
   return {
     items: rows.slice(0, limit).map(present),
     nextCursor: rows.length > limit ? writeCursor(rows[limit - 1], keys) : null,
   };
+}
+
+/**
+ * One page of a select, by keyset. In `order`, the `keys` columns are selected, never null and
+ * unique together, and all run in one `direction`. `present` turns a row into an item.
+ */
+export const readPage = (query, page, order) =>
+  fetchPage(page, order, (rowCount, after) => selectPage(query, order, rowCount, after).execute());
+
+/** `readPage` for a busy list: `build(db, viewer)` runs once for each role, as in `compiled`. */
+export function compiledPage(build, order) {
+  const select = compiled((db, values, role, isLater) => {
+    const query = build(db, { role, id: values.id, partnerId: values.partnerId });
+    const after = isLater && order.keys.map((_, index) => values[index]);
+    return selectPage(query, order, values.rowCount, after);
+  });
+  return (ctx, { role, id, partnerId }, page) =>
+    fetchPage(page, order, (rowCount, after) =>
+      select(ctx, { id, partnerId, rowCount, ...after }, role, Boolean(after)),
+    );
 }
