@@ -62,7 +62,9 @@ function pointAt(token, { today, thisYear }) {
   const day = dayOf(token);
   if (day) {
     const month = firstBut(after(token, 2), "of", "slash");
-    if (!isMonth(month)) return countsSomething(token) ? null : { first: token, last: token, day };
+    const numbersDay = is(token.previous, "dayNumber") && !is(token.previous, "dayWord");
+    if (!isMonth(month))
+      return countsSomething(token) || numbersDay ? null : { first: token, last: token, day };
     // In "pax 24 March 3-9" the month goes with the days after it.
     const [next, link, end, more] = after(month, 4);
     const ownDays = dayOf(next) && is(link, "to") && dayOf(end) && !is(more, "month", ...COUNTED);
@@ -122,7 +124,7 @@ function firstOfRun(points, index) {
 
 const isMarkedDay = ({ first }) =>
   (is(first, "ordinal") &&
-    first.shape === "digits" &&
+    (first.shape === "digits" || first.tags.ordinal > 9) &&
     !is(first.next, "unknown", "occasion", "thing", ...SPANS)) ||
   (is(first.previous, "dayWord", "weekday", "fromDay") &&
     first.shape === "digits" &&

@@ -128,7 +128,7 @@ const toLength = (durations, nights) => ({
   nights,
   evidence: durations.slice(0, 6).map(({ first, last }) => quote(first, last)),
   endsOnDate: anyIs(after(durations[0].last, 2), "beforeThat"),
-  corrects: durations[0].first.corrects,
+  sentence: durations[0].first.sentence,
 });
 
 /** Nights place by place are the whole trip only when no overnight place is left without any. */
@@ -158,9 +158,9 @@ const isNotALeg = (duration) =>
 
 /** "Day 1 … Day 8". */
 function numberedDays(sentences) {
-  const days = sentences
-    .map(({ tokens }) => tokens[0])
-    .filter((token) => is(token, "dayNumber") && is(token.next, "number") && !token.aside);
+  const days = tokensWith(sentences, "dayNumber").filter(
+    (token) => (token.opensLine || !token.previous) && is(token.next, "number") && !token.aside,
+  );
   if (days.length < 3 || days[0].next.tags.number > 1) return null;
   const first = days.at(-1);
   const { high, last } = amountAt(first.next);

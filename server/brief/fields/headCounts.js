@@ -126,7 +126,7 @@ function countAt(first) {
   // "39 seats sold" and "so 23 beds" count people, and "a coach with 45 seats" does not.
   const standsIn =
     is(last.next, "berth") &&
-    (is(first.previous, "thatIs", "total") || is(last.next.next, "sold", "ofUs"));
+    (is(first.previous, "thatIs", "total", "sold", "ofUs") || is(last.next.next, "sold", "ofUs"));
   if (standsIn && high > 7)
     return { first, last: last.next, size: high, kind: "people", isTotal: true };
   if (isThing || is(first.previous, "age", "dayNumber", "option", "roomWord")) return null;
@@ -148,7 +148,8 @@ function countAt(first) {
     !isDate && (sumsUp || label || is(trailer, "ofUs", "total") || isTotalled(first));
   count.travels = is(trailer, "ofUs");
   count.isTotal = sumsUp;
-  const ownsLabel = kindOf(label) && label === first.previous && is(noun?.next, "number");
+  const ownsLabel =
+    kindOf(label) && label === first.previous && !first.previous.glued && is(noun?.next, "number");
   if (ownsLabel) return sized({ ...count, first: label, last, announced }, label);
   if (kindOf(noun)) return sized({ ...count, announced }, noun);
   if (announced) {

@@ -1,5 +1,15 @@
 // Adds head counts up into parties: "18 adults, 7 children and their teacher" is one party of 26.
-import { after, anyIs, before, between, clauseAfter, holds, is, until } from "../text/nearby.js";
+import {
+  after,
+  anyIs,
+  before,
+  between,
+  clauseAfter,
+  firstBut,
+  holds,
+  is,
+  until,
+} from "../text/nearby.js";
 import { findHeadCounts } from "./headCounts.js";
 
 const MOST_COUNTS = 400;
@@ -87,7 +97,7 @@ function namedBefore({ first }) {
     const subject = until(earlier, "comma", "pause");
     return anyIs(subject, "number") ? 0 : anyIs(subject, "and") ? 2 : 1;
   }
-  if (!is(earlier[0], "plus", "and", "with")) return 0;
+  if (!is(firstBut(earlier, "our"), "plus", "and", "with")) return 0;
   const isLink = (token) => is(token, "plus", "and", "with", "comma", "dayWord", "our", "spouse");
   const stop = earlier.findIndex((token) => !isLink(token) && !isOnePerson(token));
   const list = stop < 0 ? earlier : earlier.slice(0, stop);
@@ -107,7 +117,11 @@ function namedAfter({ last, size }) {
     if (bringsOne && index < 7 && !anyIs(lead, "maybe")) return heads + size;
     const isListed =
       is(link, "plus", "alsoComing") ||
-      (is(link, "and") && !is(token.next, "linkVerb", "present", "verb", "apostrophe", "unknown"));
+      (is(link, "and", "comma") &&
+        !(is(token, "self") && is(token.next, "clock", "not", "add")) &&
+        (is(link, "and") || is(token.next, "and")) &&
+        (is(token.next, "of") ||
+          !is(token.next, "linkVerb", "present", "verb", "apostrophe", "unknown")));
     const counts =
       isListed &&
       (isOnePerson(token) || is(token, "spouse")) &&
@@ -154,7 +168,13 @@ function toParty({ counts, inBreakdown }) {
 
 /** Guides, drivers and coaches are ours to hire, unless they are listed among the travellers. */
 function isHired(count, previous) {
-  const isListed = previous && previous.kind !== "people" && between(previous.last, count.first, 1);
+  const isListed =
+    previous &&
+    (previous.kind !== "people" ||
+      (is(count.first, "number") &&
+        !is(count.noun, "vehicle") &&
+        !is(count.first.previous, "with", "comma"))) &&
+    between(previous.last, count.first, 1);
   return is(count.noun, "hired") && !isListed && !anyIs(before(count.first, 2), "plus");
 }
 

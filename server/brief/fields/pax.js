@@ -3,6 +3,7 @@ import {
   after,
   anyIs,
   before,
+  between,
   clauseBefore,
   holds,
   is,
@@ -24,7 +25,7 @@ const isWholeBody = (party, parties) =>
   );
 
 function couldBeGroup({ strength, size, first, kind }, isReply) {
-  if (strength > 1 && kind !== "unsure") return !is(first, "one");
+  if (strength > 1 && kind !== "unsure") return !is(first, "one") || size > 5;
   const isAnswer = first.sentence.tokens.length < 5 && size > 9;
   const restated = isReply && (isAnswer || anyIs(clauseBefore(first, 6), "correction", "change"));
   return size > 5 && (strength > 0 || restated || first.corrects);
@@ -82,6 +83,9 @@ function castsDoubt(party, main, known) {
   if (change || holds(first.sentence, "including", "included", "maybe")) return false;
   if (!main) return size > known.value * 0.6 && size < known.value * 1.6 && size !== known.value;
   if (main.isFinal || main.first.corrects || size === main.size) return false;
+  const followsMain =
+    kind === "bare" && is(first.previous, "and", "plus") && between(main.last, first, 2);
+  if (followsMain && is(first.next, "unknown")) return true;
   const isUncounted =
     COMPANIONS.includes(kind) &&
     !is(first, "one") &&

@@ -125,7 +125,8 @@ function judgePlaces(sentence) {
         (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
       const aside =
         isOffice || holds(token.clause, "smallTalk") || (token.aside && token.aside !== "formerly");
-      const dropsOld = token.aside === "formerly" && holds(sentence, "contrast", "correction");
+      const dropsOld =
+        token.aside === "formerly" && holds(sentence, "contrast", "correction", "side");
       const status =
         refused || dropsOld ? "refused" : aside || isIncidental(token) ? "incidental" : "wanted";
       const isDayTrip = [...clauseBefore(token, 4), ...clauseAfter(token, 2)].some(

@@ -113,7 +113,9 @@ function spanOfDays(days, length, known) {
   const follows = (day) =>
     !opening || (day.start > opening.start && isTourLength(opening.start, day.start));
   const inSameBreath = ({ first }) =>
-    !length && first.sentence === opening?.first.sentence && !holds(first.sentence, "or");
+    length?.sentence !== first.sentence &&
+    first.sentence === opening?.first.sentence &&
+    !holds(first.sentence, "or");
   const anchors =
     length?.endsOnDate && !opening ? [...byRole.plain, ...byRole.event].slice(0, 1) : [];
   const sure = [...anchors, ...byRole.goHome, ...byRole.depart, ...byRole.listed].filter(follows);
@@ -133,7 +135,7 @@ function spanOfDays(days, length, known) {
   const isInternal =
     opening &&
     closing &&
-    closing.role !== "goHome" &&
+    closing.role === "depart" &&
     length?.nights > daysApart(opening.start, closing.start) + 1;
   const isUnrelated =
     length &&

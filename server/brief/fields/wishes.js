@@ -110,12 +110,10 @@ function staysOf({ durations, tiers }, { hotelTier, places, totalNights }) {
     ...places.wanted
       .filter(({ isDayTrip }) => isDayTrip)
       .map(({ name }) => ({ place: name, nights: 0 })),
-    ...durations
-      .filter(isOwnStay)
-      .map(({ place, nights, inDays, count }) => ({
-        place: place.tags.place,
-        nights: inDays && count > 1 ? count : nights,
-      })),
+    ...durations.filter(isOwnStay).map(({ place, nights, inDays, count }) => ({
+      place: place.tags.place,
+      nights: inDays && count > 1 ? count : nights,
+    })),
     ...tiers
       .filter(({ place, tier }) => place && tier !== hotelTier)
       .map(({ place, tier }) => ({ place, hotelTier: tier })),

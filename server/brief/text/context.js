@@ -32,7 +32,7 @@ function markAside(cue, reason) {
     }
   }
   const opensSentence = before(cue, 3).length < 3;
-  const runsOn = opensSentence || holds(cue.clause, ...FACTS);
+  const runsOn = (opensSentence && reason !== "formerly") || holds(cue.clause, ...FACTS);
   const inBrackets = is(
     before(cue).find((token) => is(token, "open", "close")),
     "open",
@@ -56,7 +56,11 @@ function markAside(cue, reason) {
 function markSentence(sentence, thisYear) {
   const { previous, tokens } = sentence;
   // "Wait, no." corrects with the sentence that follows it.
-  let corrects = holds(previous, "correction") && !holds(previous, ...FACTS);
+  const goesOn =
+    previous?.tokens.at(-1).corrects &&
+    previous.paragraph === sentence.paragraph &&
+    (is(tokens[0], "and", "add") || tokens.length < 6);
+  let corrects = Boolean(goesOn) || (holds(previous, "correction") && !holds(previous, ...FACTS));
   for (const token of tokensWith(sentence, "year", "pastTense", "didAlready", ...ASIDES)) {
     const reason = token.aside ? null : asideOf(token, thisYear);
     if (reason) markAside(token, reason);

@@ -53,7 +53,7 @@ function buildLexicon(language, spelling) {
   for (const [other, vocabulary] of Object.entries(LANGUAGES)) {
     if (other === language) continue;
     entriesOf(vocabulary, other === "en" ? [...BORROWED, ...BORROWED_FROM_ENGLISH] : BORROWED)
-      .filter(({ phrase }) => phrase.length > 4 || other === "en")
+      .filter(({ phrase, tag }) => phrase.length > (tag === "month" ? 3 : 4) || other === "en")
       .forEach((entry) => add(entry, true));
   }
   return { root, stems, correctable, spelling, words: new Map() };

@@ -12,7 +12,7 @@ const FIGURES = [
 const PLAIN_WORD = [["word", /[a-zA-Z]+(?![a-zA-Z\u00aa-\u1fff])/y]];
 const OTHERS = [
   ["word", /[\p{L}\p{M}]+/uy],
-  ["mark", /->|=>|\.{4,}|_{3,}|-{3,}|\n|[^\s\ufe0f\u20e3]/uy],
+  ["mark", /->|=>|(?<=\d)\.{3}(?=\d)|\.{4,}|_{3,}|-{3,}|\n|[^\s\ufe0f\u20e3]/uy],
 ];
 const WORDS = [...PLAIN_WORD, ...OTHERS];
 const SAME_MARK = new Map(
@@ -21,7 +21,7 @@ const SAME_MARK = new Map(
 
 function plainMark(raw) {
   // A form may lead from a label to its value with a row of dots.
-  if (raw.length > 2) return raw[0] === "-" ? "-" : ":";
+  if (raw.length > 2) return raw[0] === "-" || raw === "..." ? "-" : ":";
   return SAME_MARK.get(raw) ?? raw;
 }
 

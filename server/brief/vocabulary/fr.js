@@ -2,7 +2,8 @@ import { counting } from "./counting.js";
 
 export default {
   marker: `le, les, des, du, au, et, pour, nous, une, est, avec, vous, dans, sur, bonjour, merci,
-    personnes, étoiles, nuits, jours, devis, groupe, pas, notre, sont, ils, de, qui, baie, finalement`,
+    personnes, étoiles, nuits, jours, devis, groupe, pas, notre, sont, ils, de, qui, baie,
+    finalement, tu, ça, peux, slt, je, ce, cette, votre, nos`,
 
   // The frame of an email
   mailHeader: "de, à, pour, envoyé, envoyé le, objet, sujet, expéditeur, destinataire",

@@ -31,8 +31,8 @@ export default {
   member: `người lớn, nl, nhân viên, nv, học sinh, hs, sinh viên, cán bộ, cbnv, nhân sự, đại lý,
     khách hàng, phụ huynh, hội viên, cựu chiến binh, nam, nữ, bác, cụ, người thân, người nhà, bạn`,
   child: "trẻ em, trẻ, te, em bé, bé, cháu, trẻ nhỏ",
-  leader:
-    "trưởng đoàn, hdv, hướng dẫn viên, giáo viên, gv, thầy cô, lãnh đạo, tài xế, điều hành, sếp",
+  leader: `trưởng đoàn, hdv, hướng dẫn viên, giáo viên, gv, thầy cô, lãnh đạo, tài xế, điều hành,
+    sếp, giảng viên, bác sĩ, y tá, phóng viên`,
   hired: "tài xế",
   couple: "cặp, cặp đôi, cặp vợ chồng",
   room: counting(1, "phòng đơn; phòng đôi, phòng twin, phòng double; phòng ba, phòng triple"),

@@ -56,9 +56,9 @@ test("a prefilled request is sent with its notes' wishes, and only then are aler
   await tapOn("Submit request");
   await waitFor(() => expect(askAlertPermission).toHaveBeenCalledTimes(1));
   const [{ id }] = (await partner.get("/rfqs")).items;
-  expect(await partner.get(`/rfqs/${id}`)).toMatchObject({
-    ...brief,
-    title: "Again",
-    wishes: { events: [{ kind: "gala" }] },
+  const expected = { ...brief, title: "Again", wishes: { events: [{ kind: "gala" }] } };
+  // The pipeline reads the notes a moment after the request is stored.
+  await waitFor(async () => expect(await partner.get(`/rfqs/${id}`)).toMatchObject(expected), {
+    timeout: 20_000,
   });
 });
