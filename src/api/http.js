@@ -35,14 +35,24 @@ http.interceptors.request.use((config) => {
   return config;
 });
 
+/** A late answer to an earlier session must not reach the next user's cache, or end their session. */
+function dropIfOutlived({ headers: { Authorization: sentAs } }) {
+  if (sentAs && sentAs !== `Bearer ${currentToken()}`) throw new axios.CanceledError();
+}
+
+export const wasDropped = axios.isCancel;
+
 http.interceptors.response.use(
-  (response) => response.data,
+  (response) => {
+    dropIfOutlived(response.config);
+    return response.data;
+  },
   async (failure) => {
     if (!axios.isAxiosError(failure) || axios.isCancel(failure)) throw failure;
+    dropIfOutlived(failure.config);
     const error = toApiError(failure);
-    // A late refusal of an earlier session must not end this one.
-    const isThisSession = failure.config.headers.Authorization === `Bearer ${currentToken()}`;
-    if (error.status === 401 && isThisSession) await endSession({ forced: true });
+    if (error.status === 401 && failure.config.headers.Authorization)
+      await endSession({ forced: true });
     if (error.status === 0 || error.status > 501) probeServer();
     throw error;
   },

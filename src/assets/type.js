@@ -1,5 +1,8 @@
 export const fonts = { regular: "Roboto-Regular", medium: "Roboto-Medium", bold: "Roboto-Bold" };
 
+/** iOS offers more than three times the size, at which a title bar and a footer fill the screen. */
+export const MAX_TEXT_SCALE = 2;
+
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 const type = {

@@ -1,11 +1,16 @@
 import { StyleSheet, TextInput } from "react-native";
 import colors from "@assets/colors";
 import { TOUCH_SIZE } from "@assets/metrics";
-import type from "@assets/type";
+import type, { MAX_TEXT_SCALE } from "@assets/type";
 
 /** A text input in the app's type, for a parent that draws the box and shows the focus. */
 const BareInput = ({ style, ...rest }) => (
-  <TextInput placeholderTextColor={colors.slate} style={[styles.input, style]} {...rest} />
+  <TextInput
+    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    placeholderTextColor={colors.slate}
+    style={[styles.input, style]}
+    {...rest}
+  />
 );
 
 export default BareInput;

@@ -7,7 +7,12 @@ import Tap from "./Tap";
 /** Looks like a field and opens a picker. */
 const OpenerField = ({ label, hint, error, text, placeholder, icon, style, ...rest }) => (
   <FieldShell label={label} hint={hint} error={error} style={style}>
-    <Tap label={`${label}: ${text || placeholder}`} style={fieldBox({ error })} {...rest}>
+    <Tap
+      label={`${label}: ${text || placeholder}`}
+      accessibilityHint={error || hint || undefined}
+      style={fieldBox({ error })}
+      {...rest}
+    >
       <AppText variant="input" tone={text ? "ink" : "slate"} style={styles.text}>
         {text || placeholder}
       </AppText>

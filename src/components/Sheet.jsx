@@ -1,4 +1,4 @@
-import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,9 +6,13 @@ import { useTranslation } from "react-i18next";
 import X from "lucide-react-native/icons/x";
 import colors from "@assets/colors";
 import { column, GUTTER, radii } from "@assets/metrics";
+import useFocusInView from "@hooks/useFocusInView";
 import AppText from "./AppText";
 import RoundButton from "./RoundButton";
 import ToastHost from "./ToastHost";
+
+// `onModalHide` comes while iOS is still presenting the sheet, when it would refuse the next one.
+const HIDDEN_EVENT = Platform.OS === "ios" ? "onDismiss" : "onModalHide";
 
 /**
  * A bottom sheet whose content scrolls between `pinned` and `footer`. iOS presents one modal at a
@@ -17,6 +21,7 @@ import ToastHost from "./ToastHost";
 const Sheet = ({ visible, title, onClose, onHidden, pinned, footer, tall, gap = 14, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const focusInView = useFocusInView();
 
   return (
     <Modal
@@ -24,7 +29,8 @@ const Sheet = ({ visible, title, onClose, onHidden, pinned, footer, tall, gap = 
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={Keyboard.dismiss}
+      {...{ [HIDDEN_EVENT]: onHidden }}
       backdropOpacity={0.5}
       animationInTiming={220}
       animationOutTiming={180}
@@ -36,6 +42,8 @@ const Sheet = ({ visible, title, onClose, onHidden, pinned, footer, tall, gap = 
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.lift, { marginTop: insets.top + 32 }]}
       >
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
@@ -49,6 +57,7 @@ const Sheet = ({ visible, title, onClose, onHidden, pinned, footer, tall, gap = 
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.block, { gap }]}
+            {...focusInView}
           >
             {children}
           </ScrollView>

@@ -45,6 +45,7 @@ const TextField = ({
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint || undefined}
           value={value ?? ""}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}

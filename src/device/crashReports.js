@@ -3,7 +3,10 @@ const ENGINE_ERRORS = [TypeError, ReferenceError, RangeError];
 
 let record = null;
 
-/** Also installs Crashlytics' handler for uncaught errors. */
+/**
+ * Also installs Crashlytics' handler for uncaught errors. Call it while the entry file loads: later,
+ * Metro treats a `require` that throws as fatal, even inside `try`.
+ */
 export function startCrashReports() {
   try {
     const { getCrashlytics, recordError } = require("@react-native-firebase/crashlytics");

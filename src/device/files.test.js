@@ -112,15 +112,25 @@ test("a PDF is A4 and is shared under its own name, each time", async () => {
 describe("picking a file", () => {
   const chosen = { uri: "content://7", name: "pax list.csv", type: "text/csv", size: 4 };
 
-  test("gives a form part, and a way to delete the copy", async () => {
+  function pickList() {
     const localUri = "file:///caches/my%20copy/pax-list.csv";
     files.set("/caches/my copy/pax-list.csv", "Name").set("/caches/other", "kept");
     pick.mockResolvedValueOnce([chosen]);
     keepLocalCopy.mockResolvedValueOnce([{ status: "success", localUri }]);
+    return pickFile("table");
+  }
 
-    const picked = await pickFile("table");
-    expect(picked.part).toEqual({ uri: localUri, name: "pax list.csv", type: "text/csv" });
+  test("gives a form part, and a way to delete the copy", async () => {
+    const picked = await pickList();
+    expect(picked.part).toMatchObject({ name: "pax-list.csv", type: "text/csv" });
+    expect(contentAt(picked.part.uri)).toBe("Name");
     await picked.discard();
+    expect([...files.values()]).toEqual(["kept"]);
+  });
+
+  test("leaves no copy behind after sign-out", async () => {
+    await pickList();
+    await wipeSavedFiles();
     expect([...files.values()]).toEqual(["kept"]);
   });
 

@@ -5,6 +5,8 @@ import { fileUrl, safeFileName } from "./fileNames";
 // Android's share sheet can serve only the cache folder.
 export const OUTBOX = `${CachesDirectoryPath}/outbox`;
 
+export const INBOX = `${CachesDirectoryPath}/inbox`;
+
 /** The library's `unlink` rejects a path that is not there. */
 export async function removePath(path) {
   if (await exists(path)) await unlink(path);

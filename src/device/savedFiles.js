@@ -10,7 +10,7 @@ import {
 import { errorCodes, viewDocument } from "@react-native-documents/viewer";
 import { checkDownload, signedRequest } from "./downloads";
 import { fileUrl, safeFileName } from "./fileNames";
-import { OUTBOX, removePath, shareThroughOutbox } from "./folders";
+import { INBOX, OUTBOX, removePath, shareThroughOutbox } from "./folders";
 
 const SAVED = `${DocumentDirectoryPath}/saved`;
 
@@ -58,5 +58,5 @@ export const shareTextFile = ({ name, mimeType, text }) =>
   shareThroughOutbox({ name, mimeType }, (path) => writeFile(path, text, "utf8"));
 
 export async function wipeSavedFiles() {
-  await Promise.all([SAVED, OUTBOX].map(removePath));
+  await Promise.all([SAVED, INBOX, OUTBOX].map(removePath));
 }

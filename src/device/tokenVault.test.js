@@ -1,3 +1,4 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { setItem } from "react-native-sensitive-info";
 
 jest.mock("react-native-sensitive-info", () => {
@@ -16,5 +17,11 @@ test("the token is kept without a biometric prompt until it is cleared", async (
   expect(setItem.mock.lastCall[2].accessControl).toBe("none");
   expect(await readToken()).toBe("secret");
   await clearToken();
+  expect(await readToken()).toBeNull();
+});
+
+test("a token that outlived the app's deletion signs nobody in", async () => {
+  await saveToken("secret");
+  await createAsyncStorage("installation").clear();
   expect(await readToken()).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { useMutation } from "@tanstack/react-query";
+import { wasDropped } from "@api/http";
 import { refreshRoots } from "@api/queryCache";
 import KEYS from "@api/queryKeys";
 import { announce, announceFailure } from "@utils/announce";
@@ -39,9 +40,9 @@ export default function useAction(send, { refresh = [], done, onSuccess } = {}) 
   const run = (input, after = {}) => {
     if (running.current) return;
     running.current = true;
-    mutation
-      .mutateAsync(input)
-      .then(after.onSuccess, (error) => after.onError?.(error) === true || announceFailure(error));
+    mutation.mutateAsync(input).then(after.onSuccess, (error) => {
+      if (!wasDropped(error) && after.onError?.(error) !== true) announceFailure(error);
+    });
   };
 
   return { run, busy: mutation.isPending, error: mutation.error, input: mutation.variables };

@@ -25,3 +25,18 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(60),
   };
 });
+
+// The preset's Modal never reports its dismissal, which iOS does a moment after it is hidden.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { default: PresetModal } = jest.requireActual("@react-native/jest-preset/jest/mocks/Modal");
+  class Modal extends PresetModal {
+    componentDidUpdate(before) {
+      if (!before.visible || this.props.visible) return;
+      setTimeout(() => {
+        this.isDismissed = true;
+        this.props.onDismiss?.();
+      });
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

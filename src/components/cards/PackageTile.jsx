@@ -30,7 +30,7 @@ const PackageTile = ({ item, onPress }) => {
           </AppText>
         </View>
       </View>
-      <PackageCover item={item} style={[styles.cover, { height: fit(120) }]}>
+      <PackageCover item={item} style={[styles.cover, { minHeight: fit(120) }]}>
         <View style={styles.tag}>
           <AppText variant="tagBold">{`${length} · ${stars}`}</AppText>
         </View>
