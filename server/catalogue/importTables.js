@@ -2,7 +2,8 @@
 import { CATALOGUE_TABLES, TABLE_NAMES } from "../../core/schemas/catalogueTables.js";
 import { foldText } from "../../core/text.js";
 import { invalid, tooLarge } from "../platform/errors.js";
-import { findTable, readSheets } from "../platform/tableFiles/index.js";
+import { offloaded } from "../platform/offload.js";
+import { findTable, isSmallFile, readSheets } from "../platform/tableFiles/index.js";
 import { MAX_TABLE_ROWS } from "./store.js";
 
 const OTHER_TITLES = {
@@ -79,3 +80,7 @@ export async function readImportTables({ name, bytes }, chosen) {
   found.sort((a, b) => TABLE_NAMES.indexOf(a.table) - TABLE_NAMES.indexOf(b.table));
   return { found, ignoredSheets };
 }
+
+export const readUploadedTables = offloaded(import.meta.url, readImportTables, ({ bytes }) =>
+  isSmallFile(bytes),
+);

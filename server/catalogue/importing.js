@@ -4,7 +4,7 @@ import { CATALOGUE_TABLES } from "../../core/schemas/catalogueTables.js";
 import { conflict, invalid } from "../platform/errors.js";
 import { toCell } from "./cells.js";
 import { describeError, planImport } from "./importPlan.js";
-import { readImportTables } from "./importTables.js";
+import { readUploadedTables } from "./importTables.js";
 import { changeCatalogue, readSnapshot } from "./store.js";
 
 const MOST_LISTED = 100;
@@ -54,13 +54,13 @@ function review(snapshot, { found, ignoredSheets }, { mode, dateOrder }) {
 }
 
 export async function previewImport(ctx, file, options) {
-  const tables = await readImportTables(file, options.table);
+  const tables = await readUploadedTables(ctx, file, options.table);
   return review(await readSnapshot(ctx), tables, options).report;
 }
 
 /** Saves every change or none. With a preview's `revision`, only what that preview showed. */
 export async function commitImport(ctx, file, options) {
-  const tables = await readImportTables(file, options.table);
+  const tables = await readUploadedTables(ctx, file, options.table);
   let outcome;
   await changeCatalogue(ctx, (snapshot) => {
     outcome = review(snapshot, tables, options);

@@ -2,7 +2,16 @@ import { formatDay } from "../../core/days.js";
 import { getToday } from "../accounts/operator.js";
 import { readBrief } from "../brief/index.js";
 import { loadCatalogue } from "../catalogue/index.js";
+import { offloaded } from "../platform/offload.js";
 import { fillBlanks, isBlank } from "./modelFill.js";
+
+const LONG_EMAIL_CHARS = 6000;
+
+const readEmail = offloaded(
+  new URL("../brief/index.js", import.meta.url).href,
+  readBrief,
+  ({ text }) => text.length < LONG_EMAIL_CHARS,
+);
 
 /** Worded for the client, since the agent copies them into a reply. */
 const QUESTIONS = {
@@ -25,7 +34,7 @@ function suggestTitle({ destinations, startDate, wishes }) {
 export async function extractRequest(ctx, text) {
   const [today, { places }] = await Promise.all([getToday(ctx), loadCatalogue(ctx)]);
   const source = { text, today, places };
-  const brief = await fillBlanks(ctx, readBrief(source), source);
+  const brief = await fillBlanks(ctx, await readEmail(ctx, source), source);
   const questions = Object.entries(QUESTIONS)
     .filter(([field]) => isBlank(brief[field]))
     .map(([field, question]) => ({ field, text: question }));

@@ -1,10 +1,9 @@
 import { getToday } from "../../accounts/operator.js";
 import { conflict, invalidField } from "../../platform/errors.js";
-import { readSheets } from "../../platform/tableFiles/index.js";
 import { transact } from "../../platform/transact.js";
 import { announceChange, logAction } from "../changes.js";
 import { findBookingRow } from "../records.js";
-import { readManifest } from "./reading/index.js";
+import { readUploadedManifest } from "./reading/file.js";
 import { askAbout } from "./reading/questions.js";
 import { matchRepeats } from "./repeats.js";
 import {
@@ -25,7 +24,7 @@ const NEEDED = [
 async function readFile(ctx, { bytes, dateOrder, roomType, nationality }) {
   const fillers = { roomType, nationality: nationality && requireCountry(nationality) };
   const today = await getToday(ctx);
-  return { ...readManifest(await readSheets(bytes), { today, dateOrder }), fillers };
+  return { ...(await readUploadedManifest(ctx, bytes, { today, dateOrder })), fillers };
 }
 
 /** What importing would do to this manifest, and the questions that hold it back. */

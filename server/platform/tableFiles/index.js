@@ -3,5 +3,5 @@ export { TABLE_FORMATS } from "../../../core/tableFormats.js";
 export { readDayColumn } from "./dayColumn.js";
 export { findTable, readTable } from "./headers.js";
 export { namesOtherCurrency, readNumberColumn } from "./numberColumn.js";
-export { readSheets } from "./sheets.js";
+export { isSmallFile, readSheets } from "./sheets.js";
 export { writeTableFile } from "./writing.js";

@@ -2,7 +2,7 @@
 import { text as readAll } from "node:stream/consumers";
 import { MAX_UPLOAD_BYTES } from "../../../core/limits.js";
 import { invalid, tooLarge } from "../errors.js";
-import { MB, readWorkbook, SAVE_AGAIN } from "./workbook.js";
+import { checkWorkbookSize, MB, readWorkbook, SAVE_AGAIN, SMALL } from "./workbook.js";
 
 const MAX_LINES = 100_000;
 const MAX_COLUMNS = 200;
@@ -91,4 +91,14 @@ export async function readSheets(bytes) {
     throw invalid(`A .${ext} file cannot be read as a table. ${SAVE_AGAIN}`);
   }
   return readDelimited(bytes);
+}
+
+/** A workbook is a zip file, so its own size says little. */
+export async function isSmallFile(bytes) {
+  if (bytes.length > SMALL.bytes) return false;
+  if (bytes.toString("latin1", 0, 2) !== "PK") return true;
+  return checkWorkbookSize(bytes, SMALL).then(
+    () => true,
+    () => false,
+  );
 }

@@ -3,25 +3,27 @@ import { invalid, Refusal, tooLarge } from "../errors.js";
 export const MB = 1024 * 1024;
 export const SAVE_AGAIN = "Save it as .xlsx or CSV and try again.";
 
-const MAX_UNZIPPED_BYTES = 40 * MB;
-const MAX_CELLS = 2_000_000;
+/** What is read in a few tens of milliseconds. */
+export const SMALL = { bytes: 200 * 1024, cells: 20_000 };
+
+const LARGEST = { bytes: 40 * MB, cells: 2_000_000 };
 const CELL_ADDRESS = /\sr\s{0,9}=\s{0,9}["']([A-Z]{0,9})(\d+)/g;
 
 const columnNumber = (letters) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
-function unzipParts(bytes, unzipSync) {
+function unzipParts(bytes, unzipSync, most) {
   let unzippedBytes = 0;
   const filter = ({ name, originalSize }) => {
     unzippedBytes += originalSize;
-    if (unzippedBytes <= MAX_UNZIPPED_BYTES) return name.endsWith(".xml");
-    throw tooLarge(`This workbook holds more than ${MAX_UNZIPPED_BYTES / MB} MB once unpacked.`);
+    if (unzippedBytes <= most.bytes) return name.endsWith(".xml");
+    throw tooLarge(`This workbook holds more than ${most.bytes / MB} MB once unpacked.`);
   };
   return Object.values(unzipSync(bytes, { filter }));
 }
 
 /** The parser fills in a whole rectangle, so one stray cell far away could use all the memory. */
-function checkExtent(parts) {
+function checkExtent(parts, most) {
   let cells = 0;
   for (const part of parts) {
     let [rows, columns] = [0, 1];
@@ -30,7 +32,7 @@ function checkExtent(parts) {
       columns = Math.max(columns, columnNumber(letters));
     }
     cells += rows * columns;
-    if (cells > MAX_CELLS) {
+    if (cells > most.cells) {
       throw tooLarge(
         `A sheet reaches row ${rows} and column ${columns}. Copy the table alone into a new workbook.`,
       );
@@ -38,14 +40,16 @@ function checkExtent(parts) {
   }
 }
 
+export async function checkWorkbookSize(bytes, most) {
+  const { unzipSync } = await import("fflate");
+  checkExtent(unzipParts(bytes, unzipSync, most), most);
+}
+
 /** `[{ sheet, data }]`, where `data` is the sheet's rows of cells. */
 export async function readWorkbook(bytes) {
-  const [{ unzipSync }, { default: readExcelFile }] = await Promise.all([
-    import("fflate"),
-    import("read-excel-file/universal"),
-  ]);
+  const { default: readExcelFile } = await import("read-excel-file/universal");
   try {
-    checkExtent(unzipParts(bytes, unzipSync));
+    await checkWorkbookSize(bytes, LARGEST);
     return await readExcelFile(new Uint8Array(bytes).buffer);
   } catch (error) {
     throw error instanceof Refusal ? error : invalid(`This workbook is damaged. ${SAVE_AGAIN}`);
