@@ -15,55 +15,12 @@ import { amountAt, SPANS } from "../text/numbers.js";
 
 const KINDS = ["couple", "leader", "child", "people", "member", "room"];
 const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
-const PADDING = [
-  "slash",
-  "about",
-  "linkVerb",
-  "colon",
-  "open",
-  "change",
-  "correction",
-  "total",
-  "between",
-];
+const PADDING = `slash about linkVerb colon open change correction total between`.split(/\s+/);
 
-const ENDS_NOUN = [
-  "deadline",
-  "coming",
-  "verb",
-  "number",
-  "place",
-  "and",
-  "or",
-  "to",
-  "with",
-  "at",
-  "from",
-  "filler",
-  "linkVerb",
-  "contrast",
-  "because",
-  "plus",
-  "times",
-  "ofUs",
-  "total",
-  "dayWord",
-  "not",
-  "maybe",
-  "present",
-  "including",
-  "insteadOf",
-  "arrive",
-  "depart",
-  "dropOut",
-  "joined",
-  "per",
-  "each",
-  "hotel",
-  "weekday",
-  "correction",
-  "alsoComing",
-];
+const ENDS_NOUN = `deadline coming verb number place and or to with at from filler linkVerb
+  contrast because plus times ofUs total dayWord not maybe present including
+  insteadOf arrive depart dropOut joined per each hotel weekday correction
+  alsoComing`.split(/\s+/);
 
 const kindOf = (token) => KINDS.find((kind) => is(token, kind));
 
@@ -119,64 +76,60 @@ function labelBefore(first) {
   return above.tokens.find((token) => is(token, "countLabel", "people"));
 }
 
+/** "39 seats sold" and "so 23 beds" count people, and "a coach with 45 seats" does not. */
+const standsForPeople = (first, last) =>
+  is(last.next, "berth") &&
+  (is(first.previous, "thatIs", "total", "sold", "ofUs") || is(last.next.next, "sold", "ofUs"));
+
+/** "24 quilters, so 25 with me". */
+const sumsUp = (first) =>
+  is(first.previous, "thatIs") &&
+  anyIs(before(first, 12), "number") &&
+  !holds(first.clause, "money");
+
+/** "An offsite for 36, …" has no noun, and little else that it could be counting. */
+function mayBeGroup(first, last) {
+  const { sentence, clause } = first;
+  const lead = firstBut(before(first, 3), "about");
+  if (holds(clause, "countLabel")) return true;
+  if (is(lead, "forWhom", "possesses") && !is(lead, "of") && !is(last.next, "unknown", "to"))
+    return true;
+  if (!holds(sentence, "place")) return false;
+  const endsClause =
+    clauseAfter(last, 3).length < 2 && !is(first.previous, "unknown", "to", "dayWord");
+  return (
+    (!lead && is(last.next, "forWhom", "to", "comma", "at")) ||
+    (endsClause && holds(sentence, "month", "pair", "numericDate"))
+  );
+}
+
 function countAt(first) {
   const isArticle = !is(first, "number");
   const { low, high, last } = isArticle ? { low: 1, high: 1, last: first } : amountAt(first);
-  const { noun, isThing } = nounAfter(last);
-  // "39 seats sold" and "so 23 beds" count people, and "a coach with 45 seats" does not.
-  const standsIn =
-    is(last.next, "berth") &&
-    (is(first.previous, "thatIs", "total", "sold", "ofUs") || is(last.next.next, "sold", "ofUs"));
-  if (standsIn && high > 7)
+  if (high > 7 && standsForPeople(first, last)) {
     return { first, last: last.next, size: high, kind: "people", isTotal: true };
+  }
+  const { noun, isThing } = nounAfter(last);
   if (isThing || is(first.previous, "age", "dayNumber", "option", "roomWord")) return null;
-  const count = { first, last: noun ?? last, size: high, low, isRange: low !== high };
-  if (isArticle) return is(noun, "leader", "couple", "child") ? sized(count, noun) : null;
+  const figure = { first, last: noun ?? last, size: high, isRange: low !== high };
+  if (isArticle) return is(noun, "leader", "couple", "child") ? sized(figure, noun) : null;
+
   const label = labelBefore(first);
-  const trailer = firstBut(after(noun ?? last, 2), "comma", "linkVerb");
-  const isDate =
-    is(last.next, "to", "and") &&
-    is(last.next.next, "number", "ordinal") &&
-    is(last.next.next?.next, "month");
-  const sumsUp =
-    is(first.previous, "thatIs") &&
-    anyIs(before(first, 12), "number") &&
-    !noun &&
-    high > 9 &&
-    !holds(first.clause, "money");
-  const announced =
-    !isDate && (sumsUp || label || is(trailer, "ofUs", "total") || isTotalled(first));
-  count.travels = is(trailer, "ofUs");
-  count.isTotal = sumsUp;
+  const trailer = firstBut(after(figure.last, 2), "comma", "linkVerb");
+  const isTotal = !noun && high > 9 && sumsUp(first);
+  const announced = isTotal || label || is(trailer, "ofUs", "total") || isTotalled(first);
+  const count = { ...figure, announced, isTotal, travels: is(trailer, "ofUs") };
+  // In "ADT 20 CHD 4" each noun comes before its figure.
   const ownsLabel =
-    kindOf(label) && label === first.previous && !first.previous.glued && is(noun?.next, "number");
-  if (ownsLabel) return sized({ ...count, first: label, last, announced }, label);
-  if (kindOf(noun)) return sized({ ...count, announced }, noun);
+    kindOf(label) && label === first.previous && !label.glued && is(noun?.next, "number");
+  if (ownsLabel) return sized({ ...count, first: label, last }, label);
+  if (kindOf(noun)) return sized(count, noun);
   if (announced) {
-    const whole = {
-      ...count,
-      announced,
-      first: label?.sentence === first.sentence ? label : first,
-    };
+    const whole = { ...count, first: label?.sentence === first.sentence ? label : first };
     return noun ? { ...whole, kind: "member" } : sized(whole, label);
   }
-  // "An offsite for 36, …" has no noun, and little else that it could be counting.
-  const lead = firstBut(before(first, 3), "about");
-  const isForPlace =
-    !lead && is(last.next, "forWhom", "to", "comma", "at") && holds(first.sentence, "place");
-  const endsClause =
-    clauseAfter(last, 3).length < 2 && !is(first.previous, "unknown", "to", "dayWord");
-  const besideTrip =
-    endsClause &&
-    holds(first.sentence, "place") &&
-    holds(first.sentence, "month", "pair", "numericDate");
-  const isFor =
-    isForPlace ||
-    besideTrip ||
-    holds(first.clause, "countLabel") ||
-    (is(lead, "forWhom", "possesses") && !is(lead, "of") && !is(last.next, "unknown", "to"));
   if (is(noun, "likelyPeople")) return { ...count, kind: "member", isGuessed: true };
-  return isDate ? null : { ...count, kind: noun || (isFor && high > 9) ? "unsure" : "bare" };
+  return { ...count, kind: noun || (high > 9 && mayBeGroup(first, last)) ? "unsure" : "bare" };
 }
 
 const isTotalled = (first) =>

@@ -104,6 +104,16 @@ function namedBefore({ first }) {
   return headsIn(list.filter((token) => isOnePerson(token) || is(token, "spouse")));
 }
 
+/** In "30 guests and I am sure of it" the person begins a statement, and is not one more. */
+function isAddedBy(link, { next }) {
+  if (is(link, "plus", "alsoComing")) return true;
+  if (is(link, "comma")) return is(next, "and");
+  return (
+    is(link, "and") &&
+    (is(next, "of") || !is(next, "linkVerb", "present", "verb", "not", "apostrophe", "unknown"))
+  );
+}
+
 /** "30 students and their teacher", "20 staff with partners". */
 function namedAfter({ last, size }) {
   const tail = until(after(last, 14), "including", "number");
@@ -115,17 +125,8 @@ function namedAfter({ last, size }) {
     const brought = is(link, "plus", "and", "with", "alsoComing", "each");
     const bringsOne = is(token, "bringsOne") || (brought && is(token, "spouses"));
     if (bringsOne && index < 7 && !anyIs(lead, "maybe")) return heads + size;
-    const isListed =
-      is(link, "plus", "alsoComing") ||
-      (is(link, "and", "comma") &&
-        !(is(token, "self") && is(token.next, "clock", "not", "add")) &&
-        (is(link, "and") || is(token.next, "and")) &&
-        (is(token.next, "of") ||
-          !is(token.next, "linkVerb", "present", "verb", "apostrophe", "unknown")));
-    const counts =
-      isListed &&
-      (isOnePerson(token) || is(token, "spouse")) &&
-      !anyIs(after(token, 2), "included");
+    const isOne = isOnePerson(token) || is(token, "spouse");
+    const counts = isOne && isAddedBy(link, token) && !anyIs(after(token, 2), "included");
     return counts ? heads + headsIn([token]) : heads;
   }, 0);
 }
@@ -178,6 +179,15 @@ function isHired(count, previous) {
   return is(count.noun, "hired") && !isListed && !anyIs(before(count.first, 2), "plus");
 }
 
+/** No brief holds more, and a pasted table of figures should not cost more to read. */
+function firstCounts(sentences) {
+  const counts = [];
+  for (const sentence of sentences) {
+    if (counts.length < MOST_COUNTS) counts.push(...findHeadCounts(sentence));
+  }
+  return counts;
+}
+
 function place(count, previous, groups) {
   const group = groups.at(-1);
   const isRooming =
@@ -206,7 +216,7 @@ function place(count, previous, groups) {
 export function findParties(sentences) {
   const groups = [];
   let previous = null;
-  for (const found of sentences.flatMap(findHeadCounts).slice(0, MOST_COUNTS)) {
+  for (const found of firstCounts(sentences)) {
     if (found.givenUp || isHired(found, previous)) continue;
     const count = { ...found, change: changeOf(found) };
     place(count, previous, groups);

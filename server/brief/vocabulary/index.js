@@ -1,8 +1,8 @@
-// A vocabulary maps each tag to its phrases, separated by commas; docs/briefs.md explains the tags.
+// A vocabulary maps each tag to its phrases, separated by commas. The longest phrase wins.
 // A tag with values maps each value to its phrases. "stem*" and "*ending" match parts of words.
 import { foldText } from "../../../core/text.js";
 import de from "./de.js";
-import en from "./en.js";
+import en from "./en/index.js";
 import es from "./es.js";
 import fr from "./fr.js";
 import vi from "./vi.js";

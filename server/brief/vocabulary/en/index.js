@@ -1,0 +1,6 @@
+import context from "./context.js";
+import dates from "./dates.js";
+import people from "./people.js";
+import wishes from "./wishes.js";
+
+export default { ...people, ...dates, ...context, ...wishes };
