@@ -1,4 +1,5 @@
 import http from "../http";
+import keepingKey from "../keepingKey";
 import PATHS from "../paths";
 import upload from "../upload";
 
@@ -12,7 +13,9 @@ export const listPackageCities = () => http.get(at("cities"));
 
 export const getPackage = (id) => http.get(at(id));
 
-export const bookPackage = (order, once) => http.post(PATHS.bookings, order, once);
+export const bookPackage = keepingKey("booking", (order, once) =>
+  http.post(PATHS.bookings, order, once),
+);
 
 export const createPackage = (details, once) => http.post(PATHS.packages, details, once);
 

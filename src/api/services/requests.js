@@ -1,4 +1,5 @@
 import http from "../http";
+import keepingKey from "../keepingKey";
 import PATHS from "../paths";
 
 const pathOf = (rfqId, tail = "") => `${PATHS.requests}/${rfqId}${tail}`;
@@ -7,7 +8,9 @@ export const listRequests = (params) => http.get(PATHS.requests, { params });
 
 export const listQueue = (params) => http.get(PATHS.queue, { params });
 
-export const submitRequest = (fields, once) => http.post(PATHS.requests, fields, once);
+export const submitRequest = keepingKey("request", (fields, once) =>
+  http.post(PATHS.requests, fields, once),
+);
 
 export const readRequest = (rfqId) => http.get(pathOf(rfqId));
 
