@@ -6,7 +6,7 @@ import { notFound } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
 import { findInScope, isOps } from "../platform/scope.js";
 import { createOnce, transact } from "../platform/transact.js";
-import { clearUnread, findThread, MANAGER_READER } from "./threads.js";
+import { clearUnread, findThread } from "./threads.js";
 
 const presentMessage = (row, { partnerId, bookingId }) => ({
   ...row,
@@ -18,7 +18,7 @@ const presentMessage = (row, { partnerId, bookingId }) => ({
 
 // The assistant's chatter is news only to the user who asked, and to the manager on a hand-over.
 async function readersOf(ctx, message, replyTo) {
-  const manager = message.toManager ? [MANAGER_READER] : [];
+  const manager = message.toManager ? [message.partnerId] : [];
   if (message.senderType === "ai") return replyTo ? [replyTo, ...manager] : manager;
   if (message.senderType === "partner" && !message.toManager) return [];
   const colleagues = await ctx.db
@@ -78,7 +78,7 @@ export function postMessage(ctx, draft) {
     await insertRow(ctx, "messages", row);
 
     const message = presentMessage(row, thread);
-    if (sender) await clearUnread(ctx, sender, threadId);
+    if (sender) await clearUnread(ctx, sender, message);
     await countAsUnread(ctx, message, await readersOf(ctx, message, replyTo));
     ctx.announce(EVENTS.messageNew, message, { partnerId: thread.partnerId });
     return message;

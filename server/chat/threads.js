@@ -8,10 +8,11 @@ import { transact } from "../platform/transact.js";
 
 const PREVIEW_CHARS = 140;
 
-/** Stands for whoever manages the partner, so unread marks follow a reassignment. */
-export const MANAGER_READER = "manager";
-
-export const readerIdOf = (viewer) => (isOps(viewer) ? MANAGER_READER : viewer.id);
+// A manager's unread marks are kept under the partner's id, so they follow a reassignment.
+const readerIdsOf = (viewer) => (eb) =>
+  isOps(viewer)
+    ? eb.selectFrom("partners").select("partners.id").where(inScope(viewer, "partners.id"))
+    : eb.selectFrom("users").select("users.id").where("users.id", "=", viewer.id);
 
 /** Without `bookingId`, it is the partner's Ask AI thread. Returns the id. */
 export async function openThread(ctx, { partnerId, bookingId = null, title }) {
@@ -41,7 +42,9 @@ const visibleThreads = (ctx, viewer) =>
       join.onRef("messages.threadId", "=", "threads.id").onRef("seq", "=", "lastSeq"),
     )
     .leftJoin("unreads", (join) =>
-      join.onRef("unreads.threadId", "=", "threads.id").on("readerId", "=", readerIdOf(viewer)),
+      join
+        .onRef("unreads.threadId", "=", "threads.id")
+        .on((eb) => eb("readerId", "=", isOps(viewer) ? eb.ref("threads.partnerId") : viewer.id)),
     )
     .select(["threads.id", "partnerId", "bookingId", "title", "pinned", "lastMessageAt"])
     .select(["companyName as partnerName", "senderType", "senderName", "count as unread"])
@@ -58,7 +61,7 @@ const presentThread = ({ senderType, senderName, body, lastMessageAt, ...thread 
 export function listThreads(ctx, viewer, { unread, ...page }) {
   const threads = visibleThreads(ctx, viewer).$if(Boolean(unread), (all) =>
     all.where("threads.id", "in", (eb) =>
-      eb.selectFrom("unreads").select("threadId").where("readerId", "=", readerIdOf(viewer)),
+      eb.selectFrom("unreads").select("threadId").where("readerId", "in", readerIdsOf(viewer)),
     ),
   );
   const keys = [...(isOps(viewer) ? [] : ["pinned"]), "lastMessageAt", "threads.id"];
@@ -72,10 +75,10 @@ export async function getThread(ctx, viewer, id) {
 }
 
 /** Clears this reader's count, and stamps `readAt` on what the other side sent. */
-export async function clearUnread(ctx, viewer, threadId) {
+export async function clearUnread(ctx, viewer, { threadId, partnerId }) {
   const cleared = await ctx.db
     .deleteFrom("unreads")
-    .where("readerId", "=", readerIdOf(viewer))
+    .where("readerId", "=", isOps(viewer) ? partnerId : viewer.id)
     .where("threadId", "=", threadId)
     .returning("firstSeq")
     .executeTakeFirst();
@@ -93,7 +96,7 @@ export async function clearUnread(ctx, viewer, threadId) {
 
 export const markThreadRead = (ctx, viewer, id) =>
   transact(ctx, async (ctx) => {
-    await findThread(ctx, viewer, id);
-    await clearUnread(ctx, viewer, id);
+    const { partnerId } = await findThread(ctx, viewer, id);
+    await clearUnread(ctx, viewer, { threadId: id, partnerId });
     return getThread(ctx, viewer, id);
   });

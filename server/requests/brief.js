@@ -2,6 +2,9 @@
 import { foldText } from "../../core/text.js";
 import { getPartner } from "../accounts/partners.js";
 
+// The text is part of an index, and PostgreSQL refuses entries above 2,700 bytes.
+const MAX_SEARCH_CHARS = 600;
+
 const PLACES_IN_TITLE = 3;
 const placeList = new Intl.ListFormat("en-GB");
 
@@ -21,7 +24,9 @@ export const listedColumns = ({ id, title, partnerName }, brief) => ({
   endDate: brief.endDate,
   destinations: JSON.stringify(brief.destinations),
   hotelTier: brief.hotelTier,
-  searchText: foldText([referenceOf(id), title, partnerName, ...brief.destinations].join(" ")),
+  searchText: foldText(
+    [referenceOf(id), title, partnerName, ...brief.destinations].join(" "),
+  ).slice(0, MAX_SEARCH_CHARS),
 });
 
 export const detailColumns = ({ freePlaces = 0, singles = 0, wishes }) => ({

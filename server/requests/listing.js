@@ -14,10 +14,11 @@ const tierCases = Object.entries(TIERS).map(
 /** Sorts the highest tier first, by the tier that the partner has now. */
 export const tierOrder = sql`case partners.tier ${sql.join(tierCases, sql` `)} end`;
 
+const requestsWithPartner = (ctx) =>
+  ctx.db.selectFrom("rfqs").leftJoin("partners", "partners.id", "rfqs.partnerId");
+
 export const visibleRequests = (ctx, viewer) =>
-  ctx.db
-    .selectFrom("rfqs")
-    .leftJoin("partners", "partners.id", "rfqs.partnerId")
+  requestsWithPartner(ctx)
     .selectAll("rfqs")
     .select(["companyName as partnerName", "tier as partnerTier"])
     .where(inScope(viewer, "rfqs.partnerId"));
@@ -46,13 +47,23 @@ export function listRequests(ctx, viewer, { inProgress, stage, search, ...page }
 }
 
 /** Requests in review, or with `flagged` those that are stuck before it: by tier, then by SLA. */
-export function listQueue(ctx, viewer, { flagged = false, ...page }) {
-  const waiting = visibleRequests(ctx, viewer)
-    .select(tierOrder.as("tierOrder"))
+export async function listQueue(ctx, viewer, { flagged = false, ...page }) {
+  // No index has this order, so only the keys are sorted and the page's rows are read after.
+  const waiting = requestsWithPartner(ctx)
+    .select(["rfqs.id", "slaDueAt", tierOrder.as("tierOrder")])
+    .where(inScope(viewer, "partners.id"))
     .where("stage", "in", flagged ? AUTOMATIC_STAGES : ["review"])
     .where("flagged", "=", Number(flagged));
-  return readPage(ctx.db.selectFrom(waiting.as("waiting")).selectAll(), page, {
-    keys: ["tierOrder", "slaDueAt", "id"],
-    present: (row) => ({ ...presentCard(row), draft: JSON.parse(row.draftSummary) }),
-  });
+  const { items: ids, nextCursor } = await readPage(
+    ctx.db.selectFrom(waiting.as("waiting")).selectAll(),
+    page,
+    { keys: ["tierOrder", "slaDueAt", "id"], present: ({ id }) => id },
+  );
+  const rows = ids.length
+    ? await visibleRequests(ctx, viewer).where("rfqs.id", "in", ids).execute()
+    : [];
+  const items = rows
+    .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
+    .map((row) => ({ ...presentCard(row), draft: JSON.parse(row.draftSummary) }));
+  return { items, nextCursor };
 }

@@ -49,7 +49,17 @@ export async function up(db) {
     .execute();
   await indexOn(db, "bookings", "reference").unique().execute();
   await indexOn(db, "bookings", "rfqId").unique().where("rfqId", "is not", null).execute();
-  await indexOn(db, "bookings", "partnerId", "id").execute();
+  // The last four columns let the year's figures be added up without reading a row.
+  await indexOn(
+    db,
+    "bookings",
+    "partnerId",
+    "id",
+    "bookedOn",
+    "status",
+    "pax",
+    "netCents",
+  ).execute();
   await indexOn(db, "bookings", "partnerId", "segment", "startDate", "id").execute();
   await indexOn(db, "bookings", "segment", "startDate", "id", "partnerId").execute();
 

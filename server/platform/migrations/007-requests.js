@@ -31,7 +31,7 @@ export async function up(db) {
     .addColumn("draftSummary", "text")
     .execute();
   await indexOn(db, "rfqs", "partnerId", "createdAt", "id", "stage").execute();
-  await indexOn(db, "rfqs", "createdAt", "id", "partnerId", "stage").execute();
+  await indexOn(db, "rfqs", "createdAt", "id", "partnerId", "stage", "searchText").execute();
   await indexOn(db, "rfqs", "stage", "createdAt", "id", "partnerId").execute();
   await indexOn(db, "rfqs", "workFrom").where("workFrom", "is not", null).execute();
 
