@@ -99,7 +99,12 @@ program
   .description("print a one-time sign-in code")
   .action((email) =>
     withContext(async (ctx) => {
-      const code = await issueCode(ctx, parseOrRefuse(emailField, email));
+      const code = await issueCode(ctx, parseOrRefuse(emailField, email)).catch((error) => {
+        if (error.code !== "not_invited") throw error;
+        // The usual cause is a DATA_DIR other than the server's.
+        const place = ctx.config.databaseUrl ? "the database at DATABASE_URL" : ctx.config.dataDir;
+        throw new Error(`${email} has no active account in ${place}.`);
+      });
       print(`One-time code, valid for 10 minutes: ${code}`);
     }),
   );

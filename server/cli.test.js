@@ -56,3 +56,9 @@ test("a backup taken while serving restores accounts, sessions and records", asy
   const { user, operator } = await createClient(restored.url, ops.token).get("/me");
   assert.deepEqual([user.name, operator.name], ["Mai Lê", "Before the backup"]);
 });
+
+test("a code for an unknown address names the folder that was searched", async () => {
+  const DATA_DIR = scratchFolder();
+  const asking = runCli(["sign-in-code", "mai@operator.example"], { DATA_DIR });
+  await assertOneLine(asking, new RegExp(`no active account in ${DATA_DIR}`));
+});

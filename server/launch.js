@@ -34,5 +34,5 @@ export async function launch(ctx) {
     throw new Error(`Port ${port} is taken. Stop what uses it, or choose another PORT.`);
   });
   const shownHost = host.includes(":") ? `[${host}]` : host;
-  return { app, stop, url: `http://${shownHost}:${app.server.address().port}` };
+  return { app, socket, stop, url: `http://${shownHost}:${app.server.address().port}` };
 }

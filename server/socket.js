@@ -1,7 +1,7 @@
 import { Server } from "socket.io";
 import { EVENTS } from "../core/events.js";
 import { getPartner } from "./accounts/partners.js";
-import { ACCESS_ENDED, authenticate } from "./accounts/sessions.js";
+import { ACCESS_ENDED, authenticate, findEndedSessions } from "./accounts/sessions.js";
 import { socketEvents } from "./features.js";
 import { parseOrRefuse, tooMany } from "./platform/errors.js";
 import { asRefusal, refusalBody } from "./platform/failures.js";
@@ -39,10 +39,19 @@ function relayNews(io, ctx) {
   });
 }
 
-function answerEvent(ctx, socket, { body, handle }) {
+/** `ACCESS_ENDED` misses a socket that is just connecting, and can be lost between processes. */
+async function dropEnded(ctx, sockets) {
+  const sessionOf = (socket) => socket.data.viewer.sessionId;
+  const ended = await findEndedSessions(ctx, sockets.map(sessionOf));
+  for (const socket of sockets) if (ended.has(sessionOf(socket))) socket.disconnect(true);
+}
+
+/** `sent` counts this minute's events by user, so that reconnecting earns no more. */
+function answerEvent(ctx, socket, sent, { body, handle }) {
   const answer = async (payload) => {
-    socket.data.events += 1;
-    if (!ctx.config.demo && socket.data.events > MAX_EVENTS_A_MINUTE) {
+    const { id } = socket.data.viewer;
+    sent.set(id, (sent.get(id) ?? 0) + 1);
+    if (!ctx.config.demo && sent.get(id) > MAX_EVENTS_A_MINUTE) {
       throw tooMany("Too many messages. Try again in a minute.");
     }
     const viewer = await authenticate(ctx, socket.handshake.auth.token);
@@ -56,8 +65,7 @@ function answerEvent(ctx, socket, { body, handle }) {
 }
 
 async function admit(ctx, socket) {
-  const viewer = await authenticate(ctx, socket.handshake.auth.token);
-  socket.data = { viewer, events: 0 };
+  socket.data.viewer = await authenticate(ctx, socket.handshake.auth.token);
 }
 
 /** Adds Socket.IO to the HTTP server, and returns the function that closes its connections. */
@@ -74,21 +82,23 @@ export async function attachSocket(httpServer, ctx) {
       next(Object.assign(new Error(data.message), { data }));
     }),
   );
+  const sent = new Map();
   io.on("connection", (socket) => {
     socket.join(roomsOf(socket.data.viewer));
+    ctx.bus.inBackground(() => dropEnded(ctx, [socket]));
     for (const definition of socketEvents) {
-      socket.on(definition.event, answerEvent(ctx, socket, definition));
+      socket.on(definition.event, answerEvent(ctx, socket, sent, definition));
     }
   });
   relayNews(io, ctx);
 
-  const stopSweeping = repeat(ctx, EVERY_MINUTE, () => {
-    for (const socket of io.sockets.sockets.values()) {
-      socket.data.events = 0;
-      if (Date.parse(socket.data.viewer.expiresAt) <= ctx.now()) socket.disconnect(true);
-    }
-  });
+  function sweep() {
+    sent.clear();
+    return dropEnded(ctx, [...io.sockets.sockets.values()]);
+  }
+  const stopSweeping = repeat(ctx, EVERY_MINUTE, sweep);
   return {
+    sweep,
     disconnectAll() {
       stopSweeping();
       io.engine.close();

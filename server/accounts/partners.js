@@ -6,10 +6,10 @@ import { compiled } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { invalidField } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
-import { findInScope, inScope } from "../platform/scope.js";
+import { findInScope, inScope, isOps } from "../platform/scope.js";
 import { hasWords } from "../platform/search.js";
 import { createOnce, transact } from "../platform/transact.js";
-import { addUser, emailInvitation } from "./users.js";
+import { addUser, emailInvitation, lockUser } from "./users.js";
 
 const STARTING_MARKUP_PCT = 15;
 
@@ -41,13 +41,11 @@ export function listPartners(ctx, viewer, { search, ...page }) {
   return readPage(partners, page, { keys: ["searchName", "id"], present: presentPartner });
 }
 
+// Locked, so that they cannot be deactivated without this partner being handed on.
 async function requireManager(ctx, id) {
-  const manager = await ctx.db
-    .selectFrom("users")
-    .select("id")
-    .where((eb) => eb.and({ id, role: "ops", active: 1 }))
-    .executeTakeFirst();
-  if (!manager) throw invalidField("managerId", "Choose an active member of staff.");
+  const user = await lockUser(ctx, id);
+  if (user?.active && isOps(user)) return;
+  throw invalidField("managerId", "Choose an active member of staff.");
 }
 
 /** Adds the agency with its first admin and its Ask AI thread, and returns that admin. */
@@ -83,10 +81,10 @@ export function changePartner(ctx, viewer, id, changes) {
   return transact(ctx, async (ctx) => {
     const before = await findPartner(ctx, viewer, id);
     if (changes.managerId) await requireManager(ctx, changes.managerId);
-    const searchName = foldText(changes.companyName ?? before.companyName);
+    const searchName = changes.companyName && foldText(changes.companyName);
     await ctx.db
       .updateTable("partners")
-      .set({ ...changes, searchName })
+      .set({ ...changes, searchName, id })
       .where("id", "=", id)
       .execute();
     ctx.announce(EVENTS.accountUpdate, {}, { partnerId: id });

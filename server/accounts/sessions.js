@@ -6,6 +6,7 @@ import { sha256, transact } from "../platform/transact.js";
 const DAY_MS = 86_400_000;
 const IDLE_MS = 30 * DAY_MS;
 const LIFETIME_MS = 90 * DAY_MS;
+const SESSIONS_AT_ONCE = 500;
 
 /** `{ userId }` or `{ sessionId }`: open sockets must close. */
 export const ACCESS_ENDED = "access-ended";
@@ -57,6 +58,21 @@ export async function authenticate(ctx, token) {
   if (!viewer || Date.parse(viewer.expiresAt) <= ctx.now()) throw signedOut();
   await extendSession(ctx, viewer);
   return viewer;
+}
+
+/** Those of the sessions that have been ended or have run out. It extends none. */
+export async function findEndedSessions(ctx, sessionIds) {
+  const ended = new Set(sessionIds);
+  for (let from = 0; from < sessionIds.length; from += SESSIONS_AT_ONCE) {
+    const open = await ctx.db
+      .selectFrom("sessions")
+      .select("tokenHash")
+      .where("tokenHash", "in", sessionIds.slice(from, from + SESSIONS_AT_ONCE))
+      .where("expiresAt", ">", ctx.now().toISOString())
+      .execute();
+    for (const { tokenHash } of open) ended.delete(tokenHash);
+  }
+  return ended;
 }
 
 export const signOut = (ctx, { sessionId }) =>

@@ -5,6 +5,7 @@ import { eventually, formWith } from "../testing/client.js";
 import { startMailbox } from "../testing/mailbox.js";
 import { TINY_PNG } from "../testing/sampleFiles.js";
 import { startTestServer } from "../testing/testServer.js";
+import { changeUser, getUser } from "./users.js";
 
 const applicant = {
   company: "Fir Tours",
@@ -105,4 +106,57 @@ test("today is the destination's day", async (t) => {
   await ops.patch("/operator", { timeZone: "America/Lima" });
   assert.equal(await server.dayFromNow(0), "2027-03-01");
   assert.equal((await ops.send("PATCH", "/operator", { timeZone: "Nowhere" })).status, 400);
+});
+
+test("of two people who shut each other out at once, one stays", async (t) => {
+  const server = await startTestServer(t);
+  const { ctx, users } = server;
+  const raceOf = async (first, second, change) => {
+    const outcomes = await Promise.allSettled([
+      changeUser(ctx, first, second.id, change),
+      changeUser(ctx, second, first.id, change),
+    ]);
+    return outcomes.map(({ status }) => status).sort();
+  };
+  const admin = await changeUser(ctx, users.gold, users.member.id, { role: "admin" });
+  assert.deepEqual(await raceOf(users.gold, admin, { role: "member" }), ["fulfilled", "rejected"]);
+  const staff = [users.ops, users.ops2];
+  assert.deepEqual(await raceOf(...staff, { active: false }), ["fulfilled", "rejected"]);
+  const { manager } = await (await server.as("silver")).get("/me");
+  assert.equal((await getUser(ctx, manager.id)).active, true);
+});
+
+test("changes to one user at the same moment all count", async (t) => {
+  const server = await startTestServer(t);
+  const [gold, ops] = [await server.as("gold"), await server.as("ops")];
+  const { id } = server.users.member;
+  const kinds = ["requests", "bookings", "chat", "email"];
+  await Promise.all([
+    gold.patch(`/users/${id}`, { active: false }),
+    ops.patch(`/users/${id}`, { role: "admin" }),
+    ...kinds.map((kind) => gold.patch("/me/alerts", { [kind]: false })),
+  ]);
+  const { active, role } = await getUser(server.ctx, id);
+  assert.deepEqual([active, role], [false, "admin"]);
+  assert.deepEqual(Object.values((await gold.get("/me")).user.alerts), [
+    false,
+    false,
+    false,
+    false,
+  ]);
+});
+
+test("an agency can send 100 invitations a day", async (t) => {
+  const gold = await (await startTestServer(t, { demo: false })).as("gold");
+  const invite = (number) =>
+    gold.send("POST", `/partners/${gold.user.partnerId}/users`, {
+      name: "Colleague",
+      email: `colleague${number}@partner.example`,
+    });
+  const answers = await Promise.all(Array.from({ length: 101 }, (_, number) => invite(number)));
+  const refused = answers.filter(({ status }) => status !== 201);
+  assert.deepEqual(
+    refused.map(({ status }) => status),
+    [429],
+  );
 });

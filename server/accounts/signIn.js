@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { requireAllowance, spendAllowance } from "../platform/allowances.js";
+import { refundAllowance, requireAllowance, spendAllowance } from "../platform/allowances.js";
 import { forbidden, Refusal } from "../platform/errors.js";
 import { sha256, transact } from "../platform/transact.js";
 import { getOperator } from "./operator.js";
@@ -51,14 +51,20 @@ export async function issueCode(ctx, email) {
 }
 
 async function emailCode(ctx, user) {
-  await spendAllowance(ctx, `codes:${user.id}`, CODES_AT_ONCE);
-  await spendAllowance(ctx, `daily-codes:${user.id}`, CODES_A_DAY);
+  const [recent, daily] = [`codes:${user.id}`, `daily-codes:${user.id}`];
+  await spendAllowance(ctx, recent, CODES_AT_ONCE);
+  await spendAllowance(ctx, daily, CODES_A_DAY);
   const code = newCode();
-  await ctx.sendMail({
+  const mail = {
     operator: await getOperator(ctx),
     to: user.email,
     subject: "Your Tour Partner sign-in code",
     text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this email.\n`,
+  };
+  await ctx.sendMail(mail).catch(async (error) => {
+    // Or trying again while the mail server is down would shut the user out for the day.
+    for (const key of [recent, daily]) await refundAllowance(ctx, key);
+    throw error;
   });
   // Stored last, so a mail failure leaves a code from the command line usable.
   await storeCode(ctx, user, code);

@@ -77,8 +77,10 @@ test("a dead mail server is named, spares a printed code, and recovers", async (
   const { mailbox, server, login } = await startWithMail(t);
   const code = await issueCode(server.ctx, email);
   mailbox.refusing = true;
-  const { status, body } = await login({ email });
-  assert.deepEqual([status, body.code], [503, "mail_unavailable"]);
+  for (let tries = 0; tries < 6; tries += 1) {
+    const { status, body } = await login({ email });
+    assert.deepEqual([status, body.code], [503, "mail_unavailable"]);
+  }
   assert.equal((await login({ email, code })).status, 200);
   mailbox.refusing = false;
   assert.equal((await login({ email })).status, 202);

@@ -1,12 +1,16 @@
 import { EVENTS } from "../../core/events.js";
 import { DEFAULT_ALERTS } from "../../core/schemas/accounts.js";
+import { spendAllowance } from "../platform/allowances.js";
 import { newId } from "../platform/database.js";
-import { conflict, invalid, notFound } from "../platform/errors.js";
+import { conflict, forbidden, invalid, notFound, signedOut } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
 import { findInScope, isOps } from "../platform/scope.js";
 import { createOnce, transact } from "../platform/transact.js";
 import { getOperator } from "./operator.js";
 import { endAccess } from "./sessions.js";
+
+// Each one is an email from the operator's own server, to any address that an admin types.
+const INVITATIONS = { max: 100, minutes: 24 * 60, what: "invitations were sent by your agency" };
 
 export const alertsOf = (user) => ({ ...DEFAULT_ALERTS, ...JSON.parse(user.alerts) });
 
@@ -19,6 +23,17 @@ export async function getUser(ctx, id) {
   const row = await ctx.db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirst();
   if (!row) throw notFound("user");
   return presentUser(row);
+}
+
+/** The user, held until the transaction ends, so that changes to them take turns. */
+export async function lockUser(ctx, id) {
+  const row = await ctx.db
+    .updateTable("users")
+    .set((eb) => ({ active: eb.ref("active") }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
+  return row && presentUser(row);
 }
 
 /** An address that is taken stays with its account: an invitation never moves or revives one. */
@@ -57,6 +72,9 @@ const requirePartner = (ctx, viewer, id) =>
 /** Without `partnerId`, the person joins the operator's staff. */
 export async function inviteUser(ctx, viewer, person, key) {
   if (person.partnerId) await requirePartner(ctx, viewer, person.partnerId);
+  if (!isOps(viewer) && !ctx.config.demo) {
+    await spendAllowance(ctx, `invitations:${viewer.partnerId}`, INVITATIONS);
+  }
   let isNew = false;
   const id = await createOnce(ctx, viewer, { key, action: "invite", input: person }, (ctx, id) => {
     isNew = true;
@@ -87,8 +105,17 @@ async function takeOverPartners(ctx, viewer, leaverId) {
   for (const { id } of moved) announceUsers(ctx, id);
 }
 
+// Two people who shut each other out at the same moment would otherwise leave nobody in charge.
+async function lockBoth(ctx, viewer, otherId) {
+  for (const id of [viewer.id, otherId].sort()) await lockUser(ctx, id);
+  const { active, role } = await getUser(ctx, viewer.id);
+  if (!active) throw signedOut();
+  if (role !== viewer.role) throw forbidden("Your own role has just been changed.");
+}
+
 export function changeUser(ctx, viewer, id, { active, role }) {
   return transact(ctx, async (ctx) => {
+    await lockBoth(ctx, viewer, id);
     const user = await getUser(ctx, id);
     if (user.partnerId) await findInScope(ctx, viewer, { table: "users", id, what: "user" });
     else if (!isOps(viewer)) throw notFound("user");
@@ -111,7 +138,7 @@ export function changeUser(ctx, viewer, id, { active, role }) {
 
 export function chooseAlerts(ctx, viewer, choices) {
   return transact(ctx, async (ctx) => {
-    const alerts = { ...(await getUser(ctx, viewer.id)).alerts, ...choices };
+    const alerts = { ...(await lockUser(ctx, viewer.id)).alerts, ...choices };
     await ctx.db
       .updateTable("users")
       .set({ alerts: JSON.stringify(alerts) })

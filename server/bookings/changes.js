@@ -3,7 +3,7 @@ import { BOOKING_MOVES, canMoveBooking, isBookingOpen } from "../../core/booking
 import { EVENTS } from "../../core/events.js";
 import { newId } from "../platform/database.js";
 import { conflict, notFound } from "../platform/errors.js";
-import { inScope } from "../platform/scope.js";
+import { inScope, isOps } from "../platform/scope.js";
 import { transact } from "../platform/transact.js";
 import { getBooking } from "./records.js";
 
@@ -96,7 +96,8 @@ export async function moveBooking(ctx, booking, actor, move) {
     .executeTakeFirst();
   if (!numUpdatedRows) return false;
   await logAction(ctx, booking, actor, move);
-  announceChange(ctx, booking, to);
+  // Whichever side did not cancel is the one to be told.
+  announceChange(ctx, booking, move === "cancel" && isOps(actor) ? "cancelledByOps" : to);
   return true;
 }
 

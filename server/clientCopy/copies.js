@@ -3,7 +3,7 @@ import { sellingPrice, spreadMarkup } from "../../core/prices.js";
 import { getOperator } from "../accounts/operator.js";
 import { getPartner } from "../accounts/partners.js";
 import { clientCopy } from "./answers.js";
-import { makeRedactor } from "./redaction.js";
+import { makeRedactor } from "../accounts/redaction.js";
 
 // Keys whose values are codes, days or amounts. Every other text is treated as typed by ops.
 const UNTYPED =

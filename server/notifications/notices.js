@@ -12,6 +12,7 @@ const REQUEST_NOTICES = {
 const BOOKING_NOTICES = {
   created: { to: "manager", title: "New booking" },
   cancelled: { to: "manager", title: "A booking was cancelled" },
+  cancelledByOps: { to: "partner", title: "Your booking was cancelled" },
   confirmed: { to: "partner", title: "Your booking is confirmed", mail: true },
   document: { to: "partner", title: "A new document is ready" },
   liveNote: { to: "partner", title: "News from the tour" },

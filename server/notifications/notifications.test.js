@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { EVENTS } from "../../core/events.js";
+import { addUser } from "../accounts/users.js";
 import { sampleBooking } from "../testing/bookingSteps.js";
 import { startMailbox } from "../testing/mailbox.js";
 import { readyRequest } from "../testing/requestSteps.js";
@@ -66,4 +67,39 @@ test("mail that a dead server refused goes once when it is back", async (t) => {
     await server.ctx.bus.settled();
     assert.equal(mailbox.mails.length, 1);
   }
+});
+
+test("a cancelled booking is news to the side that did not cancel it", async (t) => {
+  const server = await startTestServer(t);
+  const [gold, ops] = [await server.as("gold"), await server.as("ops")];
+  const [byGold, byOps] = [await sampleBooking(server, gold), await sampleBooking(server, gold)];
+  await gold.post(`/bookings/${byGold.id}/cancel`, {});
+  await ops.post(`/bookings/${byOps.id}/cancel`, {});
+  const toldOf = async (client) =>
+    (await client.get("/notifications")).items
+      .filter(({ title }) => title.includes("cancelled"))
+      .map(({ link }) => link.id);
+  assert.deepEqual([await toldOf(gold), await toldOf(ops)], [[byOps.id], [byGold.id]]);
+});
+
+test("a large agency's mail all goes, three at a time", async (t) => {
+  const { server } = await startWithMail(t);
+  const { ctx } = server;
+  const silver = await server.as("silver");
+  for (let number = 0; number < 9; number += 1) {
+    const colleague = { name: "Colleague", email: `colleague${number}@partner.example` };
+    await addUser(ctx, { ...colleague, role: "member", partnerId: silver.user.partnerId });
+  }
+  const { sendMail } = ctx;
+  const seen = { open: 0, most: 0, sent: new Set() };
+  ctx.sendMail = async (mail) => {
+    seen.open += 1;
+    seen.most = Math.max(seen.most, seen.open);
+    await sendMail(mail);
+    seen.open -= 1;
+    seen.sent.add(mail.to);
+  };
+  await confirmBooking(server, silver);
+  assert.equal(seen.sent.size, 10);
+  assert.ok(seen.most <= 3, `${seen.most} connections were open at once`);
 });

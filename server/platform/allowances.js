@@ -30,3 +30,11 @@ export async function spendAllowance(ctx, key, { max, minutes, what }) {
     .executeTakeFirstOrThrow();
   if (used > max) throw refuse(ctx, resetAt, what);
 }
+
+/** For an attempt that failed through no fault of whoever made it. */
+export const refundAllowance = (ctx, key) =>
+  ctx.db
+    .updateTable("allowances")
+    .set((eb) => ({ used: eb("used", "-", 1) }))
+    .where("key", "=", key)
+    .execute();

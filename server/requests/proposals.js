@@ -6,7 +6,7 @@ import { compareDrafts } from "./comparison.js";
 import { warmDrafter } from "./drafter.js";
 import { findRequest } from "./moves.js";
 import { partnerProposal } from "./proposalAnswers.js";
-import { loadVersion } from "./versions.js";
+import { findingsOf, loadVersion } from "./versions.js";
 
 /** Tier discounts are for packages only. */
 export const priceProposal = ({ totalNet }) => priceBooking(totalNet, 0);
@@ -56,5 +56,6 @@ export async function getProposal(ctx, viewer, rfqId, version) {
     .select((eb) => eb.fn.countAll().as("newest"))
     .where("rfqId", "=", rfqId)
     .executeTakeFirstOrThrow();
-  return describeVersion(ctx, request, { version: version ?? newest, newest });
+  const proposal = await describeVersion(ctx, request, { version: version ?? newest, newest });
+  return { ...proposal, findings: await findingsOf(ctx, proposal) };
 }

@@ -1,6 +1,7 @@
 // What ops do with a draft: edit it and approve it.
 import { addDays } from "../../core/days.js";
-import { amountToCents } from "../../core/money.js";
+import { amountToCents, formatAmount } from "../../core/money.js";
+import { positiveAmountField } from "../../core/schemas/fields.js";
 import { briefFields, withBriefRules } from "../../core/schemas/request.js";
 import { getOperator, getToday } from "../accounts/operator.js";
 import { conflict, invalidField, parseOrRefuse } from "../platform/errors.js";
@@ -46,12 +47,19 @@ export async function listChoices(ctx, viewer, id, { day, slot }) {
   return { items: await runDrafting(ctx, "draftChoices", { draft, day, slot }) };
 }
 
-function requireFitToSend({ brief, findings }, { today, overrideReason }) {
+function requireFitToSend({ brief, findings, totalNet }, { today, overrideReason }) {
   if (brief.startDate <= today) {
     throw conflict("start_passed", "The start date has come. Plan again with new dates.");
   }
   const blocking = findings.find(({ blocks }) => blocks);
   if (blocking) throw conflict("not_priced", blocking.message);
+  // No deposit could ever be recorded against such a total.
+  if (!positiveAmountField.safeParse(totalNet).success) {
+    throw conflict(
+      "not_priced",
+      `A total of ${formatAmount(totalNet)} cannot be sent. Check the lines.`,
+    );
+  }
   const broken = findings.find(({ severity }) => severity === "hard");
   if (broken && !overrideReason) {
     throw invalidField("overrideReason", `${broken.message} Give a reason to approve it anyway.`);

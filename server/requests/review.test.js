@@ -153,3 +153,39 @@ test("a question and a refusal reach the partner's thread, linked to the request
     ],
   );
 });
+
+test("ops are warned where they have typed the operator's name, until they reword it", async (t) => {
+  const { gold, ops, id, draft } = await startReview(t);
+  await ops.patch("/operator", { name: "Sông Xanh Travel", phone: "+84 24 5550 0100" });
+  const warningsIn = ({ findings }) => findings.filter(({ rule }) => rule === "whiteLabel");
+  const queued = async () => (await ops.get("/ops/queue")).items[0].draft.warnings;
+  assert.deepEqual(warningsIn(await ops.get(`/rfqs/${id}/proposal`)), []);
+
+  await editAs(ops, id, addedLine({ label: "SONG XANH travel welcome pack" }));
+  const edited = await editAs(ops, id, { type: "editDay", day: 2, items: ["Call 024 5550 0100."] });
+  const [day, line] = warningsIn(edited);
+  assert.deepEqual([day.day, line.day], [2, null]);
+  assert.match(day.message, /“024 5550 0100”/);
+  assert.match(line.message, /welcome pack” has “SONG XANH travel”/);
+  assert.equal(await queued(), edited.findings.length);
+
+  const reworded = await editAs(ops, id, { type: "editDay", day: 2, items: draft.days[1].items });
+  assert.deepEqual(warningsIn(reworded), [line]);
+  await approveAs(ops, id);
+  assert.equal((await gold.get(`/rfqs/${id}/proposal`)).findings, undefined);
+});
+
+test("a total that no deposit could be recorded against is not approved", async (t) => {
+  const { ops, id, draft } = await startReview(t);
+  const refusalAt = async (unit) => {
+    const lineId = draft.lines[0].id;
+    const { editCount } = await editAs(ops, id, { type: "editLine", lineId, qty: 1000, unit });
+    const approval = { version: 1, editCount, overrideReason: "Agreed" };
+    return (await ops.send("POST", `/rfqs/${id}/approve`, approval)).body.message;
+  };
+  for (const line of draft.lines.slice(1)) {
+    await editAs(ops, id, { type: "editLine", lineId: line.id, unit: "0" });
+  }
+  assert.match(await refusalAt("0"), /\$0.00 cannot be sent/);
+  assert.match(await refusalAt("1000000"), /\$1,000,000,000.00 cannot be sent/);
+});

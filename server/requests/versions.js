@@ -1,4 +1,5 @@
 // A proposal's rows. Callers hold the request's lock when they write, and check scope.
+import { findOperatorMentions } from "./operatorMentions.js";
 import { newId } from "../platform/database.js";
 import { conflict } from "../platform/errors.js";
 
@@ -31,7 +32,15 @@ export async function loadSeenDraft(ctx, rfqId, { version, editCount }) {
 export const updateVersion = (ctx, id, columns) =>
   ctx.db.updateTable("proposals").set(columns).where("id", "=", id).execute();
 
-function summarise(ctx, rfqId, { totalNet, costing, findings }) {
+/** The checker's findings, and those that depend on the company's details as they are now. */
+export const findingsOf = async (ctx, draft) => [
+  ...draft.findings,
+  ...(await findOperatorMentions(ctx, draft)),
+];
+
+async function summarise(ctx, rfqId, draft) {
+  const { totalNet, costing } = draft;
+  const findings = await findingsOf(ctx, draft);
   const problems = findings.filter(({ severity }) => severity === "hard").length;
   const { pricePerGuest } = costing;
   const summary = { totalNet, pricePerGuest, problems, warnings: findings.length - problems };

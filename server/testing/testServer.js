@@ -34,12 +34,13 @@ export async function startTestServer(t, options = {}) {
   await prepareDatabase(ctx, async (ctx) => {
     if (!empty) users = await seedDemo(ctx, { history });
   });
-  const { url, app, stop } = await launch(ctx);
+  const { url, app, socket, stop } = await launch(ctx);
 
   let stopped;
   const server = {
     url,
     app,
+    sweepSockets: socket.sweep,
     ctx,
     users,
     logged,

@@ -4,8 +4,8 @@ const OWN_CURRENCY = new RegExp(`${CURRENCY}|US ?\\$|\\$ ?US|^\\$|\\$$|(?<=^-)\\
 const OTHER_CURRENCY = /\p{Sc}|đ|\b(EUR|GBP|VND|AUD|CAD|CHF|SGD|THB|JPY|CNY|KRW|INR)\b/iu;
 
 const SPELLINGS = {
-  point: /^-?([1-9]\d{0,2}([, '’]\d{3})+|\d*)(\.\d+)?(E[+-]\d{1,2})?$/,
-  comma: /^-?([1-9]\d{0,2}([. '’]\d{3})+|\d*)(,\d+)?(E[+-]\d{1,2})?$/,
+  point: /^-?([1-9]\d{0,2}([, '’]\d{3})+(\.\d+)?|\d*(\.\d+)?(E[+-]\d{1,2})?)$/,
+  comma: /^-?([1-9]\d{0,2}([. '’]\d{3})+(,\d+)?|\d*(,\d+)?(E[+-]\d{1,2})?)$/,
 };
 
 const withoutSigns = (cell) =>

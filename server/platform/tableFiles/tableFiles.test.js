@@ -105,3 +105,8 @@ test("text survives writing and reading, and is never a formula", async () => {
     numRuns: 80,
   });
 });
+
+test("the mark in a number with an exponent is never a thousands mark", () => {
+  assert.deepEqual(readNumberColumn(["7.225E+01"]), [{ value: "72.25" }]);
+  assert.deepEqual(readNumberColumn(["7,225E+01"]), [{ value: "72.25" }]);
+});

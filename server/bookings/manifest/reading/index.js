@@ -11,7 +11,8 @@ import { readRoom, roomCells } from "./rooms.js";
 const MAX_ROWS = 1000;
 const SCIENTIFIC = /^\d([.,]\d+)?e[+]\d+$|^\d[.,]\d+e\d+$/i;
 const GROUPED_DIGITS = /^\d{1,3}([,.'’]\d{3})+$/;
-const LOST_LETTERS = /[?\ufffd]/;
+// Lost letters, and markup or an email address pasted along with the name.
+const NOT_OF_A_NAME = /[?\ufffd<>@]|&#?\w+;/;
 const TOTAL = anyOf(
   "total, totals, totale, totalt, subtotal, summe, gesamt*, totaal, tổng cộng, tổng số, 合计, 合計",
 );
@@ -41,7 +42,7 @@ function readPassport(text, fault) {
 
 function checkName(name, fault) {
   if (!name) fault("missing_name");
-  else if (LOST_LETTERS.test(name) || !fullNameField.safeParse(name).success)
+  else if (NOT_OF_A_NAME.test(name) || !fullNameField.safeParse(name).success)
     fault("bad_name", name);
   return name;
 }

@@ -21,7 +21,7 @@ const QUESTIONS = {
   missing_name: { ask: () => "the name is missing. Add it, or delete the row." },
   bad_name: {
     ask: (text) =>
-      `${quote(text)} is too long for a name, or has lost letters. Correct it, and save the file as .xlsx or CSV UTF-8.`,
+      `${quote(text)} is too long for a name, has stray signs or has lost letters. Correct it, and save the file as .xlsx or CSV UTF-8.`,
   },
   passport_scientific: {
     ask: (text) =>

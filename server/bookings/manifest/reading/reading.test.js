@@ -129,3 +129,17 @@ test("a workbook's list is found on any sheet, but two lists are not chosen betw
     /"Coach 1" and "Coach 2"/,
   );
 });
+
+test("markup or an email address in a name is asked about", () => {
+  const names = [
+    "<b>Eva Lind</b>",
+    "Eva&nbsp;Lind",
+    "Eva Lind eva@lind.example",
+    "Eva O'Lind-Ek Jr.",
+  ];
+  const { faults } = read("Name", ...names);
+  assert.deepEqual(
+    faults.map(({ code, row }) => [code, row]),
+    [2, 3, 4].map((row) => ["bad_name", row]),
+  );
+});

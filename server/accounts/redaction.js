@@ -66,7 +66,8 @@ function mergeSpans(spans) {
 
 /**
  * `redact(text)` puts the agency in the operator's place: its `email` for an email address, and its
- * `name` for anything else. `replaced()` lists what has been replaced so far.
+ * `name` for anything else. `replaced()` lists what has been replaced so far, and `find(text)`
+ * what would be.
  */
 export function makeRedactor({ name, otherNames, email, phone, website }, agency) {
   const spellings = spellingsOf([name, ...otherNames]);
@@ -104,5 +105,7 @@ export function makeRedactor({ name, otherNames, email, phone, website }, agency
     return result + text.slice(kept);
   }
 
-  return { redact, replaced: () => [...tally.values()] };
+  const find = (text) => mergeSpans(spansIn(text)).map(({ from, to }) => text.slice(from, to));
+
+  return { redact, find, replaced: () => [...tally.values()] };
 }
