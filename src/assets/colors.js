@@ -16,7 +16,8 @@ const colors = {
   badWash: "#FBE9EB",
   cautionWash: "#FFF3CD",
   scrim: "rgba(0, 0, 0, 0.6)",
-  clear: "transparent",
+  // Android reads "transparent" as no colour given, and would draw such text in black.
+  clear: "rgba(255, 255, 255, 0)",
 };
 
 export default colors;

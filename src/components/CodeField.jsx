@@ -59,12 +59,5 @@ const styles = StyleSheet.create({
   },
   faulty: { borderColor: colors.bad },
   current: { borderWidth: 2, borderColor: colors.ink, backgroundColor: colors.mist },
-  // Android draws transparent text in black, and iOS ignores taps on a view that is fully clear.
-  unseen: {
-    position: "absolute",
-    width: "100%",
-    height: "100%",
-    color: colors.paper,
-    opacity: 0.02,
-  },
+  unseen: { position: "absolute", width: "100%", height: "100%", color: colors.clear },
 });
