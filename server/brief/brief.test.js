@@ -117,6 +117,12 @@ test("the tier is that of the group's hotels", () => {
   for (const [text, tier] of TIERS) assert.equal(read(text).hotelTier, tier, text);
 });
 
+test("single rooms for everyone are as many as the travellers", () => {
+  for (const rooms of ["all in single rooms", "all in singles", "single occupancy for everyone"]) {
+    assert.equal(read(`140 pax, 5 star, ${rooms}`).singles, 140, rooms);
+  }
+});
+
 test("each field quotes its words and names its guess", () => {
   const { evidence, guesses } = read("35-40 people, 3–9 March, Nha Trnag, luxury");
   assert.deepEqual(evidence, {

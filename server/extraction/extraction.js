@@ -41,5 +41,10 @@ export async function extractRequest(ctx, text) {
   const outside =
     brief.unknownPlaces.length > 0 && `Also asked for: ${brief.unknownPlaces.join(", ")}`;
   const notes = [outside, brief.notes].filter(Boolean).join("\n");
-  return { ...brief, notes, title: suggestTitle(brief), questions };
+  // POST /rfqs takes these two left out, and not null, so a full answer can be posted as it is.
+  const rooming = {
+    freePlaces: brief.freePlaces ?? undefined,
+    singles: brief.singles ?? undefined,
+  };
+  return { ...brief, ...rooming, notes, title: suggestTitle(brief), questions };
 }

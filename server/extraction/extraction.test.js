@@ -44,6 +44,22 @@ test("an email fills the fields, and nothing is stored", async (t) => {
   assert.deepEqual(await gold.get("/rfqs"), before);
 });
 
+test("a complete answer can be submitted as it is", async (t) => {
+  const { gold, extract } = await startExtractor(t);
+  const request = await gold.post("/rfqs", await extract("24 guests, 3–9 March, Hanoi, 4-star"));
+  assert.equal(request.pax, 24);
+});
+
+test("passport numbers do not reach the model", async (t) => {
+  const { model, extract } = await startWithModel(t);
+  model.reply = {};
+  await extract("Lead: PA1234567, 533301234 and C01X00T47. Hue from 17SEP2027.");
+  assert.equal(
+    model.asked[0].body.messages[1].content,
+    "Lead: [number], [number] and [number]. Hue from 17SEP2027.",
+  );
+});
+
 test("what is missing becomes questions, and an unknown place reaches the notes", async (t) => {
   const { extract } = await startExtractor(t);
   const { questions, notes } = await extract("30 pax, Hanoi and Luang Prabang");

@@ -5,6 +5,12 @@ const PATIENCE_MS = 4000;
 const MOST_TOKENS = 700;
 const MOST_BYTES = 64 * 1024;
 
+/** Codes shaped like a passport number. A date such as 17SEP2027 is not one. */
+const withoutPassportNumbers = (text) =>
+  text.replace(/\b(?!\d\d?[a-z]{3})[a-z\d]{7,12}\b/gi, (code) =>
+    /(\d\D*){4}/.test(code) ? "[number]" : code,
+  );
+
 async function readLimited(body) {
   const chunks = [];
   let size = 0;
@@ -32,7 +38,7 @@ export async function askModel({ config, log }, { instructions, input, schema })
         max_tokens: MOST_TOKENS,
         messages: [
           { role: "system", content: instructions },
-          { role: "user", content: input },
+          { role: "user", content: withoutPassportNumbers(input) },
         ],
         response_format: {
           type: "json_schema",

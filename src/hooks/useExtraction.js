@@ -38,7 +38,8 @@ export default function useExtraction(form, savedReading = null) {
       form.setValue(name, from[name], { shouldValidate: form.formState.isSubmitted }),
     );
 
-  const fill = (fresh) => {
+  const fill = (answer) => {
+    const fresh = { ...BLANK_REQUEST, ...answer };
     const values = form.getValues();
     Object.keys(GROUPS)
       .filter((group) => !isFilled(group, values) || standingOf(group, values, reading) === "read")

@@ -191,5 +191,5 @@ export default {
     anything other than, anything apart from, everything apart from`,
   outOf: "out of",
   speaking: "speaking, speaker, language",
-  everyone: "all, everyone, everybody, throughout",
+  everyone: "all, all in, everyone, everybody, throughout",
 };
