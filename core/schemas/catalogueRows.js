@@ -5,7 +5,8 @@ import { CATALOGUE_TABLES, TABLE_NAMES } from "./catalogueTables.js";
 import { amountField, dayField, requiredText } from "./fields.js";
 
 const MAX_LIST_ITEMS = 100;
-const maxLength = (key) => (["text", "phrase", "note", "weatherNote"].includes(key) ? 500 : 120);
+const maxLength = (key) =>
+  ["text", "phrase", "note", "notice", "weatherNote"].includes(key) ? 500 : 120;
 
 export const tableField = z.enum(TABLE_NAMES, `Choose a table: ${TABLE_NAMES.join(", ")}.`);
 

@@ -58,6 +58,7 @@ const surcharge = [
     choices: ["hotel", "cruise", "transport", "flight", "guide", "meal", "activity", "event"],
   }),
   optional("note", "Warning", "text", "Shown to ops when a tour meets these dates"),
+  optional("notice", "Notice", "text", "Printed in the proposal's notes, so without prices"),
 ];
 
 /**
@@ -87,6 +88,7 @@ export const CATALOGUE_TABLES = {
         choices: ["international", "regional"],
       }),
       optional("hub", "Hub", "yesNo", "A tour may come back to it after a side trip"),
+      optional("highlight", "Highlight", "yesNo", "Among the last to go when places do not fit"),
       optional("localGuides", "Local guides", "yesNo", "If not, guides' overnights are charged"),
       required("minNights", "Fewest nights", "whole", "Below this, ops are warned", range(0, 14)),
       required("usualNights", "Usual nights", "whole", "When there is time", range(1, 14)),

@@ -91,18 +91,21 @@ function activitySwaps(trip, party, days, day, slot, position) {
  * `{ days, swaps }` within the budget, or else the days as they were with `lowest`, the price per
  * guest that every swap together would reach. Exchanges alone are tried before anything is cut.
  */
-export function meetBudget(trip, days, hand) {
+function meetBudget(trip, days, hand) {
   const party = partyOf(trip);
   const perGuest = (of) =>
     divideAmount(totalOf(priceLines(party, of, hand).lines), trip.group.payingPax);
-  const within = (of) => compareAmounts(perGuest(of), trip.wishes.budgetPerPax) <= 0;
+  const affordable = (price) => compareAmounts(price, trip.wishes.budgetPerPax) <= 0;
+  const within = (of) => affordable(perGuest(of));
   if (!trip.wishes.budgetPerPax || within(days)) return { days, swaps: [], lowest: null };
 
   const all = [
     ...lodgingSwaps(trip, party, days, hand.lodgings),
     ...days.flatMap((day) =>
       day.slots.flatMap((slot, position) =>
-        isSwappable(slot) ? activitySwaps(trip, party, days, day, slot, position) : [],
+        isSwappable(slot) && !slot.byHand
+          ? activitySwaps(trip, party, days, day, slot, position)
+          : [],
       ),
     ),
   ]
@@ -116,9 +119,11 @@ export function meetBudget(trip, days, hand) {
       return chosen.some(clashes) ? chosen : [...chosen, swap];
     }, []);
   const applied = (swaps) => swaps.reduce((now, swap) => swap.apply(now), days);
-  const attempts = [compatible(all.filter((swap) => !swap.cut)), compatible(all)];
-  const enough = attempts.find((swaps) => within(applied(swaps)));
-  if (!enough) return { days, swaps: [], lowest: perGuest(applied(attempts[1])) };
+  const everything = compatible(all);
+  const lowest = perGuest(applied(everything));
+  if (!affordable(lowest)) return { days, swaps: [], lowest };
+  const exchanges = compatible(all.filter((swap) => !swap.cut));
+  const enough = within(applied(exchanges)) ? exchanges : everything;
 
   let [tooFew, needed] = [0, enough.length];
   while (needed - tooFew > 1) {
@@ -128,4 +133,10 @@ export function meetBudget(trip, days, hand) {
   }
   const swaps = enough.slice(0, needed);
   return { days: applied(swaps), swaps: swaps.map((swap) => swap.note), lowest: null };
+}
+
+/** The plan with any swaps that its budget needs, and a record of them. */
+export function withinBudget(trip, plan, hand) {
+  const { days, ...budget } = meetBudget(trip, plan.days, hand);
+  return { ...plan, days, budget };
 }

@@ -1,4 +1,3 @@
-import { otherGroupSizes, otherTiers } from "./alternatives.js";
 import { exclusionsOf, inclusionsOf } from "./inclusions.js";
 import { priceLines } from "./lines.js";
 import { costingSheet, marginOf, totalOf } from "./sheet.js";
@@ -19,11 +18,7 @@ export function costPlan(trip, days, hand) {
     idle,
     changes,
     totalNet: totalOf(lines),
-    costing: {
-      ...costingSheet(party, days, lines),
-      groupSizes: otherGroupSizes(party, { brief: trip.brief, days, hand }),
-      hotelTiers: otherTiers(party, { trip, days, hand }),
-    },
+    costing: costingSheet(party, days, lines),
     margin: marginOf(lines),
     inclusions: inclusionsOf(party, lines),
     exclusions: exclusionsOf(removed),

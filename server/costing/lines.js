@@ -98,7 +98,9 @@ export function priceLines(party, days, hand) {
   const lines = all
     .filter((line) => !isRemoved(line))
     .map((line) => (changes[line.id] ? changed(line, changes[line.id]) : line))
-    .map((line) => ({ ...line, total: line.unit && multiplyAmount(line.unit, line.qty) }));
+    .map((line) =>
+      Object.assign(line, { total: line.unit && multiplyAmount(line.unit, line.qty) }),
+    );
   return {
     lines: sortBy(lines, (line) => LINE_KINDS.indexOf(line.kind)),
     removed: all.filter(isRemoved),

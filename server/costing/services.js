@@ -43,15 +43,33 @@ const needsGuide = (day) =>
   coachRuns(day).length > 0 || day.slots.some((slot) => ["cruise", "travel"].includes(slot.kind));
 
 function buyer(atlas, day) {
-  return (entry, { key, kind, place = day.to, variant, ...service }) => ({
-    key: [kind, ...key].join(":"),
-    kind,
-    item: entry?.name ?? null,
-    day: day.index + 1,
-    date: day.date,
-    ...service,
-    ...priceOn(atlas, entry, { date: day.date, place, kind, variant }),
-  });
+  const { date } = day;
+  // Field by field, since spreading objects here took most of the time of pricing.
+  return (entry, { key, kind, place = day.to, variant, item, label, basis, noun, per, count }) => {
+    const { unit, cost, sample, season, since } = priceOn(atlas, entry, {
+      date,
+      place,
+      kind,
+      variant,
+    });
+    return {
+      key: `${kind}:${key.join(":")}`,
+      kind,
+      item: item === undefined ? (entry?.name ?? null) : item,
+      day: day.index + 1,
+      date,
+      label,
+      basis,
+      noun,
+      per,
+      count,
+      unit,
+      cost,
+      sample,
+      season,
+      since,
+    };
+  };
 }
 
 /** A twin and a single at one hotel or ship. They are one service where they cost the same. */
@@ -106,7 +124,7 @@ function crewServices({ atlas, group, language }, day, tomorrow) {
     const offered = atlas.guides.filter((guide) => guide.service === service);
     const entry = offered.find((g) => g.language === language) ?? offered.find((g) => !g.language);
     const usual = { basis: "guide", noun: "guide", per: "day", count: guides };
-    return buy(entry, { key: [service, language], kind: "guide", ...usual, ...details });
+    return buy(entry, Object.assign(usual, { key: [service, language], kind: "guide" }, details));
   };
   const away = day.overnight && !atlas.place(day.overnight)?.localGuides && needsGuide(tomorrow);
   const coordinator = { label: "Group coordinator", basis: "group", noun: "coordinator", count: 1 };
@@ -149,35 +167,36 @@ export function slotServices(party, day, slot) {
   const { atlas, group } = party;
   const { place, name } = slot;
   const buy = buyer(atlas, day);
-  const each = { place, item: name, basis: "person", noun: "guest", count: group.pax };
+  const perGuest = (service) =>
+    Object.assign({ place, item: name, basis: "person", noun: "guest", count: group.pax }, service);
   if (slot.kind === "event") return eventServices(party, day, slot);
   if (isCarrier(slot)) {
     const { mode, from, to } = slot;
     const kind = mode === "flight" ? "flight" : "transport";
     const label = `${capitalised(mode)} from ${from} to ${to}`;
     const ticket = { key: [mode, from, to], kind, label, place: from, item: label, per: "trip" };
-    return [buy(atlas.link(slot), { ...each, ...ticket })];
+    return [buy(atlas.link(slot), perGuest(ticket))];
   }
   if (isPaidMeal(slot)) {
     const [meal] = slot.meals;
     const label = `${capitalised(meal)} at ${name}, ${place}`;
     const variant = slot.table === "hotels" ? "meal" : undefined;
     const menu = { key: [place, name, meal], kind: "meal", label, per: "meal", variant };
-    return [buy(atlas.entry(slot.table, slot), { ...each, ...menu })];
+    return [buy(atlas.entry(slot.table, slot), perGuest(menu))];
   }
   if (slot.kind !== "visit") return [];
   const sight = atlas.entry("sights", slot);
   const shared = {
-    vehicle: {
+    vehicle: () => ({
       basis: "vehicle",
       noun: "coach",
       count: coachesFor(atlas, group.pax, [place]).count,
-    },
-    group: { basis: "group", noun: "group", count: 1 },
+    }),
+    group: () => ({ basis: "group", noun: "group", count: 1 }),
   };
   const label = name.includes(place) ? name : `${name}, ${place}`;
   const ticket = { key: [place, name], kind: "activity", label, per: "visit" };
-  return [buy(sight, { ...each, ...ticket, ...shared[sight?.basis] })];
+  return [buy(sight, perGuest(Object.assign(ticket, shared[sight?.basis]?.())))];
 }
 
 export const bedServices = ({ atlas, group }, day) =>

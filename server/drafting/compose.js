@@ -10,6 +10,7 @@ import { writeNotes } from "../planner/text/notes.js";
 import { writeProgram } from "../planner/text/programText.js";
 import { shareRooms } from "../planner/group.js";
 import { capitalised, listOf } from "../planner/words.js";
+import { indicativePrices } from "./alternatives.js";
 
 /** Ops' changes: lines added and changed, text by day number, and hotels chosen by "table|place". */
 export const NO_CHANGES = {
@@ -156,7 +157,9 @@ export function describe(trip, plan, hand) {
 }
 
 export function compose(trip, plan, hand) {
-  const priced = costPlan(trip, plan?.days ?? [], hand);
+  const own = costPlan(trip, plan?.days ?? [], hand);
+  const others = indicativePrices(trip, { plan, hand: { ...hand, changes: own.changes } });
+  const priced = { ...own, costing: { ...own.costing, ...others } };
   const { lines, totalNet, costing, margin, inclusions, exclusions } = priced;
   const draft = describe(trip, plan, { ...hand, changes: priced.changes });
   const { findings, wishes } = checkPlan({ trip, plan, priced });

@@ -101,8 +101,8 @@ export const EDITS = {
     const options = optionsAt(trip, draft, { day, slot });
     const { days } = draft.plan;
     const swapped = name
-      ? chosen(options, name).apply()
-      : withoutActivity(trip, days, days[day - 1], slot);
+      ? chosen(options, name).apply({ byHand: true })
+      : withoutActivity(trip, days, days[day - 1], slot, { byHand: true });
     return { plan: withDays(draft, swapped) };
   },
 

@@ -1,22 +1,19 @@
 // From a brief and a catalogue to a priced, checked draft, and every later change to it.
 // Pure, with JSON in and out, so that it can run in a worker.
 import { subtractAmount } from "../../core/money.js";
-import { meetBudget } from "../costing/budget.js";
+import { withinBudget } from "../costing/budget.js";
 import { partyOf } from "../costing/index.js";
 import { priceLines } from "../costing/lines.js";
 import { totalOf } from "../costing/sheet.js";
 import { planTrip } from "../planner/plan.js";
 import { tripOf } from "../planner/trip.js";
+import { handFor, isVariation, varied } from "./alternatives.js";
 import { compose, describe, NO_CHANGES } from "./compose.js";
 import { EDITS, optionsAt } from "./edits.js";
 
 export { DraftRefusal } from "../planner/refusal.js";
 
-function planWithinBudget(trip, hand) {
-  const plan = planTrip(trip, hand.lodgings);
-  const { days, ...budget } = meetBudget(trip, plan.days, hand);
-  return { ...plan, days, budget };
-}
+const planWithinBudget = (trip, hand) => withinBudget(trip, planTrip(trip, hand.lodgings), hand);
 
 export function planDraft({ brief, catalogue }) {
   const trip = tripOf(brief, catalogue);
@@ -30,11 +27,10 @@ export const blankDraft = ({ brief, catalogue }) =>
   compose(tripOf(brief, catalogue), null, NO_CHANGES);
 
 function replan(draft, brief, catalogue) {
-  const trip = tripOf(brief, catalogue);
-  // The hotels that ops chose were chosen for the old tier.
-  const sameTier = brief.hotelTier === draft.brief.hotelTier;
-  const hand = { ...draft.hand, lodgings: sameTier ? draft.hand.lodgings : {} };
-  return compose(trip, planWithinBudget(trip, hand), hand);
+  const [trip, next] = [tripOf(draft.brief, catalogue), tripOf(brief, catalogue)];
+  const hand = handFor(trip, next, draft.hand);
+  const sameRoute = draft.plan && isVariation(trip, next) && varied(trip, next, draft);
+  return compose(next, sameRoute || planWithinBudget(next, hand), hand);
 }
 
 export function editDraft({ draft, catalogue, edit: { type, ...fields } }) {

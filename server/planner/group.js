@@ -1,5 +1,5 @@
 // How a group divides into rooms and coaches.
-import { sortBy, sum } from "./lists.js";
+import { sum } from "./lists.js";
 
 /** The guest left over by an odd number gets a single: nobody is costed half a room. */
 export function groupOf({ pax, freePlaces = 0, singles = 0 }) {
@@ -18,14 +18,12 @@ export function groupOf({ pax, freePlaces = 0, singles = 0 }) {
 /** The fewest coaches that take everyone's luggage, in the smallest size that will do. */
 export function coachesFor(atlas, pax, placeNames = []) {
   const limit = Math.min(...placeNames.map((name) => atlas.place(name)?.maxCoachSeats ?? Infinity));
-  const fleets = atlas.coaches
-    .filter((coach) => coach.seats <= limit)
-    .map(({ seats, capacity }) => ({ seats, count: Math.ceil(pax / capacity) }));
-  const [best] = sortBy(
-    fleets,
-    (fleet) => fleet.count,
-    (fleet) => fleet.seats,
-  );
+  let best = null;
+  for (const { seats, capacity } of atlas.coaches) {
+    const count = Math.ceil(pax / capacity);
+    const better = !best || (count - best.count || seats - best.seats) < 0;
+    if (seats <= limit && better) best = { seats, count };
+  }
   return best ?? { seats: null, count: 1 };
 }
 

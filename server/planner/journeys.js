@@ -2,6 +2,7 @@
 import { inClosedSeason } from "./calendar.js";
 import { HOUR, minutesOf } from "./clock.js";
 import { remembered, sortBy, sum } from "./lists.js";
+import { shortestVisit } from "./mustSees.js";
 
 const REST_STOP_MINUTES = 15;
 // What makes a journey worse than its length, in minutes that a group would gladly spend instead.
@@ -48,17 +49,30 @@ function overlandChains(atlas, links) {
   return (from, to) => chains[from.index][to.index].legs;
 }
 
+const networks = new WeakMap();
+
+/** Tours share their journeys, which depend only on the links open and the length of a stop. */
 export function journeysFor(atlas, { pax, dates }) {
+  if (!networks.has(atlas)) {
+    const keyOf = (open, stop) => [stop, ...atlas.links.map((link) => open.includes(link))].join();
+    networks.set(
+      atlas,
+      remembered((open, stop) => journeysOver(atlas, open, stop), keyOf),
+    );
+  }
+  const open = atlas.links.filter((link) => !dates.some((date) => inClosedSeason(link, date)));
+  return networks.get(atlas)(open, stopMinutes(atlas.limits, pax));
+}
+
+function journeysOver(atlas, open, extraStopMinutes) {
   const { limits } = atlas;
-  const links = atlas.links
-    .filter((link) => !dates.some((date) => inClosedSeason(link, date)))
-    .flatMap(({ from, to, mode, hours, confirmFirst }) => {
-      const leg = { mode, moving: minutesOf(hours), unsure: confirmFirst };
-      return [
-        { ...leg, from, to },
-        { ...leg, from: to, to: from },
-      ];
-    });
+  const links = open.flatMap(({ from, to, mode, hours, confirmFirst }) => {
+    const leg = { mode, moving: minutesOf(hours), unsure: confirmFirst };
+    return [
+      { ...leg, from, to },
+      { ...leg, from: to, to: from },
+    ];
+  });
   const overland = overlandChains(atlas, links);
   const flights = links.filter(({ mode }) => mode === "flight");
   const connections = flights
@@ -70,6 +84,7 @@ export function journeysFor(atlas, { pax, dates }) {
     );
   const byAir = [...flights.map((flight) => [flight]), ...connections];
 
+  const visitAt = remembered((place) => shortestVisit(limits, place));
   const pairKey = (from, to) => from.index * atlas.places.length + to.index;
 
   function timed(legs) {
@@ -81,7 +96,7 @@ export function journeysFor(atlas, { pax, dates }) {
       const waiting =
         mode === "flight"
           ? limits.domesticCheckInMinutes + landing
-          : breaks * (REST_STOP_MINUTES + stopMinutes(limits, pax));
+          : breaks * (REST_STOP_MINUTES + extraStopMinutes);
       return { mode, from, to, moving, breaks, minutes: Math.ceil((moving + waiting) / 5) * 5 };
     });
     const minutes = sum(timedLegs, (leg) => leg.minutes);
@@ -161,7 +176,8 @@ export function journeysFor(atlas, { pax, dates }) {
         ];
     if (!out || !on) return null;
     const total = (field) => out[field] + on[field];
-    const load = total("minutes") + (via ? minutesOf(limits.minVisitHours) : 0);
+    const visit = via ? visitAt(via) : 0;
+    const load = total("minutes") + visit;
     // An hour is kept in hand for lunch on the road, and another beside an international flight.
     const longest = minutesOf(limits.maxDayHours) - HOUR - (first ? HOUR : 0) - (last ? HOUR : 0);
     const fits =
@@ -170,8 +186,8 @@ export function journeysFor(atlas, { pax, dates }) {
       total("driving") <= minutesOf(limits.maxDriveHours) &&
       total("flights") <= (via ? 1 : 2);
     const [travel, flightCount, effort] = ["minutes", "flights", "effort"].map(total);
-    return fits ? { out, on, load, longest, travel, flights: flightCount, effort } : null;
+    return fits ? { out, on, visit, load, longest, travel, flights: flightCount, effort } : null;
   }
 
-  return { between, forDay, hasDayTrip: (from, to) => Boolean(excursion(from, to)) };
+  return { between, forDay, visitAt, hasDayTrip: (from, to) => Boolean(excursion(from, to)) };
 }

@@ -1,14 +1,16 @@
 // A plan is `{ route, days, omitted, added }`: the stays, their timed days, and why any place
 // that was asked for is missing or any that was not is there.
+import { isDeepStrictEqual } from "node:util";
 import { minutesOf } from "./clock.js";
 import { fillDays } from "./days/fillDays.js";
 import { outlineDays } from "./days/outline.js";
+import { canTake, gapAfterStop } from "./days/sightseeing.js";
 import { roomsInAll } from "./group.js";
 import { sortBy, sum } from "./lists.js";
 import { placesIn } from "./planned.js";
 import { DraftRefusal } from "./refusal.js";
 import { fewestDays, searchRoute } from "./route/search.js";
-import { assignSuppliers, canBeSupplied } from "./suppliers.js";
+import { assignSuppliers, canBeSupplied, withoutSuppliers } from "./suppliers.js";
 import { listOf, plural } from "./words.js";
 
 const SIGHTSEEING_HOURS_A_DAY = 5;
@@ -109,6 +111,36 @@ const shapeOf = (days, index) =>
     days[index - 1]?.afloat,
   ]);
 
+const unchangedDays = (plan, outlines) =>
+  plan.days.filter((_, index) => shapeOf(plan.days, index) === shapeOf(outlines, index));
+
+/**
+ * The same route for other numbers or another tier, with suppliers chosen afresh but for what ops
+ * swapped by hand. A day is timed again only if it must be. Null when the route does not suit the new group as it did the old.
+ */
+export function refit(trip, earlier, plan, preferred) {
+  const opportunities = ({ atlas, canSleepAt, events }) => [
+    atlas.places.filter((place) => place.hub || trip.wanted.includes(place)).map(canSleepAt),
+    events.map(({ hosts }) => plan.days.map((day) => hosts.includes(atlas.place(day.to)))),
+  ];
+  const alike = isDeepStrictEqual(opportunities(trip), opportunities(earlier));
+  const outlines = alike && canBeSupplied(trip, plan.days) && outlineDays(trip, plan.route);
+  if (!outlines) return null;
+  const unchanged = unchangedDays(plan, outlines);
+  const sameTimes =
+    unchanged.length === outlines.length &&
+    gapAfterStop(trip) === gapAfterStop(earlier) &&
+    !plan.budget?.swaps.length;
+  // Another ship may keep other hours.
+  const stillSuits = (slot) =>
+    slot.kind !== "cruise" &&
+    (slot.kind !== "visit" || canTake(trip, trip.atlas.entry("sights", slot)));
+  const kept = unchanged
+    .filter(({ slots }) => slots.some((s) => s.byHand) || (sameTimes && slots.every(stillSuits)))
+    .map(withoutSuppliers);
+  return { ...plan, days: assignSuppliers(trip, fillDays(trip, outlines, kept), preferred) };
+}
+
 /** The plan on a changed route. Days that the change leaves alone keep what ops chose for them. */
 export function reroute(trip, plan, route) {
   if (!canBeSupplied(trip, plan.days)) {
@@ -116,13 +148,12 @@ export function reroute(trip, plan, route) {
   }
   const outlines = outlineDays(trip, route);
   if (!outlines) throw new DraftRefusal("That would leave a journey too long for one day.");
-  const unchanged = plan.days.filter((_, i) => shapeOf(plan.days, i) === shapeOf(outlines, i));
   const preferred = Object.fromEntries(
     plan.days
       .filter((day) => day.beds)
       .map(({ beds, overnight }) => [`${beds.table}|${overnight}`, beds.names[0]]),
   );
-  const kept = new Map(unchanged.map((day) => [day.index, day]));
+  const kept = unchangedDays(plan, outlines);
   const days = assignSuppliers(trip, fillDays(trip, outlines, kept), preferred);
   const earlier = (place) => plan.omitted.find((entry) => entry.place === place.name);
   const omitted = missingFrom(trip, days).map(

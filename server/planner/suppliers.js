@@ -57,6 +57,9 @@ function bedsFor(trip, day, preferred) {
 
 export const dietsOf = (trip) => (trip.wishes.diets ?? []).map(({ kind }) => kind);
 
+export const cooksFor = (trip, restaurant) =>
+  trip.strictDiets.every((diet) => restaurant.diets.includes(diet));
+
 /** The restaurants that are open for a meal and seat the group, best suited first. */
 export function restaurantsFor(trip, slot, date) {
   const place = trip.atlas.place(slot.place);
@@ -72,6 +75,7 @@ export function restaurantsFor(trip, slot, date) {
   return sortBy(
     open,
     (restaurant) => !hasRateOn(restaurant, date),
+    (restaurant) => !cooksFor(trip, restaurant),
     (restaurant) => dietsOf(trip).filter((diet) => !restaurant.diets.includes(diet)).length,
     (restaurant) => Math.abs(restaurant.tier - trip.tierAt(place)) > 1,
     tierDistance(tier),
@@ -123,7 +127,8 @@ export function assignSuppliers(trip, timedDays, preferred = {}) {
     const restaurant = !slot.table && firstFree(restaurantsFor(trip, slot, day.date));
     const hotel = hotelAt(trip, days, day, slot);
     const outclassed = slot.meals[0] === "dinner" && hotel?.tier - restaurant?.tier > 1;
-    const entry = (!outclassed && restaurant) || hotel;
+    const unsuited = restaurant && !cooksFor(trip, restaurant);
+    const entry = (!outclassed && !unsuited && restaurant) || hotel || restaurant;
     const table = entry === hotel ? "hotels" : "restaurants";
     return entry ? { ...slot, table, name: entry.name, diets: dietsOf(trip) } : ownAccount(slot);
   }
@@ -156,15 +161,13 @@ export const canBeSupplied = (trip, days) =>
     );
   });
 
-/** The same days with suppliers chosen afresh, as for another tier. */
-export const resupply = (trip, days) =>
-  assignSuppliers(
-    trip,
-    days.map((day) => ({
-      ...day,
-      beds: null,
-      slots: day.slots.map((slot) =>
-        slot.kind === "event" || isPaidMeal(slot) ? { ...slot, name: null, table: null } : slot,
-      ),
-    })),
-  );
+/** A day ready to be supplied afresh. What ops chose for it stays. */
+export const withoutSuppliers = (day) => ({
+  ...day,
+  beds: null,
+  slots: day.slots.map((slot) =>
+    !slot.byHand && (slot.kind === "event" || slot.kind === "meal")
+      ? { ...slot, name: null, table: null }
+      : slot,
+  ),
+});

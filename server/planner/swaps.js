@@ -130,14 +130,15 @@ export function activityOptions(trip, days, day, position) {
       name: option.entry.name,
       current: option.entry.name === slot.name,
       replacement,
-      apply: () => withSlot(trip, days, day, position, replacement),
+      apply: (marks) => withSlot(trip, days, day, position, { ...replacement, ...marks }),
     }));
 }
 
 /** A meal goes to own account; anything else becomes free time. */
-export function withoutActivity(trip, days, day, position) {
+export function withoutActivity(trip, days, day, position, marks) {
   const slot = day.slots[position];
   const { start, end, place } = slot;
   const free = { kind: "free", start, end, place, meals: [] };
-  return withSlot(trip, days, day, position, slot.kind === "meal" ? ownAccount(slot) : free);
+  const replacement = slot.kind === "meal" ? ownAccount(slot) : free;
+  return withSlot(trip, days, day, position, { ...replacement, ...marks });
 }

@@ -7,6 +7,8 @@ import { journeysFor } from "./journeys.js";
 import { range, remembered, sortBy, unique } from "./lists.js";
 import { DraftRefusal } from "./refusal.js";
 
+/** Diets that an ordinary kitchen cannot improvise. */
+export const CERTIFIED_DIETS = ["halal", "kosher"];
 const USUAL_EVENT_DAYS = { gala: 0, conference: 1, teamBuilding: 0.5 };
 
 /** The venues at a place that hold the group for one session of an event. */
@@ -41,6 +43,12 @@ function readEvent(atlas, { pax, dates, avoided }, wish, index) {
   };
 }
 
+/** The diets that decide where the group eats, as against a few special plates. */
+const strictDietsOf = ({ diets = [] }, { pax }) =>
+  diets
+    .filter(({ kind, count }) => (count ? 2 * count > pax : CERTIFIED_DIETS.includes(kind)))
+    .map(({ kind }) => kind);
+
 function datesOf({ startDate, endDate }) {
   const length = tourLength(startDate, endDate);
   if (length > MAX_TOUR_DAYS) {
@@ -52,8 +60,9 @@ function datesOf({ startDate, endDate }) {
   return range(0, length - 1).map((offset) => addDays(startDate, offset));
 }
 
-export function tripOf(brief, catalogue) {
-  const atlas = atlasOf(catalogue);
+export const tripOf = (brief, catalogue) => tripFor(brief, atlasOf(catalogue));
+
+export function tripFor(brief, atlas) {
   const wishes = brief.wishes ?? {};
   const dates = datesOf(brief);
   const group = groupOf(brief);
@@ -95,6 +104,7 @@ export function tripOf(brief, catalogue) {
       .slice(0, MAX_DESTINATIONS),
     avoided,
     events,
+    strictDiets: strictDietsOf(wishes, group),
     arrivals: () => gateways(wishes.arrivalPlace),
     departures: () => gateways(wishes.departurePlace),
     nightsWishedAt: (place) => stayWishes.get(place)?.nights,

@@ -24,6 +24,7 @@ function judge(spoil) {
   });
   const { days } = plan;
   const priced = costPlan(tripOf(brief, catalogueOf(tables)), days, NO_CHANGES);
+  priced.costing.hotelTiers = [];
   const has = (fields) => (slot) =>
     Object.entries(fields).every(([key, value]) => slot[key] === value);
   const dayWith = (fields) => days.find((day) => day.slots.some(has(fields)));

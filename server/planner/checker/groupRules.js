@@ -4,11 +4,9 @@ import { coachesFor, roomsIn, shareRooms } from "../group.js";
 import { sum, unique } from "../lists.js";
 import { placesOn, sightsOn } from "../planned.js";
 import { splitsIn } from "../text/notes.js";
+import { CERTIFIED_DIETS } from "../trip.js";
 import { dietName, eventName, listOf, plural } from "../words.js";
 import { eachSlot, hard, warning } from "./findings.js";
-
-/** Diets that an ordinary kitchen cannot improvise. */
-const CERTIFIED_DIETS = ["halal", "kosher"];
 
 function capacity({ trip, days }) {
   const { atlas, group } = trip;

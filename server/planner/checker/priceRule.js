@@ -103,11 +103,12 @@ function priceBand({ trip, priced }) {
   // Events take the place of ordinary meals and visits, so no usual price applies.
   if (trip.nights < 2 || trip.events.length > 0) return false;
   const { low, high } = usualDayPrice(trip.limits, trip.brief);
-  const dayPrice = Math.round(dayPriceOf(priced, trip.dates.length));
+  // The days of arrival and departure are half days, with one bed between them.
+  const dayPrice = Math.round(dayPriceOf(priced, trip.nights));
   return (
     (dayPrice < low || dayPrice > high) &&
     warning(
-      `The land price is $${dayPrice} a guest a day; ${trip.brief.hotelTier}-star tours are usually $${low} to $${high}.`,
+      `The land price is $${dayPrice} a guest a full day; ${trip.brief.hotelTier}-star tours are usually $${low} to $${high}.`,
     )
   );
 }

@@ -31,7 +31,8 @@ function places({ trip, days, plan }) {
     .map(({ name }) => name)
     .filter((name) => placesIn(days).includes(name));
   const noNight = visited.filter((name) => !days.some((day) => day.overnight === name));
-  const note = noNight.length > 0 ? `${listOf(noNight)} by day, without a night.` : null;
+  const note =
+    trip.nights > 0 && noNight.length > 0 ? `${listOf(noNight)} by day, without a night.` : null;
   return [
     visited.length > 0 && met(listOf(visited), note),
     ...plan.omitted.map(({ place, reason }) => notIncluded(place, reason)),

@@ -1,34 +1,37 @@
 // Turns outlined days into timed ones.
 import { at, clamp, DUSK, HOUR, lengthOf, minutesOf } from "../clock.js";
-import { sortBy, sum } from "../lists.js";
+import { sortBy } from "../lists.js";
 import { sightsOn } from "../planned.js";
 import { cruisesFor } from "../suppliers.js";
 import { travelOf } from "./outline.js";
-import { isSignature, LUNCH, openSights, sightLog } from "./sightseeing.js";
+import { LUNCH, openSights, sightLog } from "./sightseeing.js";
 import { timetable } from "./timetable.js";
+import { exploreHere, HALF_DAY, lastMorning, sessionsOf, visitOnTheWay } from "./touring.js";
 
 const USUAL_START = at("08:30");
 const EARLY_START = at("07:00");
 const DINNER = { usual: at("18:30"), last: at("20:30") };
 const LATEST_NIGHT = at("22:00");
 const IMMIGRATION_MINUTES = HOUR;
-const HALF_DAY = 3.5 * HOUR;
-const SIGHTSEEING = { relaxed: 4.5 * HOUR, standard: 6 * HOUR, packed: 7.5 * HOUR };
-const COMFORTABLE_DAY = { relaxed: 8 * HOUR, standard: 9.5 * HOUR, packed: 10 * HOUR };
+const SHORT_RIDE = HOUR;
 const DAYS_BETWEEN_RESTS = 3;
 
 const toQuarter = (minutes) => Math.floor(minutes / 15) * 15;
-const sessionsOf = (outline) => outline.events.filter(({ kind }) => kind !== "gala");
 
 /** As late as the day allows: in time for lunch, for the visit on the way, and for dinner. */
-function startOf({ outline, travel, ship, landing }) {
+function startOf({ trip, outline, travel, ship, landing, fullDaysAhead }) {
   if (landing) return EARLY_START;
   if (ship) return toQuarter(at(ship.boards) - travel.load);
   const byDinner = DUSK - travel.load - LUNCH.minutes;
   if (outline.index === 0) {
     if (sessionsOf(outline).length > 0) return at("06:30");
-    const forVisit = outline.via ? at("11:00") - travel.out.minutes : Infinity;
-    const ready = Math.min(byDinner, forVisit) - IMMIGRATION_MINUTES;
+    const visitFrom = outline.overnight === null ? USUAL_START + HOUR / 2 : at("11:00");
+    const forVisit = outline.via ? visitFrom - travel.out.minutes : Infinity;
+    // A first night away from the gateway may bring the only afternoon there.
+    const fleeting = outline.from !== outline.to && fullDaysAhead === 0;
+    const visit = fleeting ? trip.journeys.visitAt(trip.atlas.place(outline.to)) : 0;
+    const forAfternoon = Math.max(byDinner - visit, at("10:00"));
+    const ready = Math.min(byDinner, forVisit, forAfternoon) - IMMIGRATION_MINUTES;
     return clamp(Math.floor(ready / 30) * 30, at("06:00"), at("12:00"));
   }
   const firstStop = outline.via ? travel.out.minutes + 2 * HOUR : travel.on.minutes;
@@ -65,79 +68,10 @@ function holdSessions({ day, outline }) {
   }
 }
 
-/** The last chance to see the place that the group is leaving. */
-function lastMorning({ trip, day, outline, travel, pace, fullDaysAhead }) {
-  const last = outline.overnight === null;
-  const spare = COMFORTABLE_DAY[pace] - travel.load;
-  const unhurried = travel.load <= HALF_DAY && fullDaysAhead > 0 && pace !== "relaxed";
-  const signature = ({ sight }) => isSignature(trip.atlas, sight);
-  // Today may be the only chance to see what the next place is known for.
-  const awaited = !last && fullDaysAhead === 0 && day.sightsAt(outline.to).some(signature);
-  const only = awaited ? signature : ({ sight }) => sight.rank <= (unhurried ? 2 : 1);
-  const budget = Math.min(spare, last ? minutesOf(trip.limits.easyDayHours) : HALF_DAY);
-  const until = Math.min(at("13:00"), at("17:15") - travel.load);
-  day.tour(outline.from, {
-    only,
-    until,
-    budget,
-    longest: last ? budget : Math.min(spare, 5 * HOUR),
-  });
-  if (day.spentOn("visit") > 0) day.lunch(outline.from);
-  else if (last && travel.load <= 2 * HOUR) day.freeUntil(at("11:00"), outline.from);
-}
-
-function visitOnTheWay({ trip, day, outline, travel, pace }) {
-  const shortest = minutesOf(trip.limits.minVisitHours);
-  const arrived = day.now;
-  const edge = outline.index === 0 || outline.overnight === null;
-  const room = minutesOf(trip.limits.longDayHours) - travel.travel;
-  day.tour(outline.via, {
-    budget: edge ? shortest : clamp(room, shortest, SIGHTSEEING[pace]),
-    longest: travel.longest - travel.travel,
-    until: Math.max(arrived + shortest, at("18:45") - travel.on.minutes),
-  });
-  day.lunch(outline.via);
-  const lunchtime = day.slots.some((slot) => slot.kind === "meal") ? LUNCH.minutes : 0;
-  day.freeUntil(arrived + shortest + lunchtime, outline.via, HOUR);
-  day.lunch(outline.via);
-}
-
-/** In a long stay the sights are spread out, and every few days an afternoon is left free. */
-function exploreHere(context) {
-  const { trip, day, outline, travel, pace, fullDaysAhead, needsRest, touredYesterday } = context;
-  const place = outline.to;
-  const fullDay = day.slots.length === 0;
-  if (outline.index === 0) {
-    day.lunched = true;
-    day.now = Math.max(day.now, at("14:00")) + 30;
-    const spare = COMFORTABLE_DAY[pace] - day.spentOn("travel", "visit", "event");
-    const budget = Math.min(spare, minutesOf(trip.limits.easyDayHours) - day.spentOn("visit"));
-    const only = ({ sight }) => !sight.strenuous;
-    return day.tour(place, {
-      only,
-      until: DUSK,
-      budget: fullDaysAhead > 0 ? budget - HOUR : budget,
-    });
-  }
-  const toSee = sum(day.sightsAt(place), ({ minutes, evening }) => (evening ? 0 : minutes));
-  const scarce = toSee < 0.7 * HALF_DAY * fullDaysAhead;
-  if (fullDay && scarce && touredYesterday && outline.index > 1) return;
-  const fairShare = Math.max(HALF_DAY, toSee / (fullDaysAhead + 1));
-  const spare = COMFORTABLE_DAY[pace] - day.spentOn("travel", "visit", "event");
-  const resting = needsRest || outline.events.length > 0;
-  const gala = outline.events.length > sessionsOf(outline).length;
-  const timeLater = fullDaysAhead > 0 || (gala && day.spentOn("event") > 0);
-  if (!fullDay && resting && timeLater) return day.lunch(place, { wait: true });
-  const budget = Math.min(spare, SIGHTSEEING[pace] - day.spentOn("visit"), fairShare);
-  const until = fullDay && resting ? at("13:00") : DUSK - (gala ? HOUR : 0);
-  // Minor sights wait for a full day rather than follow a journey.
-  const only = ({ sight }) => fullDay || travel.load < 2 * HOUR || sight.rank < 3;
-  day.tour(place, { only, until, budget, longest: fullDay ? 10 * HOUR : spare });
-  if (day.slots.length > 0) day.lunch(place, { wait: true });
-}
-
-function evening({ trip, day, outline, earlyTomorrow, lateYesterday }) {
-  const place = outline.to;
+function evening(
+  { trip, day, outline, earlyTomorrow, lateYesterday, rideHome = 0 },
+  place = outline.to,
+) {
   const gala = outline.events.find(({ kind }) => kind === "gala");
   if (gala) {
     day.freeUntil(at("19:00"), place);
@@ -147,7 +81,8 @@ function evening({ trip, day, outline, earlyTomorrow, lateYesterday }) {
   const atLeisure = day.slots.length === 0;
   day.freeUntil(DINNER.usual, place);
   if (day.now > DINNER.last) return;
-  const spare = minutesOf(trip.limits.longDayHours) - day.spentOn("travel", "visit", "event");
+  const spare =
+    minutesOf(trip.limits.longDayHours) - rideHome - day.spentOn("travel", "visit", "event");
   const startOfOuting = ({ sight, opens }) =>
     Math.max(opens, day.now + (sight.meal === "dinner" ? 0 : LUNCH.minutes + 15));
   const outing = day.sightsAt(place).find((option) => {
@@ -155,7 +90,7 @@ function evening({ trip, day, outline, earlyTomorrow, lateYesterday }) {
     const start = startOfOuting(option);
     const welcome = outline.index > 0 && !earlyTomorrow && (!lateYesterday || sight.rank === 1);
     const dinesInTime = sight.meal !== "dinner" || start <= DINNER.last;
-    const fits = minutes <= spare && start + minutes <= Math.min(closes, LATEST_NIGHT);
+    const fits = minutes <= spare && start + minutes <= Math.min(closes, LATEST_NIGHT - rideHome);
     return option.evening && welcome && dinesInTime && fits;
   });
   const start = outing && startOfOuting(outing);
@@ -180,6 +115,12 @@ function fillDay(context) {
   else if (leaving && !via && !ship && !landing) lastMorning(context);
   day.travel(travel.out);
   if (via) (meets ? holdSessions : visitOnTheWay)(context);
+  const dayTrip = via && from === to && outline.index > 0 && overnight !== null;
+  // A neighbouring town is at its best after dark, and the hotel is only a short ride away.
+  if (dayTrip && travel.on.minutes <= SHORT_RIDE && outline.events.length === 0) {
+    evening({ ...context, rideHome: travel.on.minutes }, via);
+    return day.travel(travel.on);
+  }
   day.travel(travel.on);
   if (meets && outline.index === 0 && !via) holdSessions(context);
 
@@ -190,15 +131,15 @@ function fillDay(context) {
     day.now = Math.max(day.now, at(ship.boards));
     return sail(context, to, at("21:00"), ["lunch", "dinner"]);
   }
-  if (!(via && from === to && outline.index > 0)) exploreHere(context);
+  if (!dayTrip) exploreHere(context);
   evening(context);
 }
 
-/** `kept` holds, by index, the finished days that stay as they are. */
-export function fillDays(trip, outlines, kept = new Map()) {
+/** `kept` lists the finished days that stay as they are. */
+export function fillDays(trip, outlines, kept = []) {
   const { atlas } = trip;
   const log = sightLog(trip, outlines);
-  for (const day of kept.values()) sightsOn(atlas, day).forEach(log.mark);
+  for (const day of kept) sightsOn(atlas, day).forEach(log.mark);
   const shipOf = (outline) =>
     outline?.afloat ? cruisesFor(trip, atlas.place(outline.to), trip.dates[0])[0] : null;
   const days = [];
@@ -224,7 +165,7 @@ export function fillDays(trip, outlines, kept = new Map()) {
       touredYesterday: days
         .at(-1)
         ?.slots.some((slot) => slot.kind === "visit" && slot.start < at("12:00")),
-      earlyTomorrow: tomorrow && (tomorrow.afloat || travelOf(trip, tomorrow).load > 8 * HOUR),
+      earlyTomorrow: tomorrow && travelOf(trip, tomorrow).load > (tomorrow.afloat ? 4 : 8) * HOUR,
       fullDaysAhead: outlines
         .slice(index + 1, -1)
         .filter((later) => later.stay === outline.stay && !later.via && !later.afloat)
@@ -237,7 +178,7 @@ export function fillDays(trip, outlines, kept = new Map()) {
   }
 
   for (const outline of outlines) {
-    const old = kept.get(outline.index);
+    const old = kept.find(({ index }) => index === outline.index);
     const day = old?.slots[0]?.start >= earliestStart() ? { ...old, ...outline } : fill(outline);
     const rested = day.slots.some((slot) => slot.kind === "free" && lengthOf(slot) >= 3 * HOUR);
     daysSinceRest = rested ? 0 : daysSinceRest + 1;

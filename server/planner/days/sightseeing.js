@@ -3,6 +3,7 @@ import { hasBadWeather, hasRateOn, openingHours, sightOpensOn } from "../calenda
 import { at, HOUR, minutesOf } from "../clock.js";
 import { stopMinutes } from "../journeys.js";
 import { sortBy } from "../lists.js";
+import { isMustSee, isSignature } from "../mustSees.js";
 
 export const LUNCH = { from: at("11:00"), usual: at("12:00"), last: at("13:30"), minutes: HOUR };
 const RANK_WORTH = { 1: 10, 2: 4.5, 3: 2 };
@@ -24,6 +25,7 @@ export function sightLog(trip, days) {
   const suits = (sight) =>
     !sight.interests.some(unasked) &&
     !(trip.wishes.limitedMobility && sight.strenuous) &&
+    !(sight.meal && sight.rank > 1 && trip.strictDiets.length > 0) &&
     !(sight.cruise === "instead" && afloatAt.has(sight.place)) &&
     !keysOf(sight).some((key) => seen.has(key));
   const unseen = (place) => trip.atlas.place(place).sights.filter(suits);
@@ -32,15 +34,15 @@ export function sightLog(trip, days) {
       keysOf(sight)
         .slice(0, sight.choiceOf ? 2 : 1)
         .forEach((key) => seen.add(key)),
+    hasShown: (place) =>
+      afloatAt.has(place) ||
+      trip.atlas
+        .place(place)
+        .sights.some((sight) => isMustSee(sight) && seen.has(keysOf(sight)[0])),
     ashore: (place) => unseen(place).filter((sight) => sight.cruise !== "aboard"),
     aboard: (place) => unseen(place).filter((sight) => sight.cruise === "aboard"),
   };
 }
-
-/** What the place is known for: the first of its must-sees that can be seen from the shore. */
-export const isSignature = (atlas, sight) =>
-  atlas.place(sight.place).sights.find(({ rank, cruise }) => rank === 1 && cruise !== "aboard") ===
-  sight;
 
 function worthOf(trip, sight, date) {
   const interests = trip.wishes.interests ?? [];
@@ -62,12 +64,15 @@ function worthOf(trip, sight, date) {
 /** A group takes at most this many turns at a sight that is too small for it. */
 const MOST_TURNS = 3;
 
+export const canTake = (trip, sight) =>
+  (sight?.capacity ?? Infinity) * MOST_TURNS >= trip.group.pax;
+
 /** The sights that are open on a date and suit the group, best first. */
 export const openSights = (trip, sights, date) =>
   sortBy(
     sights
       .filter((sight) => sightOpensOn(trip.atlas, sight, date))
-      .filter((sight) => (sight.capacity ?? Infinity) * MOST_TURNS >= trip.group.pax)
+      .filter((sight) => canTake(trip, sight))
       .map((sight) => ({
         sight,
         worth: worthOf(trip, sight, date),

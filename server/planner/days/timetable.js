@@ -59,14 +59,17 @@ export function timetable(trip, log, { date, start, earliest }) {
 
   day.sightsAt = (place) => openSights(trip, log.ashore(place), date);
 
-  day.tour = (place, { only = () => true, ...window }) => {
-    const visits = chooseVisits(trip, day.sightsAt(place).filter(only), {
+  /** The visits that `tour` would make. */
+  day.plans = (place, { only = () => true, ...window }) =>
+    chooseVisits(trip, day.sightsAt(place).filter(only), {
       ...window,
       now: day.now,
       lunched: day.lunched,
       earliest: slots.length === 0 ? Math.max(earliest, at("05:30")) : undefined,
     });
-    for (const { sight, start: from, end, lunchAt, lunched } of visits) {
+
+  day.tour = (place, window) => {
+    for (const { sight, start: from, end, lunchAt, lunched } of day.plans(place, window)) {
       if (lunchAt !== null) {
         day.freeUntil(lunchAt, place);
         day.meal("lunch", place, lunchAt);

@@ -3,6 +3,7 @@ import { HOUR } from "../clock.js";
 
 export const POINTS = {
   omittedPlace: 10_000,
+  omittedHighlight: 1500,
   missedEvent: 40_000,
   movedEvent: 15_000,
   hotelChange: 40,
@@ -11,7 +12,9 @@ export const POINTS = {
   turningBack: 2000,
   againstDirection: 250,
   earlyGala: 200,
-  unseenPlace: 350,
+  hurriedPlace: 350,
+  /** To sleep in a place and see nothing of it is worse than to say that it does not fit. */
+  unseenPlace: 11_000,
 };
 const NIGHT_SHORT = 110;
 const NIGHT_BELOW_MINIMUM = 260;
@@ -22,6 +25,7 @@ const FIRST_NIGHT_AWAY = 280;
 const FIRST_DAY_FLIGHT = 100;
 const LAST_NIGHT_AWAY = 260;
 const LAST_DAY_FLIGHT = 350;
+const CHANGE_OF_PLANES = 250;
 const FULL_DAY = 9 * HOUR;
 const PACE_NIGHTS = { relaxed: 0.5, standard: 0, packed: -0.25 };
 
@@ -30,11 +34,20 @@ const over = (value, limit) => Math.max(0, value - limit);
 /** Whether a day's travel leaves no time to see the place where it ends. */
 export const arrivesLate = (travel, first) => travel.load > (first ? 3 : 6) * HOUR;
 
+/** Whether a day's travel leaves no morning for the place where it starts. */
+export function leavesEarly(trip, travel, { from, via, to }) {
+  const boards = to.cruises.length > 0 && !arrivesLate(travel, false);
+  return (
+    via !== null || boards || travel.load + trip.journeys.visitAt(from) > travel.longest - HOUR
+  );
+}
+
 /** No operator sells two such days in a row, so a route never has them. */
 export const isGruelling = (travel) => travel.load > FULL_DAY;
 
 export function travelPoints(trip, travel, { from, first, last }) {
-  const points = travel.effort + over(travel.load, FULL_DAY);
+  const points =
+    travel.effort + over(travel.load, FULL_DAY) + CHANGE_OF_PLANES * over(travel.flights, 1);
   const tooFar = over(travel.load, trip.limits.lastNightFromAirportMinutes);
   if (tooFar === 0 || !(first || last)) return points;
   if (last) return points + 1.2 * tooFar + LAST_NIGHT_AWAY + LAST_DAY_FLIGHT * travel.flights;
@@ -87,7 +100,7 @@ export function stayPoints(trip, { place, nights, busy, late, first, again }) {
 
 /** A guess at what the places still to be seen will cost, to compare unfinished routes. */
 export function pointsAhead({ places, usualNights, travel }, nightsLeft) {
-  const crowdedOut = over(places, 1.5 * nightsLeft + 1);
+  const crowdedOut = over(places, nightsLeft + 1);
   return (
     travel +
     1.6 * NIGHT_SHORT * over(usualNights, nightsLeft) +

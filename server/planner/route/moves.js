@@ -1,6 +1,13 @@
 // The steps that a route can take, worked out once for each place.
 import { remembered, sortBy, subsets, sum, unique } from "../lists.js";
-import { arrivesLate, isGruelling, POINTS, travelPoints, visitPoints } from "./discomfort.js";
+import {
+  arrivesLate,
+  isGruelling,
+  leavesEarly,
+  POINTS,
+  travelPoints,
+  visitPoints,
+} from "./discomfort.js";
 
 const MOST_DAY_TRIP_CHOICES = 4;
 const FARTHEST_REACH = 900;
@@ -60,7 +67,11 @@ export function movesFor(trip, needs) {
         const points =
           travelPoints(trip, travel, { from, ...ends }) +
           (via ? visitPoints(trip, via, { dayTrip: false }) : 0);
-        const strain = { late: arrivesLate(travel, ends.first), gruelling: isGruelling(travel) };
+        const strain = {
+          late: arrivesLate(travel, ends.first),
+          early: leavesEarly(trip, travel, { from, via, to }),
+          gruelling: isGruelling(travel),
+        };
         return [{ from, via, to, points, ...strain, viaBit: bitOf(via), toBit: bitOf(to) }];
       }),
     );

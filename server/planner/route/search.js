@@ -9,7 +9,16 @@ import { eventNeeds } from "./eventNeeds.js";
 import { movesFor } from "./moves.js";
 
 const BEAM_WIDTH = 300;
-const START = { done: 0, hosted: 0, region: -1, omitted: 0, points: 0, rushed: false, worn: false };
+const START = {
+  done: 0,
+  hosted: 0,
+  region: -1,
+  seen: 0,
+  omitted: 0,
+  points: 0,
+  rushed: false,
+  worn: false,
+};
 
 function searchSteps(trip) {
   const needs = eventNeeds(trip);
@@ -20,39 +29,60 @@ function searchSteps(trip) {
     const nights = (place) => trip.nightsWishedAt(place) ?? place.usualNights;
     return {
       places: places.length,
+      ifOmitted: sum(
+        places,
+        (place) => POINTS.omittedPlace + (place.highlight ? POINTS.omittedHighlight : 0),
+      ),
       usualNights: sum(places, nights),
       travel: sum(places, moves.reachPoints),
     };
   });
-  const countOf = (bits) => ahead(~bits).places;
 
   /** Marks a place as seen. Entering a new region gives up what is left of the old one. */
   function see(state, place) {
     const region = regionOf(place);
     if (state.region < 0) state.points += moves.startPoints(region);
     else if (state.region !== region) {
-      const left = countOf(regionBits[state.region] & ~state.done);
+      const left = ahead(state.done | ~regionBits[state.region]);
       const [low, high] = [Math.min(region, state.region), Math.max(region, state.region)];
       const skips = regionBits.slice(low + 1, high).some((bits) => bits & ~state.done);
       state.done |= regionBits[state.region];
-      state.omitted += left;
-      state.points += left * POINTS.omittedPlace + (skips ? POINTS.turningBack : 0);
+      state.omitted += left.places;
+      state.points += left.ifOmitted + (skips ? POINTS.turningBack : 0);
     }
     state.region = region;
     state.done |= bitOf(place);
+    state.seen += 1;
   }
+
+  /** However the hours add up, a tour of more than one place a day is not worth selling. */
+  const keepsPace = (state, day) => state.seen <= day + 1;
 
   const allows = (state, move) => !(move.viaBit & state.done) && !(state.worn && move.gruelling);
 
   function travel(state, move, day) {
     const stirs = move.via !== null || move.from !== move.to;
+    const unseen = state.rushed && move.early;
     const points =
       state.points +
       move.points +
       needs.movePoints(day, stirs) +
-      (state.rushed && move.late ? POINTS.unseenPlace : 0);
-    const { done, hosted, region, omitted } = state;
-    const next = { done, hosted, region, omitted, points, at: move.to, move, before: state, day };
+      (state.rushed && move.late ? POINTS.hurriedPlace : 0) +
+      (unseen ? POINTS.unseenPlace : 0);
+    const { done, hosted, region, seen } = state;
+    const omitted = state.omitted + unseen;
+    const next = {
+      done,
+      hosted,
+      region,
+      seen,
+      omitted,
+      points,
+      at: move.to,
+      move,
+      before: state,
+      day,
+    };
     if (move.via) see(next, move.via);
     return next;
   }
@@ -64,7 +94,8 @@ function searchSteps(trip) {
     // The visit on the way may have led out of the region of this stay.
     if (!again) see(next, move.to);
     next.again = again;
-    return next;
+    // Tonight's place may wait for tomorrow.
+    return keepsPace(next, day + 1) ? next : null;
   }
 
   const comfort = remembered(
@@ -80,27 +111,32 @@ function searchSteps(trip) {
     const busy = program.busy + dated.busy;
     if (nights <= busy) return null;
     const points = comfort(at, nights, busy, move.late, day === 0, again);
-    return {
-      done: arrival.done | program.tripBits,
+    const forItself = busy === program.trips.length && trip.nightsWishedAt(at) === undefined;
+    const next = {
+      done: arrival.done,
+      seen: arrival.seen,
       hosted: arrival.hosted | program.blockBits | program.freeBits,
       region: arrival.region,
       omitted: arrival.omitted,
       points: arrival.points + points + program.points + dated.points,
-      rushed: !again && move.late && nights - busy === 1,
+      rushed: !again && forItself && move.late && nights - busy === 1,
       worn: move.gruelling && nights === 1,
       at,
       arrival,
       program,
       nights,
     };
+    program.trips.forEach((place) => see(next, place));
+    return next;
   }
 
   function depart(state, move, day) {
     if (!allows(state, move)) return null;
     const end = travel(state, move, day);
-    const left = ahead(end.done).places;
-    end.omitted += left;
-    end.points += left * POINTS.omittedPlace + needs.endPoints(end.hosted, state.at);
+    if (!keepsPace(end, day)) return null;
+    const left = ahead(end.done);
+    end.omitted += left.places;
+    end.points += left.ifOmitted + needs.endPoints(end.hosted, state.at);
     return end;
   }
 

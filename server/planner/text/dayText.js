@@ -2,11 +2,15 @@
 import { at, formatTime, HOUR, lengthOf } from "../clock.js";
 import { coachesFor } from "../group.js";
 import { sortBy, unique } from "../lists.js";
-import { isPaidMeal } from "../suppliers.js";
+import { cooksFor, isPaidMeal } from "../suppliers.js";
 import { capitalised, duration, EVENT_NAMES, listOf, plural } from "../words.js";
 import { phrasebook, withArticles } from "./phrasebook.js";
 
+const CHECK_IN_MINUTES = 30;
+
 const aside = (entry, mark = ",") => (entry?.phrase ? `${mark} ${entry.phrase}` : "");
+
+const isMeatless = (diet) => diet === "vegetarian" || diet === "vegan";
 
 function travelText({ trip, day, say }, slot, index) {
   const [before, after] = [day.slots[index - 1], day.slots[index + 1]];
@@ -15,7 +19,10 @@ function travelText({ trip, day, say }, slot, index) {
     return before?.kind === "arrive" && !day.via && day.overnight ? [say("toHotel", facts)] : [];
   }
   if (slot.mode === "flight") {
-    return [say(before?.mode === "transfer" ? "transferAndFlight" : "flight", facts)];
+    const flight = say(before?.mode === "transfer" ? "transferAndFlight" : "flight", facts);
+    const fed = day.slots.some((other) => other.lunchStop || other.meals.includes("lunch"));
+    const overLunch = slot.start <= at("13:00") && slot.end > at("13:00");
+    return [flight, !fed && overLunch && day.index > 0 && say("lunchInTransit", facts)];
   }
   if (slot.mode !== "road") return [say("carrier", facts)];
   const dayTrip = day.via && day.from === day.to && day.index > 0 && day.overnight;
@@ -29,11 +36,13 @@ function travelText({ trip, day, say }, slot, index) {
 function mealText({ trip, day, say, book }, slot) {
   if (!isPaidMeal(slot)) return [];
   const [meal] = slot.meals;
-  // Said once for each hotel; after that, the day's list of meals is enough.
-  if (slot.table === "hotels")
-    return [book.fresh("hotelMeal", { ...slot, meal: capitalised(meal) })];
+  // Once the wordings run out, the day's list of meals is enough.
+  if (slot.table === "hotels") return [book.fresh("hotelMeal", { ...slot, meal })];
   const occasion = { [trip.nights - 1]: "farewellDinner", 0: "welcomeDinner" }[day.index];
-  const about = aside(trip.atlas.entry("restaurants", slot), ":");
+  const restaurant = trip.atlas.entry("restaurants", slot);
+  // A house speciality is no recommendation to a group that cannot eat it.
+  const ownMenu = restaurant && (!cooksFor(trip, restaurant) || trip.strictDiets.some(isMeatless));
+  const about = ownMenu ? "" : aside(restaurant, ":");
   return [say((meal === "dinner" && occasion) || meal, { ...slot, about })];
 }
 
@@ -105,13 +114,15 @@ function checkInText({ trip, days, day, say, yesterday }) {
   ];
 }
 
-/** Rooms are ready from 14:00, so check-in comes before the first thing after that. */
+/** Rooms are ready from 14:00, so check-in comes at the first pause after that. */
 function checkInPosition(day) {
   const arrived = day.slots.findLastIndex((slot) => ["travel", "cruise"].includes(slot.kind));
   const position = day.slots.findIndex(
     (slot, index) =>
       index > arrived &&
       slot.end > at("14:30") &&
+      (slot.kind !== "visit" ||
+        slot.start - (day.slots[index - 1]?.end ?? 0) >= CHECK_IN_MINUTES) &&
       (slot.start >= at("14:00") || slot.kind === "free"),
   );
   return position < 0 ? day.slots.length : position;

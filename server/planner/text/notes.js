@@ -1,5 +1,5 @@
 // What the partner and their client should know beside the program. No prices.
-import { hasBadWeather } from "../calendar.js";
+import { hasBadWeather, periodsOn } from "../calendar.js";
 import { formatTime } from "../clock.js";
 import { shareRooms } from "../group.js";
 import { unique } from "../lists.js";
@@ -68,16 +68,23 @@ function roomingNote({ brief, group, nights }) {
   return `The numbers are odd, so ${who} has a single room, which is in the total.`;
 }
 
-export function writeNotes(trip, plan) {
-  const holidays = trip.atlas.holidays.filter(
-    ({ from, to }) => from <= trip.dates.at(-1) && to >= trip.dates[0],
+/** Holidays count on any day of the tour, and seasons on its nights. */
+const calendarNotes = ({ atlas }, { days }) =>
+  days.flatMap((day) =>
+    periodsOn(atlas, day.to, day.date).flatMap((period) =>
+      atlas.holidays.includes(period)
+        ? [`The tour falls around ${period.name}, when services fill early.`, period.notice]
+        : [day.overnight && period.notice],
+    ),
   );
+
+export function writeNotes(trip, plan) {
   const notes = [
     flightNote(plan),
     ...plan.added.map(({ place, reason }) => `${place} was added to the route. ${reason}`),
     roomingNote(trip),
     ...[...splitsIn(trip, plan.days), ...weatherIn(trip, plan.days)].map(({ message }) => message),
-    ...holidays.map(({ name }) => `The tour falls around ${name}, when services fill early.`),
+    ...calendarNotes(trip, plan),
     "Hotels, ships, flights and venues are on request until the booking is confirmed.",
   ];
   return unique(notes.filter(Boolean));

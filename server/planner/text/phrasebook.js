@@ -1,5 +1,6 @@
 // Ways of saying each thing that happens in a program. A tour never uses the same sentence twice.
 import { formatDay } from "../../../core/days.js";
+import { capitalised } from "../words.js";
 
 const PHRASES = {
   arrive: [
@@ -12,8 +13,8 @@ const PHRASES = {
     ({ from, to, how, time }) => `Leave ${from} for ${to}${how} (about ${time} by coach).`,
   ],
   roadOut: [
-    ({ to, how, time }) => `Set out for ${to}${how}, about ${time} away.`,
-    ({ to, how, time }) => `Head out to ${to}${how} for the day (about ${time} each way).`,
+    ({ to, how, time }) => `Set out${how} for ${to}, about ${time} away.`,
+    ({ to, how, time }) => `Spend the day in ${to}, about ${time} each way${how}.`,
   ],
   roadBack: [
     ({ from, to }) => `Drive back from ${from} to ${to}.`,
@@ -36,6 +37,10 @@ const PHRASES = {
     ({ to }) => `There is a stop for lunch, on own account, on the way to ${to}.`,
     ({ from, to }) => `Lunch is on own account at a stop between ${from} and ${to}.`,
   ],
+  lunchInTransit: [
+    ({ to }) => `Lunch is on own account during the journey to ${to}.`,
+    ({ from, to }) => `Between ${from} and ${to}, lunch is on own account.`,
+  ],
   checkIn: [
     ({ name, about }) => `Check in at ${name}${about}.`,
     ({ name, about }) => `Settle in at ${name}${about}.`,
@@ -56,16 +61,18 @@ const PHRASES = {
     ({ name, about }) => `Dine at ${name}${about}.`,
   ],
   welcomeDinner: [({ name, about }) => `Gather for a welcome dinner at ${name}${about}.`],
-  farewellDinner: [
-    ({ name, about }) => `Close the tour with a farewell dinner at ${name}${about}.`,
+  farewellDinner: [({ name, about }) => `Meet for a farewell dinner at ${name}${about}.`],
+  hotelMeal: [
+    ({ meal, name }) => `${capitalised(meal)} is served at ${name}.`,
+    ({ meal, name }) => `Stay in for ${meal} at ${name}.`,
+    ({ meal, place }) => `Have ${meal} at the hotel in ${place}.`,
   ],
-  hotelMeal: [({ meal, name }) => `${meal} is served at ${name}.`],
   gala: [({ name, about }) => `Dress for the gala dinner at ${name}${about}.`],
   conference: [
     ({ name, about, hours }) => `The conference runs from ${hours} at ${name}${about}.`,
     ({ name, hours }) => `Sessions continue at ${name}, from ${hours}.`,
   ],
-  teamBuilding: [({ name, about }) => `The team building is ${name}${about}.`],
+  teamBuilding: [({ name, about }) => `Split into teams for ${name}${about}.`],
   board: [({ name, about }) => `Board ${name}${about}, and sail as lunch is served.`],
   sail: [
     ({ place }) => `Wake on the water and sail deeper into ${place}, with every meal on board.`,

@@ -1,5 +1,6 @@
 // The title and the introduction.
 import { groupBy, sortBy, unique } from "../lists.js";
+import { isSignature } from "../mustSees.js";
 import { placesIn } from "../planned.js";
 import { capitalised, EVENT_NAMES, listOf, plural } from "../words.js";
 import { withArticles } from "./phrasebook.js";
@@ -32,24 +33,27 @@ function routeSentence(trip, places, { stays }) {
   const introduced = (name) => [name, trip.atlas.place(name)?.phrase].filter(Boolean).join(", ");
   const opening = `This ${trip.dates.length}-day program`;
   if (places.length === 1) return `${opening} is devoted to ${introduced(places[0])}.`;
-  if (!stays.some(({ place }) => place === places.at(-1))) {
-    const based = stays.length === 1 ? "is based in" : "begins in";
-    return `${opening} ${based} ${introduced(places[0])}. It also takes in ${listOf(places.slice(1))}.`;
+  const end = stays.findLast(({ place }) => places.includes(place))?.place ?? places.at(-1);
+  if (end === places[0]) {
+    const based = stays.length === 1 ? "is based in" : "begins and ends in";
+    return `${opening} ${based} ${introduced(end)}. It also takes in ${listOf(places.slice(1))}.`;
   }
   const beginning = `${opening} begins in ${introduced(places[0])}.`;
-  const between = places.slice(1, -1);
-  const onward = between.length > 0 ? `takes in ${listOf(between)}, and goes on` : "goes on";
-  return `${beginning} From there it ${onward} to ${introduced(places.at(-1))}.`;
+  const others = places.slice(1).filter((place) => place !== end);
+  const onward = others.length > 0 ? `takes in ${listOf(others)}, and ends in` : "goes on to";
+  return `${beginning} From there it ${onward} ${introduced(end)}.`;
 }
 
-function highlightsSentence(trip, days) {
+function highlightsSentence(trip, places, days) {
   const slots = days.flatMap((day) => day.slots);
   const sights = slots
     .map((slot) => slot.kind === "visit" && trip.atlas.entry("sights", slot))
-    .filter(Boolean);
+    .filter((sight) => sight && places.includes(sight.place));
   const best = sortBy(
     sights,
+    (sight) => !isSignature(trip.atlas, sight),
     (sight) => sight.rank,
+    (sight) => !trip.atlas.place(sight.place).highlight,
     (sight) => -sight.hours,
   );
   const oneEach = best.filter(
@@ -85,7 +89,7 @@ export function writeProgram(trip, plan) {
   const sentences = plan && [
     routeSentence(trip, places, plan.route),
     eventsSentence(plan.days),
-    highlightsSentence(trip, plan.days),
+    highlightsSentence(trip, places, plan.days),
     party,
   ];
   const intro = sentences ? sentences.filter(Boolean).join(" ") : "";
