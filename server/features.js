@@ -11,6 +11,7 @@ import { startNotifications } from "./notifications/listener.js";
 import { notificationRoutes } from "./notifications/routes.js";
 import { overviewRoutes } from "./overview/routes.js";
 import { packageRoutes } from "./packages/routes.js";
+import { startForgettingKeys } from "./platform/transact.js";
 import { startPipeline } from "./requests/pipeline.js";
 import { requestRoutes } from "./requests/routes.js";
 
@@ -31,4 +32,10 @@ export const routes = [
 export const socketEvents = chatSocketEvents;
 
 /** Each takes the context, and may return a function that stops it. */
-export const backgroundWork = [startNotifications, startAssistant, startPipeline, startStatusJob];
+export const backgroundWork = [
+  startNotifications,
+  startAssistant,
+  startPipeline,
+  startStatusJob,
+  startForgettingKeys,
+];

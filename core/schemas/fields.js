@@ -29,7 +29,11 @@ export const emailField = z
 
 export const dayField = (what) =>
   z.iso
-    .date({ error: `Choose ${what}.`, abort: true })
+    .date({
+      error: ({ input }) =>
+        input ? `Write ${what} as a real day, such as 2027-03-14.` : `Choose ${what}.`,
+      abort: true,
+    })
     .refine((day) => day >= "1900" && day < "2100", sentence(`${what} is out of range`));
 
 export const futureDayField = (what, today) =>

@@ -105,3 +105,11 @@ test("the demo has tours in every segment, with documents that are PDFs", async 
   assert.ok(liveNote);
   assert.match((await gold.get(documents[0].fileUrl)).toString(), /^%PDF[^]*Service voucher/);
 });
+
+test("a date in another spelling is told apart from a missing one", async (t) => {
+  const gold = await (await startTestServer(t)).as("gold");
+  const refusalOf = async (startDate) =>
+    (await gold.send("POST", "/bookings", { startDate })).body.fields.startDate;
+  assert.match(await refusalOf("03/04/2027"), /such as 2027-03-14/);
+  assert.equal(await refusalOf(""), "Choose the start date.");
+});

@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { EVENTS } from "../../core/events.js";
 import { MAX_MESSAGE_CHARS } from "../../core/limits.js";
 import { startTestServer } from "../testing/testServer.js";
-import { openThread } from "./threads.js";
+import { postMessage } from "./messages.js";
+import { findAskThreadId, getThread, markThreadRead, openThread } from "./threads.js";
 
 async function startChat(t) {
   const server = await startTestServer(t);
@@ -72,4 +73,16 @@ test("a message that is empty or too long is refused by name", async (t) => {
   const long = await asGold({ body: "x".repeat(MAX_MESSAGE_CHARS + 1) });
   assert.match(long.error.message, /at most 10,000 characters/);
   assert.ok((await asGold({ body: "x".repeat(MAX_MESSAGE_CHARS) })).id);
+});
+
+test("one colleague can reply while another reads", async (t) => {
+  const { ctx, users } = await startTestServer(t);
+  const threadId = await findAskThreadId(ctx, users.gold.partnerId);
+  const post = (sender) => postMessage(ctx, { threadId, sender, body: "Noted", toManager: true });
+  for (let round = 0; round < 40; round += 1) {
+    await post(users.ops);
+    await Promise.all([post(users.member), markThreadRead(ctx, users.gold, threadId)]);
+    // The reply came before or after the reading; the manager's message came before it.
+    assert.ok((await getThread(ctx, users.gold, threadId)).unread <= 1);
+  }
 });

@@ -97,6 +97,12 @@ export async function clearUnread(ctx, viewer, { threadId, partnerId }) {
 export const markThreadRead = (ctx, viewer, id) =>
   transact(ctx, async (ctx) => {
     const { partnerId } = await findThread(ctx, viewer, id);
+    // Posting takes this lock first too. Without it, reading and replying can deadlock.
+    await ctx.db
+      .updateTable("threads")
+      .set((eb) => ({ lastSeq: eb.ref("lastSeq") }))
+      .where("id", "=", id)
+      .execute();
     await clearUnread(ctx, viewer, { threadId: id, partnerId });
     return getThread(ctx, viewer, id);
   });

@@ -8,6 +8,9 @@ export const sqliteFile = (dataDir) => join(dataDir, "tour-partner.sqlite");
 /** Time-ordered, so that `id` also sorts rows by age. */
 export const newId = () => v7();
 
+/** Sorts after every id that was made before that millisecond. */
+export const idAt = (msecs) => v7({ msecs });
+
 /** `atomically(work)` runs `work(db)` in a transaction. `pool` is set only on PostgreSQL. */
 export async function openDatabase({ databaseUrl, dataDir, inMemory }, log) {
   if (databaseUrl) {

@@ -1,7 +1,10 @@
 import { createHash } from "node:crypto";
 import { insertIfNew } from "./compiled.js";
-import { newId } from "./database.js";
+import { idAt, newId } from "./database.js";
 import { conflict } from "./errors.js";
+import { repeat } from "./schedule.js";
+
+const KEYS_KEPT_MS = 30 * 86_400_000;
 
 /**
  * Runs `work(ctx)` in a transaction, or joins the one under way. Name the inner context `ctx` too:
@@ -54,3 +57,12 @@ async function firstResult(ctx, viewer, key, fingerprint) {
     "This was already sent with other details, and saved. Check the list before sending it again.",
   );
 }
+
+/** A fingerprint could give away a passport number that has since been erased. */
+export const forgetOldKeys = (ctx) =>
+  ctx.db
+    .deleteFrom("idempotencyKeys")
+    .where("resultId", "<", idAt(ctx.now() - KEYS_KEPT_MS))
+    .execute();
+
+export const startForgettingKeys = (ctx) => repeat(ctx, "@daily", () => forgetOldKeys(ctx));
