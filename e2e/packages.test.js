@@ -178,4 +178,9 @@ test("a package is shared at the selling price, or fills a new request", async (
   assert.equal(await page.field("Travellers").inputValue(), "33");
   await page.button(/Ha Long Bay/).waitFor();
   assert.ok(await page.find("radio", /^4/).isChecked());
+
+  await page.tapOn(/^Start date/);
+  await page.tapOn("Next month");
+  await page.tapOn(/^10 \w+ \d{4}$/);
+  await page.see(/^10–14 \w+ \d{4} · 5 days/);
 });

@@ -31,7 +31,7 @@ const keepTray = (page) =>
 async function openExport(app, request) {
   const page = await app.signIn("gold");
   await openRequest(page, request);
-  await page.tapOn(/^White-label and export PDF/);
+  await page.tapOn("Preview, set markup");
   return page;
 }
 
@@ -48,7 +48,7 @@ test("acceptance check 4: SLA by tier", async (t) => {
   await assertAccessible(page);
 
   await page.tapOn("Back");
-  await page.see("Due Tomorrow 10:00");
+  await page.see("Due tomorrow 10:00");
   await assertAccessible(page);
 });
 
@@ -169,7 +169,9 @@ test("each day of a 30-day program prints whole, on one page", async (t) => {
     destinations: ["Hanoi", "Sapa", "Ha Long Bay", "Hue", "Hoi An", "Da Lat", "Ho Chi Minh City"],
   });
   const { days } = await gold.get(`/rfqs/${request.id}/proposal`);
-  const { pages } = await exportAndPrint(await openExport(app, request), "thirty-days");
+  const page = await app.signIn("gold");
+  await openRequest(page, request);
+  const { pages } = await exportAndPrint(page, "thirty-days");
 
   assert.equal(days.length, 30);
   for (const { day, heading, items, hotel } of days) {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import { formatDay, formatDayRange, tourLength } from "@core/days";
+import { formatDay, formatDayRange, tourEnd, tourLength } from "@core/days";
 import AppText from "./AppText";
 import FieldShell from "./FieldShell";
 import MonthGrid from "./MonthGrid";
@@ -10,8 +10,20 @@ import OpenerField from "./OpenerField";
 import PillButton from "./PillButton";
 import Sheet from "./Sheet";
 
-/** Two date boxes over one calendar. `value` and `onChange` use `{ startDate, endDate }`. */
-const DateRangeField = ({ value, onChange, startLabel, endLabel, hint, error, ...limits }) => {
+/**
+ * Two date boxes over one calendar. `value` and `onChange` use `{ startDate, endDate }`.
+ * Given a length in `days`, choosing the first day also sets the last.
+ */
+const DateRangeField = ({
+  value,
+  onChange,
+  startLabel,
+  endLabel,
+  days,
+  hint,
+  error,
+  ...limits
+}) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [picking, setPicking] = useState("startDate");
@@ -25,6 +37,11 @@ const DateRangeField = ({ value, onChange, startLabel, endLabel, hint, error, ..
       ? `${formatDayRange(startDate, endDate)} · ${t("common.days", { count: tourLength(startDate, endDate) })}`
       : null;
 
+  const guidance = () => {
+    if (picking === "startDate") return summary ?? t("common.pickFirstDay");
+    return summary ? t("common.pickOtherLastDay", { summary }) : t("common.pickLastDay");
+  };
+
   const openAt = (end) => {
     setPicking(startDate ? end : "startDate");
     setOpen(true);
@@ -32,7 +49,11 @@ const DateRangeField = ({ value, onChange, startLabel, endLabel, hint, error, ..
 
   const pick = (day) => {
     const ends = picking === "endDate" && day >= startDate;
-    onChange(ends ? { startDate, endDate: day } : { startDate: day, endDate: null });
+    onChange(
+      ends
+        ? { startDate, endDate: day }
+        : { startDate: day, endDate: days ? tourEnd(day, days) : null },
+    );
     setPicking(ends ? "startDate" : "endDate");
   };
 
@@ -58,7 +79,7 @@ const DateRangeField = ({ value, onChange, startLabel, endLabel, hint, error, ..
         footer={<PillButton title={t("common.done")} onPress={() => setOpen(false)} />}
       >
         <AppText tone="slate" aria-live="polite">
-          {picking === "endDate" ? t("common.pickLastDay") : (summary ?? t("common.pickFirstDay"))}
+          {guidance()}
         </AppText>
         <MonthGrid from={startDate} to={endDate} onPick={pick} {...limits} />
       </Sheet>

@@ -4,7 +4,7 @@ import Card from "./Card";
 import RowWords from "./RowWords";
 
 /** The whole card is the switch, which makes a larger target than the platform's control. */
-const SwitchCard = ({ label, hint, value, onChange, disabled }) => (
+const SwitchCard = ({ label, hint, value, onChange, disabled, style }) => (
   <Card
     flat
     role="switch"
@@ -13,7 +13,7 @@ const SwitchCard = ({ label, hint, value, onChange, disabled }) => (
     aria-checked={Boolean(value)}
     disabled={disabled}
     onPress={() => onChange(!value)}
-    style={styles.card}
+    style={[styles.card, style]}
   >
     <RowWords title={label} detail={hint} variant="strong" />
     <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>

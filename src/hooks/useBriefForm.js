@@ -15,7 +15,7 @@ export const BLANK_BRIEF = {
 };
 
 /** An emptied field holds null or "", where the schema expects no key at all. */
-const withoutBlanks = (values) =>
+export const withoutBlanks = (values) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => (value ?? "") !== ""));
 
 /** The form behind `BriefFields`. `schema` may extend core's `briefFields` with more fields. */

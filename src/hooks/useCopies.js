@@ -9,6 +9,8 @@ import {
   saveBrand,
   uploadLogo,
 } from "@api/services/copies";
+import { exportPdf } from "@device/pdfExport";
+import { printableCopy } from "@utils/printing/document";
 import useAction from "./useAction";
 
 const BRAND_KEY = [KEYS.accounts, "brand"];
@@ -43,4 +45,19 @@ export const useClientCopy = (source, markupPct) =>
     enabled: markupPct !== undefined,
     placeholderData: keepPreviousData,
     ...NEVER_STORED,
+  });
+
+async function readUsualSheet(source, { whiteLabel, markupPct }) {
+  if (!whiteLabel) return { copy: await readOwnCopy(source), logo: null, mentionsMoney: [] };
+  const [client, { logo }] = await Promise.all([readClientCopy(source, markupPct), readBrand()]);
+  return { ...client, logo };
+}
+
+/** Exports a proposal without a preview. A copy that mentions an amount not marked up is `held`. */
+export const useUsualExport = (source) =>
+  useAction(async (choices) => {
+    const { copy, logo, mentionsMoney } = await readUsualSheet(source, choices);
+    const held = mentionsMoney.length > 0;
+    if (!held) await exportPdf(printableCopy({ copy, logo, variant: source.rfqId }));
+    return { held };
   });

@@ -15,9 +15,9 @@ import WishesFold from "./WishesFold";
 
 /**
  * All of a brief, on a form from `useBriefForm`. `renderNote(group)` adds something under pax,
- * dates, destinations, hotelTier or wishes.
+ * dates, destinations, hotelTier or wishes. `days` is the trip's length, when that is known.
  */
-const BriefFields = ({ form, renderNote }) => {
+const BriefFields = ({ form, days, renderNote }) => {
   const { t } = useTranslation();
   const tiers = HOTEL_TIERS.map((value) => ({ value, label: t("brief.stars", { count: value }) }));
 
@@ -36,7 +36,7 @@ const BriefFields = ({ form, renderNote }) => {
         {renderNote?.("pax")}
       </Section>
       <Section title={t("brief.when")} icon={CalendarDays} gap={6}>
-        <TourDatesField form={form} />
+        <TourDatesField form={form} days={days} />
         {renderNote?.("dates")}
       </Section>
       <Section title={t("brief.where")} icon={MapPin} gap={6}>

@@ -5,7 +5,7 @@ import { translateMessage } from "@locales/setup";
 import DateRangeField from "../DateRangeField";
 
 /** Binds one calendar to the form's `startDate` and `endDate`. */
-const TourDatesField = ({ form: { control } }) => {
+const TourDatesField = ({ form: { control }, days }) => {
   const today = useToday();
   const start = useController({ control, name: "startDate" });
   const end = useController({ control, name: "endDate" });
@@ -18,6 +18,7 @@ const TourDatesField = ({ form: { control } }) => {
   return (
     <DateRangeField
       value={{ startDate: start.field.value, endDate: end.field.value }}
+      days={days}
       onChange={change}
       minDay={addDays(today, 1)}
       error={translateMessage((start.fieldState.error ?? end.fieldState.error)?.message)}

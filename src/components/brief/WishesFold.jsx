@@ -46,6 +46,7 @@ const WishesFold = ({ form }) => {
             name={name}
             as={NumberField}
             inputMode="numeric"
+            placeholder="0"
             label={t(`brief.count.${name}`)}
             style={styles.half}
           />

@@ -1,6 +1,13 @@
 import { formatDay } from "@core/days";
+import { formatAmount } from "@core/money";
+import { amountField } from "@core/schemas/fields";
 
 const joined = (...parts) => parts.filter(Boolean).join(" · ");
+
+function budgetLabel(t, typed) {
+  const { data: amount } = amountField.safeParse(typed);
+  return amount && t("brief.budgetOf", { amount: formatAmount(amount) });
+}
 
 export const eventLabel = (t, { kind, days, date, place }) =>
   joined(
@@ -29,7 +36,7 @@ export const summaryOf = (t, { wishes, freePlaces, singles }) =>
     ...(wishes.events ?? []).map(({ kind }) => t(`brief.event.${kind}`)),
     ...(wishes.diets ?? []).map(({ kind }) => t(`brief.diet.${kind}`)),
     wishes.limitedMobility && t("brief.mobility"),
-    wishes.budgetPerPax && t("brief.budgetOf", { amount: wishes.budgetPerPax }),
+    budgetLabel(t, wishes.budgetPerPax),
     wishes.pace && t(`brief.pace.${wishes.pace}`),
     ...(wishes.interests ?? []).map((interest) => t(`brief.interest.${interest}`)),
     ...(wishes.stays ?? []).map((stay) => stayLabel(t, stay)),

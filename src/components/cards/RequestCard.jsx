@@ -35,7 +35,9 @@ const DueFigure = ({ request }) => {
 
   return (
     <Figure
-      value={t("requests.dueAt", { time: formatInstant(request.dueAt, now) })}
+      value={t("requests.dueAt", {
+        time: formatInstant(request.dueAt, now, { midSentence: true }),
+      })}
       caption={describeTimeLeft(request.dueAt, now)}
       tone={isOverdue(request, now) ? "bad" : undefined}
     />
@@ -91,7 +93,7 @@ const RequestCard = ({ item, onPress, showPartner = false, chip }) => {
 export default RequestCard;
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { flexGrow: 1, justifyContent: "space-between", gap: 10 },
   row: { flexDirection: "row", alignItems: "center", gap: 10 },
   top: { flexDirection: "row", gap: 12 },
   thumb: { width: 66, height: 66, borderRadius: radii.thumb },

@@ -70,7 +70,7 @@ const TourCard = ({ item, onPress }) => {
 export default TourCard;
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { flexGrow: 1, justifyContent: "space-between", gap: 10 },
   top: { flexDirection: "row", gap: 12 },
   thumb: { width: 66, height: 66, borderRadius: radii.thumb },
   words: { flex: 1, gap: 2 },

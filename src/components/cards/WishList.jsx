@@ -40,12 +40,17 @@ const Wish = ({ label, status, note }) => {
   );
 };
 
-/** The client's wishes against the plan, with the places left out. Nothing when there are none. */
-const WishList = ({ wishes, omitted }) => {
+/** The client's wishes, with the places left out as wishes that were not met. */
+export function listWishes({ wishes, omitted }) {
   const leftOut = omitted
     .filter(({ reason }) => !wishes.some(({ note }) => note === reason))
     .map(({ place, reason }) => ({ label: place, status: "notIncluded", note: reason }));
-  const all = [...leftOut, ...wishes];
+  return [...leftOut, ...wishes];
+}
+
+/** The wishes against the plan. Nothing when there are none. */
+const WishList = (plan) => {
+  const all = listWishes(plan);
   if (all.length === 0) return null;
 
   return (

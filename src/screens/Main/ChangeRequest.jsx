@@ -8,10 +8,11 @@ import Notice from "@components/Notice";
 import SubmitBar from "@components/SubmitBar";
 import { messageBodyField } from "@core/schemas/messages";
 import { briefFields } from "@core/schemas/request";
-import useBriefForm from "@hooks/useBriefForm";
+import useBriefForm, { withoutBlanks } from "@hooks/useBriefForm";
 import { useAskForChanges, useRequest } from "@hooks/useRequests";
 import ROUTES from "@navigation/routeNames";
 import { announce } from "@utils/announce";
+import { describeTrip } from "@utils/requestText";
 
 const schema = briefFields.extend({ message: messageBodyField });
 
@@ -33,7 +34,7 @@ const ChangeForm = ({ request, change, navigation }) => {
   const form = useBriefForm({ ...brief, ...change, message: suggestion }, { schema });
   const ask = useAskForChanges(request.id);
 
-  const send = form.submit(
+  const submit = form.submit(
     {
       run: ({ message, ...wanted }, after) =>
         ask.run({ version, message, brief: changedFields(brief, wanted) }, after),
@@ -45,6 +46,16 @@ const ChangeForm = ({ request, change, navigation }) => {
       },
     },
   );
+
+  // Changed fields say what is wanted, so the message for the thread is written from them.
+  const send = () => {
+    const { message, ...typed } = form.getValues();
+    const { data: wanted } = briefFields.safeParse(withoutBlanks(typed));
+    if (!message?.trim() && wanted && changedFields(brief, wanted)) {
+      form.setValue("message", t("proposal.suggest.brief", { trip: describeTrip(wanted) }));
+    }
+    return submit();
+  };
 
   return (
     <FormFrame

@@ -19,9 +19,9 @@ import CopyChecks from "./CopyChecks";
 import CopyPreview from "./CopyPreview";
 import MarkupCard from "./MarkupCard";
 
-const CopyStudio = ({ source, brand, own }) => {
+const CopyStudio = ({ source, brand, own, startsWhiteLabel }) => {
   const { t } = useTranslation();
-  const [whiteLabel, setWhiteLabel] = useState(true);
+  const [whiteLabel, setWhiteLabel] = useState(startsWhiteLabel);
   const [itemised, setItemised] = useState(true);
   // Until the agent types a markup, it follows the agency's default.
   const [typed = brand.defaultMarkupPct, setTyped] = useState();
@@ -98,13 +98,16 @@ const CopyStudio = ({ source, brand, own }) => {
   );
 };
 
-/** The route's params are `{ rfqId, version }` or `{ packageId, pax }`. */
-const ClientCopy = ({ route: { params: source } }) => {
+/** The route's params are `{ rfqId, version }` or `{ packageId, pax }`, and `whiteLabel`. */
+const ClientCopy = ({ route }) => {
   const { t } = useTranslation();
+  const { whiteLabel = true, ...source } = route.params;
   const brand = useBrand();
   const own = useOwnCopy(source);
   if (brand.data && own.data)
-    return <CopyStudio source={source} brand={brand.data} own={own.data} />;
+    return (
+      <CopyStudio source={source} brand={brand.data} own={own.data} startsWhiteLabel={whiteLabel} />
+    );
 
   return <PendingFrame title={t("proposal.copy.title")} query={own.data ? brand : own} />;
 };

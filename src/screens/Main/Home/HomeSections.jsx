@@ -65,7 +65,7 @@ const HomeSections = ({ requests, hasRequests, tours, unreadThreads, packages })
           <MenuRow
             key={thread.id}
             leading={<IconDisc icon={MessageCircle} size={36} fill="paper" />}
-            title={thread.title}
+            title={thread.bookingId ? thread.title : t("home.unreadInAskAi")}
             detail={t("home.lastMessage", {
               sender: thread.lastMessage.senderName ?? t("home.assistant"),
               body: thread.lastMessage.body.slice(0, 200),

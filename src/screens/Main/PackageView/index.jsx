@@ -51,7 +51,7 @@ const PackageView = ({ navigation, route }) => {
     const destinations = cities.slice(0, MAX_DESTINATIONS);
     const notes = t("packages.basedOn", { title, days });
     const prefill = { title, pax: quote?.pax, destinations, hotelTier, notes };
-    navigation.navigate(ROUTES.RequestForm, { prefill });
+    navigation.navigate(ROUTES.RequestForm, { prefill, days });
   };
 
   const footer = active && (

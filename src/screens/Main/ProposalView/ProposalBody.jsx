@@ -2,25 +2,24 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import FileText from "lucide-react-native/icons/file-text";
 import PencilLine from "lucide-react-native/icons/pencil-line";
-import colors from "@assets/colors";
 import AppText from "@components/AppText";
 import CostingSheet from "@components/cards/CostingSheet";
 import DayPlan from "@components/cards/DayPlan";
 import PriceOptions from "@components/cards/PriceOptions";
 import PricingTable from "@components/cards/PricingTable";
 import VersionChanges from "@components/cards/VersionChanges";
-import WishList from "@components/cards/WishList";
+import WishList, { listWishes } from "@components/cards/WishList";
 import ChoiceField from "@components/ChoiceField";
 import FigureTile from "@components/FigureTile";
+import FoldPanel from "@components/FoldPanel";
 import MenuRow from "@components/MenuRow";
-import Section from "@components/Section";
 import SegmentBar from "@components/SegmentBar";
 import { formatDay } from "@core/days";
 import { formatAmount } from "@core/money";
 import { canMove } from "@core/requestStages";
 import ROUTES from "@navigation/routeNames";
+import ExportCard from "./ExportCard";
 import StandingNotice from "./StandingNotice";
 import TermsPane from "./TermsPane";
 
@@ -34,6 +33,9 @@ const ProposalBody = ({ request, proposal }) => {
   const { rfqId, version, versions, costing, wishes, omitted } = proposal;
   const changeable = canMove("askForChanges", request.stage) && version === request.version;
   const hasOptions = costing.groupSizes.length + costing.hotelTiers.length > 0;
+  const allWishes = listWishes(proposal);
+  const wishCount = allWishes.length;
+  const metCount = allWishes.filter(({ status }) => status === "met").length;
 
   const askForChanges = (change) => navigation.navigate(ROUTES.ChangeRequest, { rfqId, change });
   const openVersion = (chosen) =>
@@ -47,13 +49,7 @@ const ProposalBody = ({ request, proposal }) => {
         <FigureTile label={t("proposal.validUntil")} value={formatDay(proposal.validUntil)} />
       </View>
       <View style={styles.actions}>
-        <MenuRow
-          icon={FileText}
-          title={t("proposal.openCopy")}
-          detail={t("proposal.openCopyDetail")}
-          onPress={() => navigation.navigate(ROUTES.ClientCopy, { rfqId, version })}
-          style={styles.share}
-        />
+        <ExportCard proposal={proposal} />
         {changeable && (
           <MenuRow
             icon={PencilLine}
@@ -61,6 +57,26 @@ const ProposalBody = ({ request, proposal }) => {
             onPress={() => askForChanges()}
           />
         )}
+        <View>
+          {wishCount > 0 && (
+            <FoldPanel
+              key={version}
+              title={t("proposal.wishes")}
+              detail={t("proposal.wishesMet", { met: metCount, count: wishCount })}
+              startOpen={metCount < wishCount}
+            >
+              <WishList wishes={wishes} omitted={omitted} />
+            </FoldPanel>
+          )}
+          {hasOptions && (
+            <FoldPanel
+              title={t("proposal.options")}
+              detail={t(changeable ? "proposal.optionsToTake" : "proposal.optionsIndicative")}
+            >
+              <PriceOptions costing={costing} onChoose={changeable ? askForChanges : undefined} />
+            </FoldPanel>
+          )}
+        </View>
       </View>
       {versions.length > 1 && (
         <ChoiceField
@@ -71,11 +87,6 @@ const ProposalBody = ({ request, proposal }) => {
         />
       )}
       <VersionChanges changes={proposal.changes} />
-      {wishes.length + omitted.length > 0 && (
-        <Section title={t("proposal.wishes")}>
-          <WishList wishes={wishes} omitted={omitted} />
-        </Section>
-      )}
       <SegmentBar
         value={pane}
         onChange={setPane}
@@ -86,14 +97,6 @@ const ProposalBody = ({ request, proposal }) => {
       {pane === "pricing" && <PricingTable proposal={proposal} />}
       {pane === "costing" && <CostingSheet costing={costing} />}
       {pane === "terms" && <TermsPane proposal={proposal} />}
-      {hasOptions && pane !== "terms" && (
-        <Section title={t("proposal.options")}>
-          <AppText tone="slate">
-            {t(changeable ? "proposal.optionsToTake" : "proposal.optionsIndicative")}
-          </AppText>
-          <PriceOptions costing={costing} onChoose={changeable ? askForChanges : undefined} />
-        </Section>
-      )}
     </>
   );
 };
@@ -103,5 +106,4 @@ export default ProposalBody;
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   actions: { gap: 8, marginTop: -8 },
-  share: { backgroundColor: colors.sky },
 });

@@ -37,6 +37,7 @@ async function openProposal() {
 
 test("taking another hotel tier asks for it, and the next version says what changed", async () => {
   const { id } = await openProposal();
+  await tapOn(/^Other sizes and hotels/);
   await tapOn(/^5-star hotels/);
   await screen.findByDisplayValue("Please quote this program with 5-star hotels.");
   await tapOn("Send");
@@ -95,7 +96,7 @@ test("accepting without a lead name books in the user's own", async () => {
 test("the export follows the markup and the toggle, and a bad markup holds it back", async () => {
   const { totalNet } = await openProposal();
   const lastExport = () => exportPdf.mock.lastCall[0].html;
-  await tapOn(/White-label and export PDF/);
+  await tapOn("Preview, set markup");
 
   await enter("Markup", "250");
   await screen.findByText("The markup can be at most 200%.");
@@ -110,6 +111,41 @@ test("the export follows the markup and the toggle, and a bad markup holds it ba
   await tapOn("Export PDF");
   expect(lastExport()).toContain(formatAmount(totalNet));
   expect(lastExport()).toMatch(/Blue Heron Journeys[^]*Costing sheet/);
+});
+
+test("the proposal exports either copy by itself, at the default markup", async () => {
+  const { totalNet } = await openProposal();
+  const seeExport = (words) =>
+    waitFor(() => expect(exportPdf.mock.lastCall[0].html).toMatch(words));
+  await tapOn("Export PDF");
+  await seeExport(formatAmount(sellingPrice(totalNet, 15)));
+  expect(exportPdf.mock.lastCall[0].html).not.toMatch(/Blue Heron|Costing sheet/);
+
+  await tapOn("White-label", "switch");
+  await tapOn("Export PDF");
+  await seeExport(/Blue Heron Journeys[^]*Costing sheet/);
+});
+
+test("a copy whose text names an amount is shown before it can be exported", async () => {
+  const { id } = await editedRequest(server, gold, [
+    { type: "editProgram", intro: "The boat trip costs $40 more." },
+  ]);
+  await renderApp(gold, ROUTES.ProposalView, { rfqId: id });
+  exportPdf.mockClear();
+  await tapOn("Export PDF");
+  await screen.findByText("Check these amounts, which are not marked up");
+  expect(exportPdf).not.toHaveBeenCalled();
+});
+
+test("changed fields need no message", async () => {
+  const { id } = await readyRequest(server, gold);
+  await renderApp(gold, ROUTES.ChangeRequest, { rfqId: id });
+  await enter("Travellers", "30");
+  await tapOn("Send");
+  await screen.findByText("Revised proposal due");
+  const { pax, changes } = await ops.get(`/rfqs/${id}/proposal`);
+  expect(pax).toBe(30);
+  expect(changes.asked).toMatch(/30 pax/);
 });
 
 test("a request is cancelled only once that is confirmed", async () => {

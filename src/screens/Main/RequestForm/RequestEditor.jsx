@@ -23,6 +23,7 @@ const RequestEditor = ({ draft, onChange, onStartAgain, onSent }) => {
   const values = useWatch({ control: form.control });
   const extraction = useExtraction(form, draft.reading);
   const { reading } = extraction;
+  const days = reading?.nights ? reading.nights + 1 : draft.days;
   const send = useSubmitRequest();
   const [clearing, setClearing] = useState(false);
   const typed = JSON.stringify(values);
@@ -62,7 +63,7 @@ const RequestEditor = ({ draft, onChange, onStartAgain, onSent }) => {
       {draft.isRestored && <Notice kind="quiet" text={t("brief.restored")} />}
       <PasteBox form={form} text={values.rawEmail} extraction={extraction} />
       <ExtractionOutcome values={values} extraction={extraction} />
-      <BriefFields form={form} renderNote={renderNote} />
+      <BriefFields form={form} days={days} renderNote={renderNote} />
       <FormField
         form={form}
         name="notes"

@@ -8,10 +8,15 @@ import { askForAlertsOnce } from "./askForAlerts";
 import RequestEditor from "./RequestEditor";
 
 /** A request handed over by another screen waits in front of the saved draft, which is not lost. */
-function openingDraft(saved, { text, prefill } = {}) {
+function openingDraft(saved, { text, prefill, days } = {}) {
   if (!text && !prefill) return { ...saved, isRestored: Boolean(saved?.values) };
   const waiting = saved && { values: saved.values, reading: saved.reading };
-  return { values: { ...prefill, rawEmail: text ?? "" }, extractAtOnce: Boolean(text), waiting };
+  return {
+    values: { ...prefill, rawEmail: text ?? "" },
+    extractAtOnce: Boolean(text),
+    days,
+    waiting,
+  };
 }
 
 const DraftedRequest = ({ navigation, params, saved, save }) => {

@@ -41,6 +41,7 @@ const RequestView = ({ navigation, route }) => {
     <PageFrame
       title={request?.title ?? t("requests.one")}
       subtitle={request?.reference}
+      scrollKey={version && `${version} ${request.stage}`}
       onRefresh={query.refetch}
       action={
         request && <RoundButton icon={MessageCircle} label={messageManager} onPress={openThread} />

@@ -29,10 +29,13 @@ const ApprovalBar = ({ request, proposal, openSheet, startsLocked = false }) => 
   const blocked = problems.some(({ blocks }) => blocks);
 
   const moveOn = () => {
-    announce(t("desk.approved", { partner: request.partnerName }));
-    if (!navigation.isFocused()) return;
-    if (!next) return navigation.goBack();
-    navigation.replace(ROUTES.ProposalEditor, { rfqId: next.id, followsApproval: true });
+    const news = t("desk.approved", { partner: request.partnerName });
+    // A toast would cover the name of the next request, so that screen tells the news itself.
+    if (next && navigation.isFocused()) {
+      return navigation.replace(ROUTES.ProposalEditor, { rfqId: next.id, approvalNews: news });
+    }
+    announce(news);
+    if (navigation.isFocused()) navigation.goBack();
   };
   const approve = () => {
     if (problems.length > 0) openSheet(OverrideSheet, { onApproved: moveOn });

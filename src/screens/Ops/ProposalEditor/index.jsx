@@ -11,6 +11,7 @@ import ROUTES from "@navigation/routeNames";
 import ApprovalBar from "./ApprovalBar";
 import DaysPane from "./DaysPane";
 import PricePane from "./PricePane";
+import QueueProgress from "./QueueProgress";
 import SummaryPane from "./SummaryPane";
 import useSheetHost from "./useSheetHost";
 
@@ -20,7 +21,7 @@ const PANES = { summary: SummaryPane, days: DaysPane, price: PricePane, history:
 
 const ProposalEditor = ({ route, navigation }) => {
   const { t } = useTranslation();
-  const { rfqId, followsApproval } = route.params;
+  const { rfqId, approvalNews } = route.params;
   const [pane, setPane] = useState("summary");
   const requestQuery = useRequest(rfqId);
   const request = requestQuery.data;
@@ -52,11 +53,14 @@ const ProposalEditor = ({ route, navigation }) => {
           )
         }
         pinned={request && <SegmentBar options={segments} value={pane} onChange={setPane} />}
-        footer={editable && proposal && <ApprovalBar {...desk} startsLocked={followsApproval} />}
+        footer={
+          editable && proposal && <ApprovalBar {...desk} startsLocked={Boolean(approvalNews)} />
+        }
         onRefresh={() =>
           Promise.all([requestQuery.refetch(), isDrafted && proposalQuery.refetch()])
         }
       >
+        {approvalNews && pane === "summary" && <QueueProgress news={approvalNews} />}
         <QueryView query={requestQuery}>
           {() => (
             <QueryView query={isDrafted ? proposalQuery : requestQuery}>
