@@ -24,6 +24,8 @@ export function warmDrafter({ bus, log }) {
   });
 }
 
+export const draftInThread = threads.run;
+
 export const draftInline = async (job) => (await import(TASKS_FILE)).default(job);
 
 const catalogueTexts = new WeakMap();
@@ -35,7 +37,7 @@ export async function runDrafting(ctx, task, input) {
   const catalogue = await loadCatalogue(ctx);
   if (!catalogueTexts.has(catalogue)) catalogueTexts.set(catalogue, JSON.stringify(catalogue));
   const job = { task, input, catalogueJson: catalogueTexts.get(catalogue) };
-  const { result, refusal } = await (ctx.drafter ?? threads.run)(job, ctx);
+  const { result, refusal } = await (ctx.drafter ?? draftInThread)(job, ctx);
   if (refusal) throw new Refusal(400, "draft_refused", refusal);
   return result;
 }
