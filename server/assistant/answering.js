@@ -17,6 +17,7 @@ function isBrief({ pax, startDate, nights, destinations, hotelTier }, question) 
   const { text, has, records, namesOffer, spellsOffer } = question;
   const stated = [pax, startDate ?? nights, destinations.length, hotelTier].filter(Boolean).length;
   if (text.length > EMAIL_CHARS && stated >= 3) return true;
+  if (stated === 4 && startDate && !namesOffer && !has("package")) return true;
   if (has("package", "venue") || (records.length > 0 && !has("enquiry"))) return false;
   if (has("enquiry", "custom") && !(has("price") && namesOffer))
     return stated >= (has("browsing") ? 3 : 2) && Boolean(pax || startDate);

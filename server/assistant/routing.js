@@ -5,7 +5,7 @@ import { RULES } from "./rules.js";
 
 /** Topics too vague to answer on when the rest of the question is not understood. */
 const VAGUE = `when counting price status dates pax booking browsing live next latest length journey
-  supposing howTo opening permitted everything`.split(/\s+/);
+  supposing howTo opening permitted`.split(/\s+/);
 
 /** What a rule can test besides the vocabulary's tags. */
 export const SIGNS = {
@@ -21,6 +21,7 @@ export const SIGNS = {
   shape: ({ days, stars, budget }) => days || stars || budget,
   duration: ({ days }) => days,
   month: ({ month }) => month,
+  vague: ({ topics }) => topics.every((topic) => VAGUE.includes(topic)),
   topic: ({ topics }) => topics.length > 0,
   interest: (question) => interestsIn(question).length > 0,
   period: (question, knowledge) => periodsNamed(question, knowledge).length > 0,
@@ -31,7 +32,9 @@ export const SIGNS = {
     !(pax && offers.length > 0),
   // "Can I still accept it?" and "what if we cancel?" ask about a deed, and not for one.
   wantsDeed: ({ has, records }) =>
-    has("deed") &&
+    (has("deed") || (has("correction") && records.length > 0)) &&
+    !(has("correction") && records.length === 0 && !has("booking")) &&
+    !has("idiom") &&
     !(has("permitted") && (has("validity") || records.length === 0)) &&
     !(has("cancelling") && has("supposing")) &&
     !(has("howTo") && has("colleagues", "markup", "whiteLabel")),

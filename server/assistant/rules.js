@@ -31,7 +31,7 @@ const FOR_A_PERSON = [
 
 const OWN_RECORDS = [
   ["abilities", account.introduce],
-  ["strange !record", findTraveller],
+  ["strange !record|place", findTraveller],
   ["obscure record", findTraveller],
   ["foreign !included|language", dontKnow],
   ["period !namesOffer|record", places.aboutSurcharges],
@@ -101,7 +101,7 @@ const ACROSS_RECORDS = [
 ];
 
 const LAST_RESORTS = [
-  ["month place", places.aboutWeather],
+  ["month place vague !journey|counting", places.aboutWeather],
   ["journey place", places.aboutJourney],
   ["shape", offers.aboutPackages],
   ["place !strange", places.aboutPlace],

@@ -24,16 +24,20 @@ function narrow({ records, has, month, pax }, { bookings, requests }) {
 
 /** "Our Sapa group", "the February booking" or "the quote for 60 pax". */
 function describedRecords(question, { bookings, requests, packages }) {
-  const { has, places, offers, month, pax } = question;
+  const { has, words, places, offers, month, pax } = question;
   const saysRequest = has("request");
+  const saysGroup = has("group") || (Boolean(month) && words.includes("people"));
   const saysBooking =
     has("booking", ...BOOKING_TOPICS) ||
-    (has("group") && !pax && has("ours", "status", "dates", "live"));
-  if (!(saysRequest || saysBooking) || has("browsing")) return [];
+    (!pax &&
+      saysGroup &&
+      (has("ours", "status", "dates", "live") || (month && !has("browsing", "weather"))));
+  const saysLive = has("live") && saysGroup && !has("everything");
+  if (!(saysRequest || saysBooking) || has("package", "weather")) return [];
   // With a group size it is a price that is wanted, whatever else is said.
-  if (pax && has("price", "deposit") && offers.length + places.length > 0 && !has("request"))
-    return [];
-  if (!month && !pax && places.length + offers.length === 0) return [];
+  if (pax && offers.length + places.length > 0 && !has("request", "ours")) return [];
+  if (pax && has("price", "deposit") && offers.length > 0) return [];
+  if (!month && !pax && !saysLive && places.length + offers.length === 0) return [];
   const placesOf = ({ id: recordId, destinations, sourceId }) =>
     destinations ??
     packages.find(({ id }) => id === sourceId)?.cities ??
@@ -43,6 +47,7 @@ function describedRecords(question, { bookings, requests, packages }) {
     (record) =>
       places.every((place) => placesOf(record).includes(place)) &&
       (!month || runsIn(month)(record)) &&
+      (!saysLive || record.status === "live") &&
       (!pax || record.pax === pax),
   );
   const booked = preferring(fitting, ({ sourceId }) => offers.some(({ id }) => id === sourceId));

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { EVENTS } from "../../core/events.js";
 import { MAX_MESSAGE_CHARS } from "../../core/limits.js";
+import { requestInReview } from "../testing/requestSteps.js";
 import { startTestServer } from "../testing/testServer.js";
 import { postMessage } from "./messages.js";
 import { findAskThreadId, getThread, markThreadRead, openThread } from "./threads.js";
@@ -15,7 +16,15 @@ async function startChat(t) {
     const socket = await client.connect();
     return (message) => socket.emitWithAck(EVENTS.messageSend, { threadId, ...message });
   };
-  return { gold, member, ops, threadId, asGold: await speaker(gold), asOps: await speaker(ops) };
+  return {
+    server,
+    gold,
+    member,
+    ops,
+    threadId,
+    asGold: await speaker(gold),
+    asOps: await speaker(ops),
+  };
 }
 
 test("a resend never doubles a message", async (t) => {
@@ -85,4 +94,13 @@ test("one colleague can reply while another reads", async (t) => {
     // The reply came before or after the reading; the manager's message came before it.
     assert.ok((await getThread(ctx, users.gold, threadId)).unread <= 1);
   }
+});
+
+test("a message links only to a request of the thread's own partner", async (t) => {
+  const { server, gold, asOps } = await startChat(t);
+  const own = await requestInReview(server, gold);
+  const foreign = await requestInReview(server, await server.as("silver"));
+  const { links } = await asOps({ body: "Which dates?", rfqId: own.id });
+  assert.deepEqual(links, [{ kind: "request", id: own.id, label: own.title }]);
+  assert.equal((await asOps({ body: "Which dates?", rfqId: foreign.id })).error.code, "not_found");
 });

@@ -39,6 +39,9 @@ function describePayments(booking) {
   return `${deposit} ${usd(balance)} of the ${usd(netPrice)} total is left to pay.`;
 }
 
+const describeReceipt = ({ amount, createdAt }) =>
+  `• ${usd(amount)} recorded on ${formatDay(createdAt)}`;
+
 function describeDocuments({ documents }) {
   const ofKind = (kind) => documents.filter((document) => document.kind === kind);
   return ["voucher", "invoice"].map((kind) => {
@@ -96,12 +99,13 @@ export async function aboutBooking(card, question, knowledge) {
     lines: [
       `${leadName} (${reference}) is ${STATUS_WORDS[status]}: ${title}, ${datesOf(booking)}, ${pax} pax.`,
       has("length", "cancelling") && describeTiming(booking, today),
-      (has("discount", "cancelling") ||
+      (has("discount", "tier", "cancelling") ||
         (has("price") && (!asksMoney || question.words.includes("gross")))) &&
         describePrice(booking),
       (asksMoney || (isGeneral && (has("price") || status === "pending_deposit"))) &&
         describePayments(booking),
       ...when(asksMoney && has("when", "dates") && balanceOf(booking) !== "0.00", terms("owing")),
+      ...when(has("paid") && has("when"), booking.deposits.map(describeReceipt)),
       ...when(has("cancelling"), terms("cancelling")),
       ...when(has("availability"), terms("availability")),
       ...named.map(describeTraveller),
@@ -109,7 +113,9 @@ export async function aboutBooking(card, question, knowledge) {
       ...when(asksManifest && has("when", "dates"), terms("manifest")),
       ...when(has("documents"), describeDocuments(booking)),
       ...when(
-        status === "live" && (has("live", "status", "when", "dates") || isGeneral) && !asksMoney,
+        status === "live" &&
+          !asksMoney &&
+          (has("live", "status", "coach") || question.topics.length === 0),
         describeLive(booking, question, today),
       ),
       ...program,

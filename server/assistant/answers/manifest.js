@@ -13,9 +13,8 @@ export function manifestCount({ pax, travellerCount }) {
 }
 
 /** The travellers whose names the question comes closest to. */
-export function travellersNamed(travellers, { strangeWords }) {
-  const hits = ({ fullName }) =>
-    splitWords(fullName).filter((w) => strangeWords.includes(w)).length;
+export function travellersNamed(travellers, { otherWords }) {
+  const hits = ({ fullName }) => splitWords(fullName).filter((w) => otherWords.includes(w)).length;
   const most = Math.max(1, ...travellers.map(hits));
   return travellers.filter((traveller) => hits(traveller) === most);
 }
@@ -39,8 +38,8 @@ export function describeManifest(booking, travellers, { has, words }) {
   const count = `The manifest has ${manifestCount(booking)}.`;
   if (travellers.length === 0) return [count];
   const rooms = travellers.map(({ roomType }) => roomType);
-  const inRoomAsked = travellers.filter(({ roomType }) =>
-    words.some((w) => w.startsWith(roomType)),
+  const inRoomAsked = travellers.filter(
+    ({ roomType }) => has("rooms") && words.some((w) => w.startsWith(roomType)),
   );
   const listed = inRoomAsked.length > 0 ? inRoomAsked : travellers;
   const wantsNames =

@@ -5,6 +5,7 @@ import { splitWords } from "../reading/words.js";
 import { bullets, listOf, unique } from "./wording.js";
 
 const MOST_DAYS = 21;
+const MOST_DAYS_TOLD = 2;
 
 /** Things that a price may or may not cover. */
 export const SERVICES = [
@@ -69,16 +70,18 @@ export function describeInclusions({ inclusions, exclusions }, question) {
 
 export const asksInclusions = ({ has }) => has("included", ...SERVICES);
 
+/** The days on which the gala, the cruise or the sight that was asked about takes place. */
+function daysMentioning(days, question) {
+  const textOf = ({ heading, items, hotel }) => [heading, ...items, hotel].join(" ");
+  const found = days.filter((day) => mentioning([textOf(day)], question).length > 0);
+  return found.length <= MOST_DAYS_TOLD ? found : [];
+}
+
 /** Whatever the question asks of a program. Empty if it asks none of this. */
 export function describeProgram({ days, title, ...cover }, question) {
   const { has, places, entries } = question;
   const day = dayAskedFor(days, question);
   if (day && !has("price", "owing", "paid", "cancelling", "deposit")) return describeDay(day);
-  const sightDays = days.filter(({ heading, items }) =>
-    entries.some(({ words }) =>
-      words.slice(0, 2).every((word) => splitWords([heading, ...items].join(" ")).includes(word)),
-    ),
-  );
   const asksWhenThere =
     places.some((place) => !title.includes(place)) && has("when", "dates", "length");
   const outline = (one) =>
@@ -86,7 +89,11 @@ export function describeProgram({ days, title, ...cover }, question) {
   return [
     ...(has("hotel", "stars", "ships") ? describeHotels(days, question) : []),
     ...(asksInclusions(question) ? describeInclusions(cover, question) : []),
-    ...sightDays.slice(0, 1).flatMap(describeDay),
-    ...(has("program", "sights") || asksWhenThere ? bullets(days, outline, MOST_DAYS) : []),
+    ...(has("when") || entries.length > 0 ? daysMentioning(days, question) : []).flatMap(
+      describeDay,
+    ),
+    ...((has("program", "sights") && !has("paid", "owing", "deposit")) || asksWhenThere
+      ? bullets(days, outline, MOST_DAYS)
+      : []),
   ];
 }

@@ -5,7 +5,7 @@ import { MONTHS } from "../../../core/schemas/catalogueTables.js";
 const MONTH = `(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may(?! (?:i|we) )|june?|july?|aug(?:ust)?|\
 sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
 const PEOPLE =
-  "pax|people|persons?|guests|travell?ers|passengers|adults|delegates|heads|staff|students";
+  "pax|people|persons?|guests|travell?ers|passengers|adults|of them|of us|delegates|heads|staff|students";
 const UNITS = `days?|nights?|star|percent|weeks?|hours?|usd|dollars|seat\\w*|${MONTH}`;
 const AT_MOST = "under|below|within|max|maximum|up to|less than|no more than|budget(?: of| is)?";
 const WEEK = Array.from({ length: 7 }, (_, index) => index);
@@ -34,7 +34,9 @@ export function readDetails(words, today) {
   return {
     pax:
       number(`(\\d+) (?:${PEOPLE})`) ??
-      number(`(?:for|of|x|with|about|pax|are|were|say|and) (\\d{1,3})(?! (?:of )?(?:${UNITS}) )`),
+      number(
+        `(?:for|of|x|with|about|pax|are|were|say|and|they|it|that|now|actually|group|party|us|to) (\\d{1,3})(?! (?:of )?(?:${UNITS}) )`,
+      ),
     days: number("(\\d+) days?") ?? (nights && nights + 1) ?? (find("(?:a|one) week") && 7),
     maxDays:
       (fewerThan && fewerThan - 1) ??
@@ -46,6 +48,6 @@ export function readDetails(words, today) {
     month: month ?? nextMonth ?? thisMonth,
     dayOfMonth: dayOfMonth ?? number(`on the (\\d\\d?)(?! (?:${UNITS}|${PEOPLE}) )`),
     dayNumber: number("day (\\d\\d?)") ?? (find("first (?:day|night)") && 1),
-    date: tomorrow ?? (find("(?:today|tonight|now)") && today) ?? weekday,
+    date: tomorrow ?? (find("(?:today|tonight|now|this night|this evening)") && today) ?? weekday,
   };
 }

@@ -9,7 +9,16 @@ import { isKnown, tagsOf } from "./tags.js";
 import { correctTypos, readTokens } from "./words.js";
 
 /** Tags that say how something is asked. Any other tag is a topic. */
-const MANNER = new Set(["greeting", "thanks", "followUp", "ours", "everything", "about", "group"]);
+const MANNER = new Set([
+  "greeting",
+  "thanks",
+  "followUp",
+  "ours",
+  "everything",
+  "about",
+  "group",
+  "asking",
+]);
 
 const matchAll = (tokens, named) => named.map((one) => ({ one, ...matchName(tokens, one.words) }));
 
@@ -21,6 +30,14 @@ function distinctMatches(matches) {
       (other) => other.score > match.score && match.used.every((t) => other.used.includes(t)),
     );
   return named.filter((match) => !isOutdone(match));
+}
+
+/** The positions from the first clause that asks something: what comes before it is small talk. */
+function askingPart(words) {
+  const opensQuestion = (at) =>
+    (at === 0 || words[at - 1] === ".") && tagsOf(words.slice(at, at + 3)).has("asking");
+  const positions = [...words.keys()];
+  return new Set(positions.slice(positions.find(opensQuestion) ?? 0));
 }
 
 function readOne(text, knowledge) {
@@ -38,7 +55,8 @@ function readOne(text, knowledge) {
   const offerScore = offers[0]?.score ?? 0;
   const own = distinctMatches(matchAll(tokens, [...bookings, ...requests])).filter(
     ({ used, score, rare }) =>
-      !used.every(({ word }) => entryWords.has(word)) && (rare > 0 || score > offerScore),
+      !used.every(({ word }) => entryWords.has(word)) &&
+      (score > offerScore || (rare > 0 && !used.every((token) => offers[0].used.includes(token)))),
   );
   const records = [...new Set([...quoted, ...own.map(({ one }) => one)])];
 
@@ -49,12 +67,14 @@ function readOne(text, knowledge) {
     return isKnown(token.word) ? token.word : "OTHER";
   });
   const tags = tagsOf(masked.filter((word, at) => word !== "NAME" || masked[at - 1] !== "NAME"));
+  const asking = askingPart(words);
   return {
     text,
     words,
     tags,
     topics: [...tags].filter((tag) => !MANNER.has(tag)),
-    strangeWords: words.filter((_, at) => masked[at] === "OTHER"),
+    otherWords: words.filter((_, at) => masked[at] === "OTHER"),
+    strangeWords: words.filter((_, at) => masked[at] === "OTHER" && asking.has(at)),
     unknownReference,
     records,
     offers: offers.map(({ one }) => one),
@@ -69,6 +89,9 @@ function readOne(text, knowledge) {
 const SUBJECT = ["records", "offers", "namesOffer", "spellsOffer", "entries", "places"];
 const SHORT_WORDS = 6;
 
+/** These can be asked about any topic, so they do not change it. */
+const ANY_TOPIC = new Set(["pax", "when", "counting", "correction"]);
+
 const hasSubject = ({ records, offers, entries, places }) =>
   [records, offers, entries, places].some(({ length }) => length > 0);
 
@@ -76,13 +99,17 @@ const hasSubject = ({ records, offers, entries, places }) =>
 function continueFrom(earlier, question) {
   const { tags, topics, words } = question;
   if (tags.has("greeting") && words.length <= 2) return question;
-  const leans = tags.has("followUp") || (words.length <= SHORT_WORDS && !tags.has("everything"));
+  const leans =
+    tags.has("followUp") ||
+    tags.has("correction") ||
+    (words.length <= SHORT_WORDS && !tags.has("everything"));
   if (!leans) return question;
   const continued = { ...question };
   if (!hasSubject(question) && (topics.length > 0 || question.pax || question.month)) {
     for (const part of SUBJECT) continued[part] = earlier[part];
   }
-  const isBare = topics.every((topic) => topic === "pax") && question.strangeWords.length === 0;
+  const isBare =
+    topics.every((topic) => ANY_TOPIC.has(topic)) && question.strangeWords.length === 0;
   if (isBare && hasSubject(continued) && tags.has("followUp")) {
     continued.topics = [...topics, ...earlier.topics];
     continued.tags = new Set([...tags, ...earlier.topics]);

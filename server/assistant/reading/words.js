@@ -7,19 +7,37 @@ import { isKnown, KNOWN_WORDS } from "./tags.js";
 
 const MOST_WORDS_IN_PLACE = 5;
 const SHORTEST_TYPO = 5;
+const SHORTEST_SKELETON = 3;
 
-const SPELLED_OUT = new Map([
-  ...Object.entries(SHORTHAND).flatMap(([full, shorts]) =>
+const SPELLED_OUT = new Map(
+  Object.entries(SHORTHAND).flatMap(([full, shorts]) =>
     shorts.split(" ").map((short) => [short, full.split(" ")]),
   ),
-  ...Object.entries(NUMBER_WORDS).map(([word, number]) => [word, [String(number)]]),
-]);
+);
+
+const NUMBER = `(?:${[...NUMBER_WORDS.keys()].join("|")})\\b`;
+const UNIT = `(?:${[...NUMBER_WORDS.keys()].slice(0, 9).join("|")})\\b(?![ -](?:star|day|night))`;
+const UNDER_HUNDRED = `(?:(?=\\w+ty)${NUMBER}[ -]${UNIT}|${NUMBER})`;
+const SPELLED_NUMBER = new RegExp(
+  `\\b(?:(?:(?:a|${UNIT}) )?hundred(?: (?:and )?${UNDER_HUNDRED})?|(?!one\\b)${UNDER_HUNDRED})`,
+  "g",
+);
+
+/** "forty five" or "a hundred and twenty". "One" alone is more often a pronoun, and stays. */
+const valueOf = (spelled) =>
+  spelled
+    .split(/[ -]/)
+    .reduce(
+      (sum, word) => (word === "hundred" ? (sum || 1) * 100 : sum + (NUMBER_WORDS.get(word) ?? 0)),
+      0,
+    );
 
 export const splitWords = (text) =>
   foldText(text)
     .replace(/\b(what|where|when|who|how|there|it|that)['’]s\b/g, "$1 is")
     .replace(/(?<!\blet)['’](s|d|ve|re|ll|m)\b/g, "")
-    .replace(/['’]/g, "")
+    .replace(/['’]|(?<=\b[ow])\/(?=[so]\b)/g, "")
+    .replace(SPELLED_NUMBER, valueOf)
     .replace(/(?<=\d)(,(?=\d{3}\b)|(st|nd|rd|th)\b)/g, "")
     .replace(/(?<=\d) ?\*/g, " star ")
     .replaceAll("%", " percent ")
@@ -35,9 +53,12 @@ function placeAt(words, first, { names, longNames }) {
       first + count <= words.length && names.get(words.slice(first, first + count).join(""));
     if (entry) return { place: entry.name, count };
   }
-  const word = words[first];
-  const near = !isKnown(word) && longNames.find(([name]) => isTypoOf(word, name));
-  return near && { place: near[1].name, count: 1 };
+  for (const count of isKnown(words[first]) ? [] : [1, 2]) {
+    const typed = words.slice(first, first + count).join("");
+    const near = longNames.get(typed[0])?.find(([name]) => isTypoOf(typed, name));
+    if (near) return { place: near[1].name, count };
+  }
+  return null;
 }
 
 /** Tokens are `{ word, place? }`. A place is one token, whose word is its name in the catalogue. */
@@ -55,12 +76,25 @@ export function readTokens(text, places) {
   return tokens;
 }
 
-/** Puts one slip right in a word that is neither known nor among `names`. */
-export function correctTypos(tokens, names) {
-  return tokens.map((token) => {
-    const { word } = token;
-    if (word.length < SHORTEST_TYPO || isKnown(word) || names.has(word)) return token;
-    const meant = [...names, ...KNOWN_WORDS].find((other) => isTypoOf(word, other));
-    return meant ? { word: meant } : token;
-  });
+const withoutVowels = (word) => word[0] + word.slice(1).replace(/[aeiou]/g, "");
+
+/** What an unfamiliar word was meant as: a slip, a word without its vowels, or two run together. */
+function wordsMeant(word, names) {
+  const candidates = [...names, ...KNOWN_WORDS];
+  const first = [...names].find(
+    (name) => word.startsWith(name) && names.has(word.slice(name.length)),
+  );
+  if (first) return [first, word.slice(first.length)];
+  const meant =
+    (word.length >= SHORTEST_TYPO && candidates.find((other) => isTypoOf(word, other))) ||
+    (word.length >= SHORTEST_SKELETON && candidates.find((other) => withoutVowels(other) === word));
+  return [meant || word];
 }
+
+/** `names` are the words in the names of records and packages. */
+export const correctTypos = (tokens, names) =>
+  tokens.flatMap((token) =>
+    isKnown(token.word) || names.has(token.word)
+      ? token
+      : wordsMeant(token.word, names).map((word) => ({ word })),
+  );

@@ -1,16 +1,16 @@
 // The catalogue's places and suppliers.
 export default {
-  weather: `weather|climate|rain*|wet|dry|monsoon*|typhoon*|storm*|flood*|fog*|hot|cold|heat|avoid,
+  weather: `weather*|climate|rain*|wet|dry|monsoon*|typhoon*|storm*|flood*|fog*|hot|cold|heat|avoid*|soaked|sunny|humid*,
     best|good|bad|worst|ok|okay|right time|month|months|season|idea, when to go|visit, when should`,
   journey: `drive|driving|journey|distance|far|road|fly|flight|flights|transfer|ferry|boat|hours|hrs,
-    travel time, get from|to|between, how long`,
+    travel time, by coach|bus|car|air, get from|to|between, how long`,
   airport: "airport*, fly in|into|to",
   sights: `sight*|attraction*|highlight*|excursion*|activities|see, to do|visit, must do, worth visiting|seeing,
     known|good|famous for`,
   opening: "open|opens|opening|closed|closes|shut|run|runs|operate*, which|what day|days",
   stayLength:
     "how many nights|days, how long _ stay|spend|need|allow|in, nights _ recommend*|suggest*|enough, usual stay",
-  ships: "cruise*|ship|ships|junk|junks",
+  ships: "cruise*|ship|ships|cabin*|junk|junks",
   venue:
     "venue*|ballroom*|hall|halls|capacity, meeting|conference room|rooms|space|facilities, function room|space",
   gala: "gala|galas|banquet*, awards dinner|night",
@@ -24,7 +24,7 @@ export default {
   allergy: "allerg*",
   guide: "guide|guides|guiding",
   language: `language*|speak|speaks|speaking, english|french|german|spanish|italian|russian|chinese|mandarin|japanese|korean|vietnamese`,
-  coach: "coach|coaches|bus|buses|vehicle*|seater*|minibus*",
+  coach: "coach|coaches|bus|buses|autobus*|autocar*|vehicle*|seater*|minibus*",
   surcharge:
     "surcharge*|peak|blackout*|holiday|holidays|uplift, high|low season, lunar|chinese new year, new year|years",
   destinations:

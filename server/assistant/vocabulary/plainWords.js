@@ -30,12 +30,24 @@ what whatever when where whether which while who whole whom whose why will with 
 work works would wrong yeah year yes yesterday yet you your yours january february march april june
 july august september october november december jan feb mar apr jun jul aug sep sept oct nov dec monday
 tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays thursdays fridays saturdays
-sundays weekend mon tue wed thu fri sat sun usd dollars adults students staff`.split(/\s+/);
+sundays weekend mon tue wed thu fri sat sun usd dollars adults students staff club society association again ah anyhow
+assume awful believe bless blimey bother brain care chap darling dead dear delighted desk dying er erm
+everywhere fancy feel glad gosh hang happy heaven hey hmm honestly idiot kindly lady ladies lately learn
+love lovely mate mention mentioned moment myself nobody obviously oops otherwise ourselves perhaps pardon
+rest silly simple simply sir madam speak started straight stupid suppose talk talking thinking trouble
+truly trying um understand unless wish worried worry advise inform clarify colleague inside foreseen
+necessary needful exist exists fall falls gets entered enter asks tells gives knows makes puts says sees
+seems thinks uses keeps lets means lot lots loads called calls calling heading headed off spending`.split(
+    /\s+/,
+  );
 
 /** What hurried typing stands for. */
 export const SHORTHAND = {
   "what is": "whats wats",
-  what: "wat wht",
+  what: "wat wht wot",
+  when: "wen",
+  how: "hw",
+  "how many": "hm",
   "where is": "wheres",
   "when is": "whens",
   "who is": "whos",
@@ -52,26 +64,61 @@ export const SHORTHAND = {
   are: "r",
   with: "w",
   people: "ppl",
-  deposit: "dep depo",
+  deposit: "dep depo dpst",
   balance: "bal",
   booking: "bkg bkng",
   invoice: "inv",
   tomorrow: "tmrw tmr tomoz tmrow",
   tonight: "tonite",
-  nights: "nts nites n",
-  days: "d",
+  nights: "nts nites nt n",
+  days: "d dayer",
   itinerary: "itin",
   hotel: "htl accom",
   percent: "pct",
   christmas: "xmas",
   manager: "mgr",
+  advise: "adv",
+  airport: "apt",
+  platinum: "plat",
+  which: "wich",
+  amount: "amt",
+  arrival: "arr",
+  available: "avail avbl",
+  breakfast: "bfast bkfst",
+  cancel: "canx cxl",
+  cancelled: "cxld",
+  charge: "chg",
+  confirmed: "conf cfm cfmd",
+  discount: "disc",
+  double: "dbl",
+  group: "grp",
+  maximum: "maxi",
+  number: "nbr num nr",
+  numbers: "nos",
+  outstanding: "os",
+  payment: "pymt pmt",
+  received: "rcvd recd",
+  request: "req rq rfp",
+  rooming: "rmg",
+  rooms: "rms rm",
+  status: "sts",
+  total: "ttl tot",
+  transfer: "trf xfer",
+  twin: "twn",
+  voucher: "vch vchr",
+  weather: "wx",
+  without: "wo",
 };
 
-export const NUMBER_WORDS = {
-  ...{ two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10 },
-  ...{ twelve: 12, dozen: 12, fourteen: 14, fifteen: 15, twenty: 20, thirty: 30, forty: 40 },
-  ...{ fifty: 50, sixty: 60, seventy: 70, eighty: 80, ninety: 90 },
-};
+const counting = (words, first, step) =>
+  words.split(" ").map((word, index) => [word, first + index * step]);
+
+export const NUMBER_WORDS = new Map([
+  ...counting("one two three four five six seven eight nine ten eleven twelve", 1, 1),
+  ...counting("thirteen fourteen fifteen sixteen seventeen eighteen nineteen", 13, 1),
+  ...counting("twenty thirty forty fifty sixty seventy eighty ninety", 20, 10),
+  ["dozen", 12],
+]);
 
 /** Agents call a group by its kind: "the choir" for a choral society. */
 export const GROUP_SYNONYMS = [
@@ -84,6 +131,7 @@ export const GROUP_SYNONYMS = [
   "garden gardeners gardening",
   "church parish pilgrims",
   "golfers golf",
+  "food foodie foodies culinary",
   "cyclists cycling",
   "photographers photography",
 ].map((words) => words.split(" "));

@@ -4,15 +4,16 @@ add|remove|delete|drop|extend|shorten|upgrade|downgrade|swap|switch|replace|amen
 correct|fix|rename|accept|approve|decline|reject|refund|reduce|increase|lower|raise|bump|cut|\
 arrange|organise|organize|mark|record|waive|apply|reinstate|reopen|revive|restore|reactivate|\
 transfer|split|merge|put|set|lock|guarantee|promise|match|knock|throw|issue|reissue|resend|\
-forward|upload|invite|deactivate|charge|rush|expedite|prioritise|prioritize|speed|hurry|chase|\
+forward|upload|invite|deactivate|keep|rush|expedite|prioritise|prioritize|speed|hurry|chase|\
 release|withdraw|scrap|requote|redo|revise|rework|allocate|assign|secure|pencil|sort|note|log|flag`;
 
 const ASKING_TO = [
   ". just|also|and|then|now|so|ok|okay|yes|great|thanks|hi|hello|actually?",
-  "please|kindly just|also?",
+  "please|kindly just|also|to?",
+
   "can|could|would|will you please|just|also|kindly|possibly?",
   "can|could we|i please|just|also?",
-  "need|needs|want|wants|like|wish|have|has|decided|ready|happy you? to",
+  "need|needs|want|wants|like|wish|decided|ready|happy you? to",
   "go ahead and",
   "lets",
 ];
@@ -32,11 +33,17 @@ export default {
     ${askedTo("take _ off|out")}, ${askedTo("confirm the? NAME booking? .|for|now|please|without")},
     ${askedTo("confirm it|them")}, ${askedTo("go ahead")}, ${askedTo("proceed")},
     ${askedTo("email")}, ${askedTo("pay _ later|late|in|after|next|on")},
-    ${askedTo("include")}, ${askedTo("bring _ forward")}, ${askedTo("make a|an|it|the|this|that|them|NAME")},
-    now|to # pax|people now, are|is now #, gone|going|went up|down to #, . do it, sign us|them up, dropped|pulled out,
+    ${askedTo("include")}, can|could|will you please? OTHER, can|could|would you be _ and, another|extra week|fortnight|month, more time, extension, please|kindly OTHER the|a|an|our|their|NAME,
+    have|has to cancel|change|move|postpone, ${askedTo("bring _ forward")}, ${askedTo("make a|an|it|the|this|that|them|NAME")},
+     gone|going|went up|down to #, . do it, sign us|them up, dropped|pulled out,
     needs|need changing|cancelling|moving|correcting|amending|updating, is|was spelt|spelled|misspelt`,
   permitted:
     "can|could we|i|they still? accept, can|could we|i|they book _ #|only|less|fewer|more, is it possible, too small|big|many|few",
+  // These begin like a deed, and are not one.
+  idiom:
+    "drop dead, put down, transfer time|times|from|between, cancel charge|fee|policy|terms, keep|keeps chasing|asking|forgetting|getting",
+  correction: "# pax|people? now, now|actually|instead #, make it|that #, # _ instead",
+  asking: `. and|so|but|also|just? what|when|where|which|who|how|why|is|are|has|have|did|do|does|can|could|any|will|would`,
   sending: askedTo("send"),
   howTo: "how|where do|can|should i|we, how to",
   supposing: `if, what happens, policy|policies|terms|conditions|penalty|penalties|fee|fees|charges,
@@ -48,30 +55,32 @@ export default {
   unrecorded: `bank|iban|swift|bic|paypal|amex|visacard, credit|debit card|cards|terms|line|note|limit,
     by card, how do|can|should i|we pay, payment link|method|methods, instalment*|installment*,
     exchange rate, euro|euros|eur|gbp|pounds|sterling|dong|vnd|aud, commission*|kickback|rebate,
-    your margin|margins|profit|markup|cost|costs, supplier*, you _ pay|paying the|for, contract*,
+    your margin|margins|profit|markup|cost|costs, supplier*, you _ pay|paying the|for, contract|contracted rate|rates, feedback|reviews|testimonial*, why|reason _ cancelled|declined, reason,
+    cabin|seat|room|plate|registration|reg|coach|bus number|numbers, seats _ left|available,
     other|another agency|agencies|agents|agent|partner|partners, vaccin*|malaria|dengue|jab|jabs|covid,
     wheelchair*|accessib*|disabled|mobility, wifi|pool|gym|lift|elevator|laundry|sim|plug|plugs|atm|atms,
     guide|guides|driver|drivers|leader _ mobile|phone|whatsapp|cell, guide|guides|driver|drivers name|number|contact,
     name|number|mobile|phone|contact of|for the|our|their _ guide|driver|hotel, driver|drivers name|number,
     who is|will _ guide|driver|guiding, which guide|driver|airline, flight number*|time*|details,
-    what time _ flight|land|lands|pickup, pnr, baggage|luggage, hotel|hotels address|phone|number,
+    what time _ _ flight|land|lands|pickup, pnr, baggage|luggage, hotel|hotels address|phone|number,
     child|children|kid|kids|infant|infants _ price*|rate*|discount*|policy|pay|free|cost*, foc,
     leader _ free, free place|places, forecast, weather _ now|today|tomorrow, weather _ this|next week|weekend, temperature*, degrees, complain*|unhappy|furious|angry,
-    lost|stolen|injured|sick|ill|hospital|accident|emergency, fam, triple*, connecting|adjoining,
+    lost her|his|their|a|my|our, stolen|injured|sick|ill|hospital|accident|emergency, fam, triple*, connecting|adjoining,
     dress code, safe|safety, licence|license|vat, refund*, available on|for|in _ #,
     how much _ tip|tips|tipping, tipping, password`,
   // A question whose very subject is a word that is not known here.
   foreign: `have|has|offer|provide|allow|sell|arrange a|an|any OTHER, you offer|provide|sell|do|cover|allow OTHER,
     is|are there a|an|any OTHER, OTHER policy|fee|fees|rules|allowance|requirements,
     much is|are|for|does a|an|the? OTHER, price|cost|rate of|for a|an|the? OTHER,
-    tours|packages|trips|anything|package|tour to|in OTHER, weather in OTHER, OTHER allowed|permitted`,
+    what|which OTHER, what would|will|does OTHER, would|will _ _ _ add to,
+    tours|packages|trips|anything|package|tour to|in|for OTHER, weather in OTHER, OTHER allowed|permitted`,
   followUp:
     "it|its|they|them|their|theirs|that|this|those|there|same|then, . and|also, what|how about",
   everything: `all|any|every|each|total|altogether|overall|across|anyone|anything|list, which|what _ bookings|groups|tours|requests|ones,
     bookings|groups|requests|quotes|proposals|deposits|manifests, which booking|group|tour|request, who`,
   ours: "our|my|ours|we|us",
   counting: "how many, number of, count",
-  when: "when, what|which day|date|dates, deadline*, due, eta, how soon|long",
+  when: "when, what|which day|date|dates|night|evening, drop dead, cutoff, cut off, deadline*, due, eta, how soon|long",
   next: "next|soonest|nearest|earliest, first to|out|departure|group",
   latest: "latest|newest|last|recent",
   biggest: "biggest|largest, most pax|people|valuable",

@@ -9,7 +9,7 @@ export default {
   length: "how long, how many days|nights, duration|length",
   stars: "star|stars|category|rating, hotel class|standard|grade",
   included:
-    "includ*|incl|inc|inclusi*|exclu*|covered|extra|extras, come|comes with, in the price, on top, part of, what do _ get",
+    "includ*|incl|inc|inclusi*|exclu*|covered|extra|extras, come|comes with, in|inside|within the price|rate|package, on top, part of, what do _ get",
   visa: "visa|visas|evisa",
   insurance: "insurance",
   flights: "flight|flights|airfare*|air",
@@ -20,7 +20,7 @@ export default {
   drinks: "drink|drinks|water|alcohol|beverages",
   transfers: "transfers|transfer|transport*|pickup",
   cancelling:
-    "cancel|cancels|cancellation*|cancelation*|cancelling|canceling|cxl|refundable|penalt*, pull|pulls|back|backs out",
+    "cancel|cancels|cancellation*|cancelation*|cancelling|canceling|refundable|penalt*, pull|pulls|back|backs out",
   availability: "availab*|guaranteed|held|blocked|secured, on request",
   terms: "terms|conditions|tcs|policy|policies, t and c|cs, small print",
   groupLimits: `min|minimum|max|maximum|smallest|largest|biggest _ group|pax|size|number|numbers|people, group size|sizes,
