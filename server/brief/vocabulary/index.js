@@ -1,11 +1,11 @@
 // A vocabulary maps each tag to its phrases, separated by commas. The longest phrase wins.
 // A tag with values maps each value to its phrases. "stem*" and "*ending" match parts of words.
 import { foldText } from "../../../core/text.js";
-import de from "./de.js";
+import de from "./de/index.js";
 import en from "./en/index.js";
-import es from "./es.js";
-import fr from "./fr.js";
-import vi from "./vi.js";
+import es from "./es/index.js";
+import fr from "./fr/index.js";
+import vi from "./vi/index.js";
 
 export { default as COMMON } from "./common.js";
 

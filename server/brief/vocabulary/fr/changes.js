@@ -1,0 +1,3 @@
+export default {
+  // How a later message revises an earlier one
+};
