@@ -1,11 +1,16 @@
 // What every change to a booking shares: the lock, the status move, the log and the news.
-import { BOOKING_MOVES, canMoveBooking, isBookingOpen } from "../../core/bookingStatuses.js";
+import {
+  BOOKING_MOVES,
+  BOOKING_STATUSES,
+  canMoveBooking,
+  isBookingOpen,
+} from "../../core/bookingStatuses.js";
 import { EVENTS } from "../../core/events.js";
 import { newId } from "../platform/database.js";
 import { conflict, notFound } from "../platform/errors.js";
 import { inScope, isOps } from "../platform/scope.js";
 import { transact } from "../platform/transact.js";
-import { getBooking } from "./records.js";
+import { cardJsonOf, getBooking } from "./records.js";
 
 const STATUS_WORDS = {
   pending_deposit: "is waiting for its deposit",
@@ -42,13 +47,16 @@ export const changeBooking = (ctx, viewer, id, change) =>
     return getBooking(ctx, viewer, id);
   });
 
-export const updateBooking = (ctx, { id }, columns) =>
-  ctx.db
-    .updateTable("bookings")
-    .set(columns)
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+/**
+ * The one way to change a booking's row, so that its stored card follows. It gives the new row,
+ * or nothing if the booking is in none of the `statuses`.
+ */
+export async function updateBooking(ctx, { id }, columns, statuses = BOOKING_STATUSES) {
+  const update = ctx.db.updateTable("bookings").where("id", "=", id);
+  const [row] = await update.set(columns).where("status", "in", statuses).returningAll().execute();
+  if (row) await update.set({ card: cardJsonOf(row) }).execute();
+  return row;
+}
 
 export const announceChange = (ctx, { id, partnerId }, change) =>
   ctx.announce(EVENTS.bookingUpdate, { bookingId: id, change }, { partnerId });
@@ -88,13 +96,7 @@ export const logAction = (ctx, booking, actor, action, detail = {}) =>
 /** Makes the move if the status still allows it, and says whether it did. */
 export async function moveBooking(ctx, booking, actor, move) {
   const { from, to, segment } = BOOKING_MOVES[move];
-  const { numUpdatedRows } = await ctx.db
-    .updateTable("bookings")
-    .set({ status: to, segment, overdue: 0 })
-    .where("id", "=", booking.id)
-    .where("status", "in", from)
-    .executeTakeFirst();
-  if (!numUpdatedRows) return false;
+  if (!(await updateBooking(ctx, booking, { status: to, segment, overdue: 0 }, from))) return false;
   await logAction(ctx, booking, actor, move);
   // Whichever side did not cancel is the one to be told.
   announceChange(ctx, booking, move === "cancel" && isOps(actor) ? "cancelledByOps" : to);

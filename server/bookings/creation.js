@@ -5,7 +5,7 @@ import { openThread } from "../chat/threads.js";
 import { insertIfNew } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { sha256, transact } from "../platform/transact.js";
-import { priceColumns } from "./records.js";
+import { cardJsonOf, priceColumns } from "./records.js";
 
 // References are read out on the phone, so there are no look-alikes, and no vowels to spell words.
 const REFERENCE_SIGNS = "23456789CDFGHJKMNPQRTVWXZ";
@@ -15,27 +15,26 @@ const randomSign = () => REFERENCE_SIGNS[randomInt(REFERENCE_SIGNS.length)];
 
 const newReference = () => `B-${Array.from({ length: REFERENCE_LENGTH }, randomSign).join("")}`;
 
-async function freezePlan(ctx, { dayPlan, inclusions = [], exclusions = [] }) {
-  // Without its dates, a package's plan is the same for every departure.
-  const undated = dayPlan.map(({ date, ...day }) => day);
-  const content = JSON.stringify({ dayPlan: undated, inclusions, exclusions });
+async function freezePlan(ctx, content) {
   const id = sha256(content);
   await insertIfNew(ctx, "frozenPlans", { id, content }, ["id"]);
   return id;
 }
 
 async function insertWithReference(ctx, row) {
-  const referenced = { ...row, reference: newReference() };
-  const inserted = await insertIfNew(ctx, "bookings", referenced, ["reference"]);
+  row.reference = newReference();
+  row.card = cardJsonOf(row);
+  const inserted = await insertIfNew(ctx, "bookings", row, ["reference"]);
   if (!inserted) await insertWithReference(ctx, row);
 }
 
 /**
  * Books a package or an accepted proposal, freezing its price and plan, and returns the id.
- * The caller has checked that the offer stands. `price` is what `priceBooking` gives.
+ * The caller has checked that the offer stands. Its `price` is what `priceBooking` gives, and its
+ * `planJson` holds `dayPlan`, `inclusions` and `exclusions`.
  */
-export function createBooking(ctx, offer) {
-  const { id = newId(), partnerId, title, leadName } = offer;
+export function createBooking(ctx, { id = newId(), partnerId, leadName }, offer) {
+  const { title } = offer;
   return transact(ctx, async (ctx) => {
     await insertWithReference(ctx, {
       id,
@@ -48,18 +47,22 @@ export function createBooking(ctx, offer) {
         bookingId: id,
         title: `${title} · ${leadName}`,
       }),
-      planId: await freezePlan(ctx, offer),
+      planId: await freezePlan(ctx, offer.planJson),
       title,
       scene: offer.scene,
       leadName,
       pax: offer.pax,
       startDate: offer.startDate,
       endDate: offer.endDate,
-      ...priceColumns(offer.price),
+      travellerCount: 0,
+      paidCents: 0,
       status: "pending_deposit",
       segment: "upcoming",
+      overdue: 0,
+      liveNote: null,
       bookedOn: await getToday(ctx),
       createdAt: ctx.now().toISOString(),
+      ...priceColumns(offer.price),
     });
     ctx.announce(EVENTS.bookingUpdate, { bookingId: id, change: "created" }, { partnerId });
     return id;

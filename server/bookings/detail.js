@@ -7,8 +7,9 @@ const HISTORY_SHOWN = 50;
 
 async function readPlan(ctx, { planId, startDate }) {
   const frozen = ctx.db.selectFrom("frozenPlans").select("content").where("id", "=", planId);
-  const plan = JSON.parse((await frozen.executeTakeFirstOrThrow()).content);
-  return { ...plan, dayPlan: dateDays(plan.dayPlan, startDate) };
+  const { content } = await frozen.executeTakeFirstOrThrow();
+  const { dayPlan, inclusions, exclusions } = JSON.parse(content);
+  return { dayPlan: dateDays(dayPlan, startDate), inclusions, exclusions };
 }
 
 const readParties = (ctx, { partnerId }) =>

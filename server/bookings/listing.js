@@ -2,7 +2,6 @@ import { centsToAmount } from "../../core/money.js";
 import { getToday } from "../accounts/operator.js";
 import { compiledPage } from "../platform/paging.js";
 import { inScope, isOps } from "../platform/scope.js";
-import { CARD_COLUMNS, presentCard } from "./records.js";
 
 const BY_START = ["startDate", "bookings.id"];
 
@@ -13,16 +12,19 @@ const partnerName = (eb) =>
     .whereRef("partners.id", "=", "bookings.partnerId")
     .as("partnerName");
 
+const cardOf = ({ card, partnerName }) =>
+  partnerName ? JSON.stringify({ ...JSON.parse(card), partnerName }) : card;
+
 const listOf = (segment, order) =>
   compiledPage(
     (db, viewer) =>
       db
         .selectFrom("bookings")
-        .select(CARD_COLUMNS)
+        .select(["card", ...order.keys])
         .where(inScope(viewer))
         .$if(Boolean(segment), (all) => all.where("segment", "=", segment))
         .$if(isOps(viewer), (all) => all.select(partnerName)),
-    { ...order, present: presentCard },
+    { ...order, present: cardOf },
   );
 
 const LISTS = {
@@ -33,8 +35,13 @@ const LISTS = {
 };
 
 /** A segment lists the tours nearest to today first. Without one, the newest booking leads. */
-export const listBookings = (ctx, viewer, { segment = "all", ...page } = {}) =>
-  LISTS[segment](ctx, viewer, page);
+export async function listBookingsAsJson(ctx, viewer, { segment = "all", ...page } = {}) {
+  const { items, nextCursor } = await LISTS[segment](ctx, viewer, page);
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
+export const listBookings = async (ctx, viewer, query) =>
+  JSON.parse(await listBookingsAsJson(ctx, viewer, query));
 
 /** What was booked since 1 January, whenever it travels, without cancelled bookings. */
 export async function sumYearToDate(ctx, viewer) {

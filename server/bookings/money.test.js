@@ -86,12 +86,12 @@ test("pax never goes below the manifest, nor the total below what is paid", asyn
 test("a custom program changes size only at a total that ops confirm", async (t) => {
   const { server, ops, booking } = await startWithBooking(t);
   const custom = {
-    id: undefined,
+    ...booking,
     source: "proposal",
-    dayPlan: [],
+    planJson: JSON.stringify({ dayPlan: [], inclusions: [], exclusions: [] }),
     price: priceBooking("8000.00", 0),
   };
-  const path = `/bookings/${await createBooking(server.ctx, { ...booking, ...custom })}/pax`;
+  const path = `/bookings/${await createBooking(server.ctx, { ...booking, id: undefined }, custom)}/pax`;
   assert.match(
     (await ops.send("POST", path, { pax: 12 })).body.fields.netPrice,
     /Confirm the new total/,

@@ -29,14 +29,7 @@ export async function bookPackage(ctx, viewer, order, key) {
     parseOrRefuse(rulesFor(await getToday(ctx)), order);
     const offer = await quoteOffer(ctx, viewer, order);
     requireSamePrice(offer, order.expectedNet);
-    await createBooking(ctx, {
-      ...offer,
-      ...order,
-      id,
-      partnerId: viewer.partnerId,
-      source: "package",
-      sourceId: offer.id,
-    });
+    await createBooking(ctx, { id, partnerId: viewer.partnerId, leadName: order.leadName }, offer);
   });
   return getBooking(ctx, viewer, id);
 }

@@ -1,12 +1,6 @@
 import { centsToAmount, amountToCents } from "../../core/money.js";
 import { findInScope } from "../platform/scope.js";
 
-export const CARD_COLUMNS = [
-  ...["bookings.id", "reference", "partnerId", "source", "sourceId", "title", "scene", "leadName"],
-  ...["pax", "travellerCount", "startDate", "endDate", "status", "overdue", "liveNote"],
-  ...["grossCents", "discountPct", "netCents", "dueCents", "paidCents"],
-];
-
 /** `price` is what `priceBooking` gives. */
 export const priceColumns = (price) => ({
   grossCents: amountToCents(price.grossPrice),
@@ -15,12 +9,10 @@ export const priceColumns = (price) => ({
   dueCents: amountToCents(price.depositDue),
 });
 
-// Key by key, because spreading a row this wide is several times slower, 50 times a list.
-export const presentCard = (row) => ({
+const presentCard = (row) => ({
   id: row.id,
   reference: row.reference,
   partnerId: row.partnerId,
-  partnerName: row.partnerName,
   source: row.source,
   sourceId: row.sourceId,
   title: row.title,
@@ -39,6 +31,9 @@ export const presentCard = (row) => ({
   overdue: row.overdue === 1,
   liveNote: row.liveNote,
 });
+
+/** What the `card` column holds. A change to its keys needs a migration that writes it anew. */
+export const cardJsonOf = (row) => JSON.stringify(presentCard(row));
 
 export const presentBooking = (row) =>
   Object.assign(presentCard(row), {

@@ -17,7 +17,7 @@ import {
 import { recordDeposit, reverseDeposit } from "./deposits.js";
 import { getBookingDetail } from "./detail.js";
 import { addDocument, downloadDocument, removeDocument } from "./documents.js";
-import { listBookings } from "./listing.js";
+import { listBookingsAsJson } from "./listing.js";
 import { manifestRoutes } from "./manifest/routes.js";
 import { bookPackage } from "./packageOrders.js";
 import { changePax } from "./paxChange.js";
@@ -41,7 +41,7 @@ export const bookingRoutes = [
       segment: z.enum(SEGMENTS, "Choose upcoming, live or past.").optional(),
     }),
     answer: pageOf(bookingCardAnswer),
-    handle: (ctx, { viewer, query }) => listBookings(ctx, viewer, query),
+    handle: (ctx, { viewer, query }) => listBookingsAsJson(ctx, viewer, query),
   },
   {
     route: "GET /bookings/:id",

@@ -2,7 +2,7 @@ import { addDays } from "../../core/days.js";
 import { getToday } from "../accounts/operator.js";
 import { EVERY_MINUTE, repeat } from "../platform/schedule.js";
 import { transact } from "../platform/transact.js";
-import { announceChange, moveBooking } from "./changes.js";
+import { announceChange, moveBooking, updateBooking } from "./changes.js";
 
 const BATCH_SIZE = 200;
 const EVERY_DAY = "17 3 * * *";
@@ -26,12 +26,8 @@ const findBehind = (ctx, today) =>
 
 // An unpaid tour never goes live. It stays pending and can still be paid or cancelled.
 async function flagOverdue(ctx, booking, hasEnded) {
-  await ctx.db
-    .updateTable("bookings")
-    .set({ overdue: 1, segment: hasEnded ? "past" : "upcoming" })
-    .where("id", "=", booking.id)
-    .where("status", "=", "pending_deposit")
-    .execute();
+  const columns = { overdue: 1, segment: hasEnded ? "past" : "upcoming" };
+  await updateBooking(ctx, booking, columns, ["pending_deposit"]);
   announceChange(ctx, booking, "overdue");
 }
 

@@ -2,6 +2,7 @@ import { centsToAmount, CURRENCY } from "../../core/money.js";
 import { staysOf } from "../../core/packages.js";
 import { pricePackage } from "../../core/prices.js";
 import { getPartner } from "../accounts/partners.js";
+import { compiled } from "../platform/compiled.js";
 import { notFound } from "../platform/errors.js";
 import { isOps } from "../platform/scope.js";
 
@@ -23,12 +24,12 @@ export function presentCard(row, discountPct) {
   };
 }
 
+const packageById = compiled((db, { id }) =>
+  db.selectFrom("packages").selectAll().where("id", "=", id),
+);
+
 export async function findPackageRow(ctx, id) {
-  const row = await ctx.db
-    .selectFrom("packages")
-    .selectAll()
-    .where("id", "=", id)
-    .executeTakeFirst();
+  const [row] = await packageById(ctx, { id });
   if (!row) throw notFound("package");
   return row;
 }

@@ -17,18 +17,25 @@ export function requireAccess(viewer, access) {
   if (!roles.includes(viewer.role)) throw forbidden(refusal);
 }
 
-export const validatorCompiler =
-  ({ schema }) =>
-  (value) => {
-    const { data, error } = schema.safeParse(value ?? {});
+// On first use, because compiling every route's schemas would slow the start.
+function compiledLater(schema) {
+  let fast;
+  return () => (fast ??= z.compile(schema));
+}
+
+export function validatorCompiler({ schema }) {
+  const rules = compiledLater(schema);
+  return (value) => {
+    const { data, error } = rules().safeParse(value ?? {});
     return error ? { error: invalidIssues(error.issues) } : { value: data };
   };
+}
 
 /** Parsing drops every key that the answer's schema does not name. */
-export const serializerCompiler =
-  ({ schema }) =>
-  (value) =>
-    JSON.stringify(schema.parse(value));
+export function serializerCompiler({ schema }) {
+  const shape = compiledLater(schema);
+  return (value) => JSON.stringify(shape().parse(value));
+}
 
 async function readUpload(request, fieldsSchema) {
   if (!request.isMultipart()) throw invalidField("file", "Send the file as a multipart form.");
@@ -71,7 +78,8 @@ function schemaOf({ summary, query, body, answer, upload, download, status }, ur
 /**
  * Registers `{ route: "GET /things/:id", access, summary, query?, body?, answer?, status?, upload?,
  * download?, handle }`. `handle(ctx, { viewer, params, query, body, key, file, address, reply })`
- * returns the answer, or `{ name, mimeType, bytes }` for a download. No `answer` means 204.
+ * returns the answer, its JSON text, or `{ name, mimeType, bytes }` for a download. No `answer`
+ * means 204.
  */
 export function addRoute(app, ctx, definition) {
   const { route, access, body, answer, status, upload, download, handle } = definition;
@@ -97,6 +105,7 @@ export function addRoute(app, ctx, definition) {
       if (download) return sendDownload(reply, result);
       if (!answer) return reply.code(204).send();
       if (typeof status === "number") reply.code(status);
+      if (typeof result === "string") reply.type("application/json; charset=utf-8");
       return result;
     },
   });

@@ -41,9 +41,13 @@ export async function acceptProposal(ctx, viewer, id, { version, leadName }, key
     requireNewest(request, version);
     const proposal = await getApprovedProposal(ctx, viewer, id, version);
     await requireStillOpen(ctx, proposal);
-    await createBooking(ctx, {
+    const { days: dayPlan, inclusions, exclusions } = proposal;
+    const order = {
       id: bookingId,
       partnerId: request.partnerId,
+      leadName: leadName || viewer.name,
+    };
+    await createBooking(ctx, order, {
       source: "proposal",
       sourceId: proposal.id,
       rfqId: id,
@@ -52,11 +56,8 @@ export async function acceptProposal(ctx, viewer, id, { version, leadName }, key
       pax: proposal.pax,
       startDate: proposal.startDate,
       endDate: proposal.endDate,
-      leadName: leadName || viewer.name,
       price: priceProposal(proposal),
-      dayPlan: proposal.days,
-      inclusions: proposal.inclusions,
-      exclusions: proposal.exclusions,
+      planJson: JSON.stringify({ dayPlan, inclusions, exclusions }),
     });
   });
   return getBooking(ctx, viewer, bookingId);
