@@ -7,8 +7,8 @@ const PASSPORT = /ZZ\d{7}/;
 
 /** Fills each `{record.field}` from the world, for facts that follow the rates or are random. */
 export const resolve = (text, { records }) =>
-  text.replace(/\{(\w+)\.(\w+)\}/g, (whole, name, field) => {
-    const value = records[name]?.[field];
+  text.replace(/\{(\w+(?:\.\w+)+)\}/g, (whole, path) => {
+    const value = path.split(".").reduce((part, key) => part?.[key], records);
     if (value === undefined) throw new Error(`The world has no ${whole}.`);
     return /^\d+\.\d\d$/.test(value) ? formatAmount(value) : value;
   });
