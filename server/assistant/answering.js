@@ -14,14 +14,16 @@ const MOST_LINKS = 4;
 
 /** A short text with a trip's details may still be about a package or a record that exists. */
 function isBrief({ pax, startDate, nights, destinations, hotelTier }, question) {
-  const { text, has, records, namesOffer, spellsOffer } = question;
-  const stated = [pax, startDate ?? nights, destinations.length, hotelTier].filter(Boolean).length;
+  const { text, has, records, namesOffer, spellsOffer, month, days } = question;
+  const size = pax ?? question.pax;
+  const isDated = Boolean(startDate ?? (month && days));
+  const stated = [size, startDate ?? nights, destinations.length, hotelTier].filter(Boolean).length;
   if (text.length > EMAIL_CHARS && stated >= 3) return true;
-  if (stated === 4 && startDate && !namesOffer && !has("package")) return true;
+  if (stated === 4 && isDated && !(namesOffer && spellsOffer) && !has("package")) return true;
   if (has("package", "venue") || (records.length > 0 && !has("enquiry"))) return false;
-  if (has("enquiry", "custom") && !(has("price") && namesOffer))
-    return stated >= (has("browsing") ? 3 : 2) && Boolean(pax || startDate);
-  return stated >= 3 && Boolean(startDate) && !namesOffer && (!spellsOffer || stated === 4);
+  if (has("enquiry", "custom") && !(has("price") && (namesOffer || spellsOffer)))
+    return stated >= (has("browsing", "asking") ? 3 : 2) && Boolean(size || startDate);
+  return stated >= 3 && isDated && !namesOffer && !spellsOffer;
 }
 
 async function findAnswer(texts, knowledge) {

@@ -16,21 +16,22 @@ import { getApprovedProposal } from "../requests/proposals.js";
 import { nameWords } from "./reading/names.js";
 
 const PUBLIC_COLUMNS = {
-  places: `name localName aliases region airport airportMinutes usualNights badWeather weatherNote
-    interests phrase`,
-  links: "from to mode hours",
-  sights: "name place text rank hours opens closes weekdays",
+  places: `name localName aliases region airport airportMinutes gateway minNights usualNights
+    maxGroup maxCoachSeats badWeather weatherNote interests phrase`,
+  links: "from to mode hours dayTripHours",
+  sights:
+    "name place text rank interests hours opens closes weekdays closedFrom closedTo strenuous capacity",
   hotels: "name place tier phrase rooms",
-  cruises: "name place tier phrase rooms",
-  venues: "name place kind phrase capacity",
-  restaurants: "place diets",
+  cruises: "name place tier phrase rooms ships boards lands",
+  venues: "name place kind phrase capacity minGuests outdoor",
+  restaurants: "name place phrase diets capacity",
   guides: "language",
-  coaches: "seats",
-  seasons: "name place from to surchargePct appliesTo",
-  holidays: "name from to shutFrom shutTo surchargePct appliesTo",
+  coaches: "seats capacity",
+  seasons: "name place from to surchargePct appliesTo notice",
+  holidays: "name from to shutFrom shutTo surchargePct appliesTo notice",
 };
 
-const NAMED_TABLES = ["sights", "hotels", "cruises", "venues"];
+const NAMED_TABLES = ["sights", "hotels", "cruises", "venues", "restaurants"];
 
 const publicViews = new WeakMap();
 
@@ -49,6 +50,7 @@ function publicViewOf(catalogue) {
   view.entries = NAMED_TABLES.flatMap((table) =>
     view[table].map((row) => ({ ...row, table, words: ownWords(row) })),
   );
+  view.entryWords = new Set(view.entries.flatMap(({ words }) => words));
   const spellings = view.places.flatMap(({ name, aliases }) => [name, ...aliases]);
   view.placeWords = new Set(nameWords(spellings.join(" "), nowhere));
   publicViews.set(catalogue, view);

@@ -1,11 +1,10 @@
 import { isOutsideLimits } from "./answers/packages.js";
-import { interestsIn, periodsNamed } from "./answers/places.js";
+import { periodsNamed } from "./answers/periods.js";
+import { interestsIn } from "./answers/places.js";
 import { dontKnow } from "./answers/records.js";
+import { isToThePoint } from "./relevance.js";
 import { RULES } from "./rules.js";
-
-/** Topics too vague to answer on when the rest of the question is not understood. */
-const VAGUE = `when counting price status dates pax booking browsing live next latest length journey
-  supposing howTo opening permitted`.split(/\s+/);
+import { VAGUE } from "./vocabulary/index.js";
 
 /** What a rule can test besides the vocabulary's tags. */
 export const SIGNS = {
@@ -16,25 +15,25 @@ export const SIGNS = {
   namesOffer: ({ namesOffer }) => namesOffer,
   spellsOffer: ({ spellsOffer }) => spellsOffer,
   unknownReference: ({ unknownReference }) => unknownReference,
+  statement: ({ isStatement }) => isStatement,
   size: ({ pax }) => pax,
   oddSize: ({ pax }) => isOutsideLimits(pax),
   shape: ({ days, stars, budget }) => days || stars || budget,
   duration: ({ days }) => days,
   month: ({ month }) => month,
-  vague: ({ topics }) => topics.every((topic) => VAGUE.includes(topic)),
+  year: ({ year }) => year,
+  otherYear: ({ year }, { today }) => year && !today.startsWith(year),
+  vague: ({ topics }) => topics.every((topic) => VAGUE.has(topic)),
   topic: ({ topics }) => topics.length > 0,
   interest: (question) => interestsIn(question).length > 0,
   period: (question, knowledge) => periodsNamed(question, knowledge).length > 0,
   strange: ({ strangeWords }) => strangeWords.length > 0,
-  obscure: ({ topics, strangeWords, pax, offers }) =>
-    strangeWords.length > (topics.length > 0 ? 1 : 0) &&
-    topics.every((topic) => VAGUE.includes(topic)) &&
-    !(pax && offers.length > 0),
+  // A proposal holds prices for other sizes and hotels, so asking for one changes nothing.
+  variant: ({ records, pax, stars }) =>
+    (pax || stars) && records.some(({ stage }) => stage === "ready"),
   // "Can I still accept it?" and "what if we cancel?" ask about a deed, and not for one.
   wantsDeed: ({ has, records }) =>
-    (has("deed") || (has("correction") && records.length > 0)) &&
-    !(has("correction") && records.length === 0 && !has("booking")) &&
-    !has("idiom") &&
+    (has("deed") || (has("correction") && records.length > 0 && !has("price", "supposing"))) &&
     !(has("permitted") && (has("validity") || records.length === 0)) &&
     !(has("cancelling") && has("supposing")) &&
     !(has("howTo") && has("colleagues", "markup", "whiteLabel")),
@@ -45,7 +44,7 @@ export async function chooseAnswer(question, knowledge) {
   const isMet = (part) => part.replace("!", "").split("|").some(holds) !== part.startsWith("!");
   for (const [condition, answer] of RULES) {
     const found = condition.split(" ").every(isMet) && (await answer(question, knowledge));
-    if (found) return found;
+    if (found) return found.handOver || isToThePoint(found, question) ? found : dontKnow(question);
   }
   return dontKnow(question);
 }

@@ -2,7 +2,7 @@ import { isBookingOpen } from "../../../core/bookingStatuses.js";
 import { formatDay, nightsBetween, tourLength } from "../../../core/days.js";
 import { compareAmounts, divideAmount, subtractAmount } from "../../../core/money.js";
 import { describeManifest, describeTraveller, travellersNamed } from "./manifest.js";
-import { dayAskedFor, describeDay, describeProgram } from "./program.js";
+import { dayAskedFor, describeDay, describeProgram, wantsOtherSize } from "./program.js";
 import { termsOn } from "./terms.js";
 import { datesOf, linkTo, listOf, plural, usd } from "./wording.js";
 
@@ -89,7 +89,7 @@ export async function aboutBooking(card, question, knowledge) {
   const asksMoney = has(...MONEY) && (!has(...MANIFEST) || has("deposit", "paid"));
   const isGeneral = program.length === 0 && !has(...MANIFEST, "documents", "cancelling");
   const when = (asked, lines) => (asked ? lines : []);
-  const needsRepricing = has("price") && question.pax && question.pax !== pax;
+  const needsRepricing = wantsOtherSize(question, [pax]);
   const lacksPaper = ["voucher", "invoice"].some(
     (kind) =>
       question.words.some((w) => w.startsWith(kind)) && !documents.some((d) => d.kind === kind),
@@ -98,6 +98,7 @@ export async function aboutBooking(card, question, knowledge) {
   return {
     lines: [
       `${leadName} (${reference}) is ${STATUS_WORDS[status]}: ${title}, ${datesOf(booking)}, ${pax} pax.`,
+      has("origin") && `It was booked on ${formatDay(booking.createdAt)}.`,
       has("length", "cancelling") && describeTiming(booking, today),
       (has("discount", "tier", "cancelling") ||
         (has("price") && (!asksMoney || question.words.includes("gross")))) &&
@@ -115,7 +116,7 @@ export async function aboutBooking(card, question, knowledge) {
       ...when(
         status === "live" &&
           !asksMoney &&
-          (has("live", "status", "coach") || question.topics.length === 0),
+          (has("live", "status", "coach", "latest", "opening") || question.topics.length === 0),
         describeLive(booking, question, today),
       ),
       ...program,

@@ -1,6 +1,6 @@
 // Questions across all of a partner's bookings.
 import { isBookingOpen } from "../../../core/bookingStatuses.js";
-import { sumAmounts } from "../../../core/money.js";
+import { compareAmounts, sumAmounts } from "../../../core/money.js";
 import { aboutBooking, balanceOf, depositLeft, STATUS_WORDS } from "./booking.js";
 import { describeTraveller, manifestCount, travellersNamed } from "./manifest.js";
 import { bullets, datesOf, linkTo, listOf, plural, usd } from "./wording.js";
@@ -21,8 +21,21 @@ const FILTERS = [
   ["live", "on tour now", ({ status }) => status === "live"],
 ];
 
-export const runsIn = (month) => (record) =>
-  [record.startDate, record.endDate].some((day) => Number(day.slice(5, 7)) === month);
+/** These single out one booking. */
+const ORDERS = [
+  ["next", (a, b) => a.startDate.localeCompare(b.startDate)],
+  ["dearest", (a, b) => compareAmounts(b.netPrice, a.netPrice)],
+  ["biggest", (a, b) => b.pax - a.pax],
+  ["latest", (a, b) => b.id.localeCompare(a.id)],
+];
+
+/** Whether a tour touches the month and the year that are named, if any is. */
+export const runsIn =
+  ({ month, year }) =>
+  (record) =>
+    [record.startDate, record.endDate].some(
+      (day) => (!month || Number(day.slice(5, 7)) === month) && (!year || day.startsWith(year)),
+    );
 
 const listing = (heading, bookings, describe, pane) => ({
   lines: [heading, ...bullets(bookings, (one) => `${one.leadName}: ${describe(one)}`)],
@@ -103,21 +116,23 @@ export async function findTraveller(question, knowledge) {
 }
 
 async function surveyBookings(question, knowledge) {
-  const { has, month } = question;
+  const { has, month, year } = question;
+  const then = month ? " in that month" : year ? ` in ${year}` : "";
   const all = knowledge.bookings.toSorted((a, b) => a.startDate.localeCompare(b.startDate));
   if (all.length === 0) return { lines: ["You have no bookings yet."] };
-  const [, state = "open", test = isOpen] = FILTERS.find(([tag]) => has(tag)) ?? [];
-  const chosen = all.filter(test).filter(month ? runsIn(month) : Boolean);
-  const isSingled = has("next", "biggest", "latest") && !month;
-  if (isSingled && chosen.length > 0 && !has("everything")) {
-    const order = has("biggest") ? (a, b) => b.pax - a.pax : (a, b) => b.id.localeCompare(a.id);
-    return aboutBooking(has("next") ? chosen[0] : chosen.toSorted(order)[0], question, knowledge);
+  const isOver = year < Number(knowledge.today.slice(0, 4));
+  const [, state = "open", test = isOpen] =
+    FILTERS.find(([tag]) => has(tag) || (isOver && tag === "past")) ?? [];
+  const chosen = all.filter(test).filter(runsIn(question));
+  const [, order] = ORDERS.find(([tag]) => has(tag)) ?? [];
+  if (order && !month && chosen.length > 0 && !has("everything")) {
+    return aboutBooking(chosen.toSorted(order)[0], question, knowledge);
   }
   if (has("deposit", "owing", "paid") && !has("manifest", "passport", "documents")) {
-    return aboutMoney(month ? chosen : all, question);
+    return aboutMoney(then ? chosen : all, question);
   }
   if (chosen.length === 0) {
-    return { lines: [`None of your bookings is ${state}${month ? " in that month" : ""}.`] };
+    return { lines: [`None of your bookings is ${state}${then}.`] };
   }
   if (has("manifest", "passport", "rooms")) return aboutManifests(chosen, knowledge);
   if (has("documents")) return aboutDocuments(chosen, knowledge);
@@ -126,7 +141,7 @@ async function surveyBookings(question, knowledge) {
     `${one.title}, ${datesOf(one)}, ${one.pax} pax, ${STATUS_WORDS[one.status]}` +
     (has("price") ? `, ${usd(one.netPrice)} net` : "");
   const pax = chosen.reduce((sum, one) => sum + one.pax, 0);
-  const count = `${chosen.length} of your ${all.length} bookings are ${state}${month ? " in that month" : ""}`;
+  const count = `${chosen.length} of your ${all.length} bookings are ${state}${then}`;
   return listing(`${count}, with ${pax} pax in all:`, chosen, describe);
 }
 

@@ -1,10 +1,18 @@
 import { MAX_PAX, MIN_PAX } from "../../../core/limits.js";
 import { compareAmounts } from "../../../core/money.js";
 import { DEPOSIT_PCT, pricePackage } from "../../../core/prices.js";
-import { asksInclusions, describeInclusions, describeProgram, mentioning } from "./program.js";
-import { bullets, handOver, linkTo, listOf, plural, usd } from "./wording.js";
+import {
+  asksInclusions,
+  describeInclusions,
+  describeProgram,
+  mentioning,
+  SERVICES,
+} from "./program.js";
+import { bullets, handOver, linkTo, listOf, plural, preferring, usd } from "./wording.js";
 
 const MOST_COMPARED = 40;
+/** What an operator writes of in a summary. */
+const IN_SUMMARY = ["weather", "groupLimits", "permitted", "effort", "flights"];
 const ALL_PACKAGES = { kind: "package", label: "Browse packages" };
 
 export const GROUP_LIMITS = `Groups run from ${MIN_PAX} to ${MAX_PAX} pax.`;
@@ -37,15 +45,17 @@ async function aboutPackage(offer, question, knowledge) {
   const program = describeProgram({ ...detail, days: detail.dayPlan }, question).filter(Boolean);
   const yours =
     discountPct > 0 ? `, or ${usd(netPerPax)} net with your ${discountPct}% discount` : "";
+  const isGeneral = program.length === 0 && !question.pax && !question.has("price");
   // The price of a single room is not in a package.
   const needsQuote = question.has("supplement") && question.has("price");
   return {
     lines: [
       `${title}: ${days} days (${plural(days - 1, "night")}) in ${listOf(cities)}, with ${hotelTier}-star hotels.`,
       `It is ${usd(pricePerPax)} per pax${yours}.`,
-      question.pax && describeQuote(offer, question.pax),
+      ...question.sizes.map((pax) => describeQuote(offer, pax)),
       ...program,
-      program.length === 0 && !question.pax && !question.has("price") && detail.summary,
+      (isGeneral || question.has(...IN_SUMMARY)) && detail.summary,
+      question.has("groupLimits") && !/\bup to \d/.test(detail.summary) && GROUP_LIMITS,
     ],
     links: [linkTo(offer)],
     handOver: needsQuote,
@@ -116,10 +126,16 @@ async function compareInclusions(offers, question, knowledge) {
 }
 
 export async function aboutPackages(question, knowledge) {
-  const fitting = packagesFitting(question, knowledge);
+  // "The Mekong package" is the one that is named after it, though others go there.
+  const isTitled = ({ words }) =>
+    question.has("tourOfPlace") && question.places.every((place) => words.includes(place));
+  const fitting = preferring(packagesFitting(question, knowledge), isTitled);
   if (fitting.length === 0) return handOver("No package fits that, though a custom program may.");
   if (fitting.length === 1) return aboutPackage(fitting[0], question, knowledge);
-  if (asksInclusions(question)) return compareInclusions(fitting, question, knowledge);
+  // "Packages that include Hue" asks for a list.
+  const asksCover =
+    question.has(...SERVICES) || question.sought.length > 0 || question.places.length === 0;
+  if (asksInclusions(question) && asksCover) return compareInclusions(fitting, question, knowledge);
   const [, name, order] = EXTREMES.find(([tag]) => question.has(tag)) ?? [];
   if (!order) return listOffers(`${fitting.length} packages fit:`, fitting, question);
   const answer = await aboutPackage(fitting.toSorted(order)[0], question, knowledge);
@@ -128,8 +144,9 @@ export async function aboutPackages(question, knowledge) {
 
 export function aboutNamedPackages(question, knowledge) {
   const fitting = packagesFitting({ ...question, places: [] }, knowledge);
-  const narrowed = question.offers.filter((offer) => fitting.some(({ id }) => id === offer.id));
-  const named = narrowed.length > 0 ? narrowed : question.offers;
+  const named = question.has("comparing")
+    ? question.offers
+    : preferring(question.offers, (offer) => fitting.some(({ id }) => id === offer.id));
   if (named.length === 1) return aboutPackage(named[0], question, knowledge);
   return listOffers("These fit:", named, question);
 }

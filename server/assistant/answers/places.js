@@ -1,8 +1,7 @@
 import moment from "moment";
-import { formatDay, formatDayRange } from "../../../core/days.js";
+import { MAX_PAX, MIN_PAX } from "../../../core/limits.js";
 import { MONTHS, WEEKDAYS } from "../../../core/schemas/catalogueTables.js";
 import { INTERESTS } from "../../../core/schemas/wishes.js";
-import { splitWords } from "../reading/words.js";
 import { bullets, listOf, plural, unique } from "./wording.js";
 
 const MINUTES_AN_HOUR = 60;
@@ -56,7 +55,7 @@ export const aboutAirport = eachPlace(({ name, airport, airportMinutes }, questi
   return `${name} has no airport.${nearest ? ` The nearest is at ${nearest.other}, ${describeLink(nearest)}.` : ""}`;
 });
 
-export function aboutJourney({ places }, knowledge) {
+export function aboutJourney({ places, has }, knowledge) {
   const [from, to] = places;
   const leaving = linksAt(knowledge, from);
   if (!to) {
@@ -65,7 +64,13 @@ export function aboutJourney({ places }, knowledge) {
   }
   const direct = leaving.filter(({ other }) => other === to);
   if (direct.length > 0) {
-    return { lines: [`${from} to ${to} takes ${listOf(direct.map(describeLink), "or")}.`] };
+    const isDayTrip = direct.some(({ dayTripHours }) => dayTripHours);
+    return {
+      lines: [
+        `${from} to ${to} takes ${listOf(direct.map(describeLink), "or")}.`,
+        has("dayTrip") && `We ${isDayTrip ? "also" : "do not"} run it as a day trip.`,
+      ],
+    };
   }
   const [legs] = leaving
     .flatMap((first) =>
@@ -84,12 +89,13 @@ export function aboutJourney({ places }, knowledge) {
 }
 
 export const aboutPlace = eachPlace((place, question, { catalogue }) => {
-  const { name, region, phrase, usualNights, interests } = place;
+  const { name, region, phrase, minNights, usualNights, interests } = place;
   const sights = catalogue.sights.filter((sight) => sight.place === name);
   const best = sights.toSorted((a, b) => a.rank - b.rank).map((sight) => sight.name);
   return [
     `${[name, region && `in the ${region}`, phrase].filter(Boolean).join(", ")}.`,
     usualNights && `Groups usually stay ${plural(usualNights, "night")}.`,
+    minNights > 0 && `The shortest stay is ${plural(minNights, "night")}.`,
     interests.length > 0 && `It is good for ${listOf(interests)}.`,
     best.length > 0 && `Top sights: ${unique(best).slice(0, 5).join("; ")}.`,
   ];
@@ -99,43 +105,38 @@ export const interestsIn = ({ has }) => INTERESTS.filter((interest) => has(inter
 
 export function aboutDestinations(question, { catalogue }) {
   const interests = interestsIn(question);
-  const names = catalogue.places
-    .filter((place) => interests.every((interest) => place.interests.includes(interest)))
-    .map(({ name }) => name);
-  const lead = interests.length > 0 ? `For ${listOf(interests)}, look at` : "We cover";
-  return names.length > 0 && { lines: [`${lead} ${listOf(names)}.`] };
-}
-
-const periodsOf = ({ catalogue, today }) => [
-  ...catalogue.seasons.map((season) => {
-    const [from, to] = [season.from, season.to].map((day) => formatDay(`2000-${day}`, "D MMM"));
-    return { ...season, dates: `${from} to ${to}` };
-  }),
-  ...catalogue.holidays
-    .filter(({ to }) => to >= today)
-    .sort((a, b) => a.from.localeCompare(b.from))
-    .filter(({ name }, at, all) => all.findIndex((other) => other.name === name) === at)
-    .map((holiday) => ({ ...holiday, dates: formatDayRange(holiday.from, holiday.to) })),
-];
-
-const COMMON_IN_NAMES = ["and", "day", "days", "new", "year", "season", "holidays"];
-
-export const periodsNamed = ({ words }, knowledge) =>
-  periodsOf(knowledge).filter(({ name }) =>
-    splitWords(name).some((word) => !COMMON_IN_NAMES.includes(word) && words.includes(word)),
+  const fitting = catalogue.places.filter((place) =>
+    interests.every((interest) => place.interests.includes(interest)),
   );
 
-export function aboutSurcharges(question, knowledge) {
-  const named = periodsNamed(question, knowledge);
-  const applies = ({ place }) =>
-    !place || question.places.length === 0 || question.places.includes(place);
-  const periods = (named.length > 0 ? named : periodsOf(knowledge)).filter(applies);
-  const describe = ({ name, place, dates, surchargePct, appliesTo, shutFrom, shutTo }) =>
-    `${name}${place ? ` in ${place}` : ""}, ${dates}: ${surchargePct}% more on ${listOf(appliesTo)} rates` +
-    (shutFrom ? `. Many places shut ${formatDayRange(shutFrom, shutTo)}` : "");
+  const month = MONTHS[question.month - 1];
+  const namesWhere = (isBad) =>
+    listOf(
+      fitting
+        .filter(({ badWeather }) => badWeather.includes(month) === isBad)
+        .map(({ name }) => name),
+    );
+  const [fine, poor] = [namesWhere(false), namesWhere(true)];
+  const wanted = [...interests, ...(month ? [monthName(month)] : [])];
+  const lead = wanted.length > 0 ? `For ${listOf(wanted)}, look at` : "We cover";
   return (
-    periods.length > 0 && {
-      lines: ["Surcharges on custom programs:", ...bullets(periods, describe, 12)],
+    fitting.length > 0 && {
+      lines: [
+        fine && `${lead} ${fine}.`,
+        poor && `${monthName(month)} is a bad-weather month in ${poor}.`,
+      ],
     }
   );
 }
+
+export function aboutGateways(question, { catalogue }) {
+  const names = catalogue.places
+    .filter(({ gateway }) => gateway === "international")
+    .map(({ name, airport }) => `${name} (${listOf(airport, "or")})`);
+  return names.length > 0 && { lines: [`Groups fly in from abroad to ${listOf(names, "or")}.`] };
+}
+
+export const aboutPlaceLimits = eachPlace(({ name, maxGroup, maxCoachSeats }) => [
+  `${name} takes groups of ${MIN_PAX} to ${Math.min(maxGroup ?? MAX_PAX, MAX_PAX)}.`,
+  maxCoachSeats && `The largest coach that can go there has ${maxCoachSeats} seats.`,
+]);

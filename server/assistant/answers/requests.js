@@ -1,6 +1,6 @@
 import { formatDay } from "../../../core/days.js";
 import { isOverdue, isWaiting, PIPELINE_STAGES } from "../../../core/requestStages.js";
-import { describeProgram } from "./program.js";
+import { describeProgram, SERVICES, wantsOtherSize } from "./program.js";
 import { bullets, datesOf, linkTo, listOf, plural, usd } from "./wording.js";
 
 function dueTime({ dueAt }, { operator: { timeZone } }) {
@@ -22,9 +22,10 @@ function describeStage(request, knowledge) {
   return `${flagged ? "taking longer than usual" : where}, ${due} ${dueTime(request, knowledge)}`;
 }
 
-function describePrices(proposal, { has, pax, stars }) {
+function describePrices(proposal, { has, sizes, stars }) {
   const { version, totalNet, depositDue, validUntil, costing } = proposal;
-  const sized = costing.groupSizes.find((size) => size.pax === pax);
+  const { rooms, coaches, byKind } = costing;
+  const sized = costing.groupSizes.filter(({ pax }) => sizes.includes(pax));
   const tiered = costing.hotelTiers.find(({ hotelTier }) => hotelTier === stars);
   const alternative = (name, price) =>
     `${name} it would be about ${usd(price.totalNet)}, or ${usd(price.pricePerGuest)} per guest.`;
@@ -34,10 +35,16 @@ function describePrices(proposal, { has, pax, stars }) {
     has("validity") &&
       proposal.expired === false &&
       `The price holds until ${formatDay(validUntil)}.`,
-    has("supplement", "rooms") && `The single supplement is ${usd(costing.singleSupplement)}.`,
+    has("supplement", "rooms") &&
+      `It has ${plural(rooms.twins, "twin room")} and ${plural(rooms.singles, "single")}. A guest pays ` +
+        `${usd(costing.twinSharePrice)} sharing, and the single supplement is ${usd(costing.singleSupplement)}.`,
+    (has("breakdown") || (has("price") && !stars && has("hotel", ...SERVICES))) &&
+      `By kind: ${listOf(byKind.map(({ kind, total }) => `${kind} ${usd(total)}`))}. ` +
+        `Without flights it is ${usd(costing.landTotal)}.`,
+    has("coach") && coaches.count > 0 && `It uses ${coaches.count} × ${coaches.seats}-seat coach.`,
     has("discount", "tier") &&
       "Tier discounts are for packages only, so a custom program has none (0%).",
-    sized && alternative(`For ${pax} pax`, sized),
+    ...sized.map((size) => alternative(`For ${size.pax} pax`, size)),
     tiered && alternative(`With ${stars}-star hotels`, tiered),
   ];
 }
@@ -46,12 +53,15 @@ export async function aboutRequest(request, question, knowledge) {
   const { title, reference, pax, destinations, hotelTier, version, stage } = request;
   const proposal = version && stage !== "cancelled" && (await knowledge.proposal(request));
   const sizes = proposal ? [pax, ...proposal.costing.groupSizes.map((size) => size.pax)] : [];
-  const needsRepricing =
-    proposal && question.has("price") && question.pax && !sizes.includes(question.pax);
+  const needsRepricing = proposal && wantsOtherSize(question, sizes);
   return {
     lines: [
       `${title} (${reference}) is ${describeStage(request, knowledge)}.`,
       `It is for ${pax} pax, ${datesOf(request)}, in ${listOf(destinations)}, with ${hotelTier}-star hotels.`,
+      question.has("origin") && `You sent it on ${formatDay(request.createdAt)}.`,
+      proposal &&
+        question.has("origin") &&
+        `${proposal.approvedByName} approved it on ${formatDay(proposal.approvedAt)}.`,
       ...(proposal
         ? [...describePrices(proposal, question), ...describeProgram(proposal, question)]
         : []),

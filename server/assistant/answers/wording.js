@@ -1,5 +1,5 @@
 // An answer is `{ lines, links?, handOver? }`. Lines that are false or empty are left out.
-import { formatDayRange } from "../../../core/days.js";
+import { formatDay, formatDayRange } from "../../../core/days.js";
 
 export { formatAmount as usd } from "../../../core/money.js";
 export { capitalised, dietName, languageName, listOf, plural } from "../../planner/words.js";
@@ -15,6 +15,10 @@ export const linkTo = ({ type, id, leadName, title, version, stage }, pane) => (
 
 export const datesOf = ({ startDate, endDate }) => formatDayRange(startDate, endDate);
 
+/** Days that come every year are kept as "MM-DD". */
+export const yearlyDates = (from, to) =>
+  [from, to].map((day) => formatDay(`2000-${day}`, "D MMM")).join(" to ");
+
 /** One line for each item, and a count of those that did not fit. */
 export const bullets = (items, describe = String, most = MOST_LISTED) => [
   ...items.slice(0, most).map((item) => `• ${describe(item)}`),
@@ -22,6 +26,9 @@ export const bullets = (items, describe = String, most = MOST_LISTED) => [
 ];
 
 export const unique = (values) => [...new Set(values)];
+
+/** The items that pass the test, or all of them if none does. */
+export const preferring = (items, test) => (items.some(test) ? items.filter(test) : items);
 
 export const handOver = (...lines) => ({ lines, handOver: true });
 

@@ -1,7 +1,7 @@
-// Stage 2: which of the partner's records, packages and catalogue entries a question names.
+// Which of the partner's records, packages and catalogue entries a question names.
 import { foldText } from "../../../core/text.js";
 import { GROUP_SYNONYMS } from "../vocabulary/index.js";
-import { isKnown } from "./tags.js";
+import { isChatter, isKnown } from "./tags.js";
 import { readTokens, splitWords } from "./words.js";
 
 const JOINING = new Set(["and", "the", "of", "a", "in", "on", "to", "from", "with", "."]);
@@ -18,15 +18,21 @@ export const nameWords = (name, places) =>
 
 /**
  * How far the tokens spell a name. A rare word names it alone; everyday words and places do so
- * only side by side, as in "the food tour". `used` are the tokens that were part of the name.
+ * only side by side, as in "the food tour", or as in "the food one". `used` are the name's tokens.
  */
 export function matchName(tokens, words) {
   const stems = new Set(words.map(stemOf));
   const said = tokens.filter(({ word }) => word === "." || !JOINING.has(word));
   const hits = said.map(({ word }) => stems.has(stemOf(word)));
   const isRare = ({ word, place }) => !place && !isKnown(word);
+  const isNickname = (token) => {
+    const at = tokens.indexOf(token);
+    return (
+      !token.place && tokens[at - 1]?.word === "the" && /^(one|lot)$/.test(tokens[at + 1]?.word)
+    );
+  };
   const used = said.filter(
-    (token, at) => hits[at] && (isRare(token) || hits[at - 1] || hits[at + 1]),
+    (token, at) => hits[at] && (isRare(token) || isNickname(token) || hits[at - 1] || hits[at + 1]),
   );
   const found = new Set(said.filter((_, at) => hits[at]).map(({ word }) => stemOf(word)));
   const rare = used.filter(isRare).length;
@@ -39,7 +45,7 @@ export function matchName(tokens, words) {
 }
 
 /** The matches that share the highest score, if any scores at all. */
-export function bestOf(matches) {
+function bestOf(matches) {
   const top = Math.max(0, ...matches.map(({ score }) => score));
   return matches.filter(({ score }) => score > 0 && score === top);
 }
@@ -57,12 +63,19 @@ export function findReferences(text, records) {
   return { quoted, rest, unknownReference: rest.match(REFERENCE)?.[0] };
 }
 
-/** Catalogue rows named in full, or by a rare word with another. `loosely`, a rare word will do. */
+/** Catalogue rows named in full, or by a rare word with another. `loosely`, one will do for a sight. */
 export function findEntries(text, { entries, placeWords }, loosely) {
   const tokens = splitWords(text).map((word) => ({ word }));
-  const isNamed = ({ used, rare, isWhole }) =>
-    (isWhole && (used.length > 1 || rare > 0)) ||
-    (rare > 0 && (used.length > 1 || loosely) && used.some(({ word }) => !placeWords.has(word)));
+  const isNamed = ({ entry: { table, words }, used, rare, isWhole }) => {
+    // Restaurants are named after everyday things, so a part of a name says nothing.
+    if (table === "restaurants") return isWhole && used.length > 1;
+    if (isWhole) return used.length > 1 || rare > 0;
+    const positions = used.map(({ word }) => words.map(stemOf).indexOf(stemOf(word)));
+    const isEnough = positions[0] < positions[1] || (loosely && table === "sights");
+    return (
+      isEnough && rare > 0 && used.some(({ word }) => !placeWords.has(word) && !isChatter(word))
+    );
+  };
   const matches = entries.map((entry) => ({ entry, ...matchName(tokens, entry.words) }));
   return bestOf(matches.filter(isNamed)).map(({ entry }) => entry);
 }

@@ -1,4 +1,4 @@
-import { PLAIN_WORDS, TAGS } from "../vocabulary/index.js";
+import { CHATTER, PLAIN_WORDS, TAGS } from "../vocabulary/index.js";
 
 const phrasesOf = (list) => list.split(",").map((phrase) => phrase.trim().split(/\s+/));
 
@@ -26,8 +26,21 @@ export const KNOWN_WORDS = new Set([...PLAIN_WORDS, ...entries.map((one) => one.
 export const isKnown = (word) =>
   KNOWN_WORDS.has(word) || STEM.test(word) || !/^[a-z]{2}/.test(word);
 
+/** A word that colours a question, and is not what it asks for. */
+export function isChatter(word) {
+  const stem = word.replace(/(?<=\w{3})(?:s|es|ed|ing|er|ers|est)$/, "");
+  const forms = [word, stem, `${stem}e`, stem.replace(/(.)\1$/, "$1"), stem.replace(/i$/, "y")];
+  return (
+    /..ly$/.test(word) || forms.some((form) => CHATTER.has(form) || PLAIN_WORDS.includes(form))
+  );
+}
+
+const IDIOM = new RegExp(new Map(PATTERNS).get("idiom"), "g");
+
 /** The tags whose phrases occur among the words. */
 export function tagsOf(words) {
   const text = ` . ${words.join(" ")} . `;
-  return new Set(PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([tag]) => tag));
+  const textFor = (tag) => (tag === "deed" ? text.replace(IDIOM, " idiom ") : text);
+  const found = PATTERNS.filter(([tag, pattern]) => pattern.test(textFor(tag)));
+  return new Set(found.map(([tag]) => tag));
 }

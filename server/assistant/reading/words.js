@@ -1,9 +1,9 @@
-// Stage 1: a message becomes plain words, with shorthand spelled out and places recognised.
+// A message becomes plain words, with shorthand spelled out and places recognised.
 import { foldText } from "../../../core/text.js";
 import { isTypoOf } from "../../brief/text/lexicon.js";
 import { placeIndex } from "../../brief/text/placeNames.js";
 import { NUMBER_WORDS, SHORTHAND } from "../vocabulary/index.js";
-import { isKnown, KNOWN_WORDS } from "./tags.js";
+import { isChatter, isKnown, KNOWN_WORDS } from "./tags.js";
 
 const MOST_WORDS_IN_PLACE = 5;
 const SHORTEST_TYPO = 5;
@@ -38,7 +38,10 @@ export const splitWords = (text) =>
     .replace(/(?<!\blet)['’](s|d|ve|re|ll|m)\b/g, "")
     .replace(/['’]|(?<=\b[ow])\/(?=[so]\b)/g, "")
     .replace(SPELLED_NUMBER, valueOf)
-    .replace(/(?<=\d)(,(?=\d{3}\b)|(st|nd|rd|th)\b)/g, "")
+    .replace(/(?<=\d)(,(?=\d{3}\b)|\.\d\d?\b)/g, "")
+    .replace(/(?<=\d)(st|nd|rd|th)\b/g, " th")
+    .replace(/(?<=\d):\d\d\b/g, " am")
+    .replace(/\+(?= ?\d)/g, " plus ")
     .replace(/(?<=\d) ?\*/g, " star ")
     .replaceAll("%", " percent ")
     .replaceAll("$", " usd ")
@@ -46,6 +49,12 @@ export const splitWords = (text) =>
     .replace(/[.,;:!?\n]+|\s[-–—]\s/g, " . ")
     .match(/[a-z]+|\d+|\./g)
     ?.flatMap((word) => SPELLED_OUT.get(word) ?? word) ?? [];
+
+/** Whether a text has the word or phrase, in any of its forms. */
+export function mentions(text, word) {
+  const stem = word.replace(/(?<=\w{4})(?:ing|ed|ers?|es|e)$|(?<=\w{3})s$/, "");
+  return new RegExp(`\\b${stem}(?:s|e|es|ed|ing|ers?)?\\b`).test(splitWords(text).join(" "));
+}
 
 function placeAt(words, first, { names, longNames }) {
   for (let count = MOST_WORDS_IN_PLACE; count > 0; count -= 1) {
@@ -61,7 +70,7 @@ function placeAt(words, first, { names, longNames }) {
   return null;
 }
 
-/** Tokens are `{ word, place? }`. A place is one token, whose word is its name in the catalogue. */
+/** Tokens are `{ word, place?, typed? }`. A place is one token, whose word is its name in the catalogue. */
 export function readTokens(text, places) {
   const words = splitWords(text);
   const index = placeIndex(places);
@@ -70,7 +79,8 @@ export function readTokens(text, places) {
     const code = words[at].toUpperCase();
     const byAirport = text.includes(code) && index.airports.get(code);
     const { place = byAirport, count = 1 } = placeAt(words, at, index) || {};
-    tokens.push(place ? { word: place, place } : { word: words[at] });
+    const typed = words.slice(at, at + count).join(" ");
+    tokens.push(place ? { word: place, place, typed } : { word: words[at] });
     at += count;
   }
   return tokens;
@@ -91,10 +101,10 @@ function wordsMeant(word, names) {
   return [meant || word];
 }
 
-/** `names` are the words in the names of records and packages. */
-export const correctTypos = (tokens, names) =>
+/** `names` are the words in the names of records and packages, and `spelt` other real words. */
+export const correctTypos = (tokens, names, spelt) =>
   tokens.flatMap((token) =>
-    isKnown(token.word) || names.has(token.word)
+    isKnown(token.word) || names.has(token.word) || spelt.has(token.word) || isChatter(token.word)
       ? token
       : wordsMeant(token.word, names).map((word) => ({ word })),
   );

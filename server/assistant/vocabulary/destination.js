@@ -1,18 +1,23 @@
 // The catalogue's places and suppliers.
 export default {
   weather: `weather*|climate|rain*|wet|dry|monsoon*|typhoon*|storm*|flood*|fog*|hot|cold|heat|avoid*|soaked|sunny|humid*,
-    best|good|bad|worst|ok|okay|right time|month|months|season|idea, when to go|visit, when should`,
+    best|good|bad|worst|ok|okay|right time|month|months|season|idea, when not? to go|visit, when should`,
   journey: `drive|driving|journey|distance|far|road|fly|flight|flights|transfer|ferry|boat|hours|hrs,
     travel time, by coach|bus|car|air, get from|to|between, how long`,
-  airport: "airport*, fly in|into|to",
+  airport: "airport*, fly in|into|to, from PLACE to the? hotel|town|city",
   sights: `sight*|attraction*|highlight*|excursion*|activities|see, to do|visit, must do, worth visiting|seeing,
     known|good|famous for`,
   opening: "open|opens|opening|closed|closes|shut|run|runs|operate*, which|what day|days",
   stayLength:
-    "how many nights|days, how long _ stay|spend|need|allow|in, nights _ recommend*|suggest*|enough, usual stay",
-  ships: "cruise*|ship|ships|cabin*|junk|junks",
+    "how many nights|days, how long _ stay|spend|need|allow|in, night|nights|day|days _ recommend*|suggest*|enough, usual stay",
+  ships:
+    "cruise*|ship|ships|cabin*|junk|junks, overnight|PLACE|star boat|boats, which|what|the boat|boats",
+  restaurant: "restaurant*|eat|dine",
+  dayTrip: "day trip|trips|excursion, in a|one day, and back",
+  effort: "strenuous|elderly|fitness|steep|steps|demanding|tough|tiring, much|of walking, how hard",
+  leisure: "leisure|downtime, free time|day|days|afternoon*|morning*|evening*",
   venue:
-    "venue*|ballroom*|hall|halls|capacity, meeting|conference room|rooms|space|facilities, function room|space",
+    "venue*|ballroom*|hall|halls|capacity, meeting|conference room|rooms|space|facilities, function room|space, where|anywhere|somewhere _ _ conference|meeting|dinner for|in",
   gala: "gala|galas|banquet*, awards dinner|night",
   teamBuilding: "teambuilding, team building|games",
   diet: "diet|diets|dietar*",
@@ -23,10 +28,10 @@ export default {
   glutenFree: "gluten|coeliac*|celiac*|gf",
   allergy: "allerg*",
   guide: "guide|guides|guiding",
-  language: `language*|speak|speaks|speaking, english|french|german|spanish|italian|russian|chinese|mandarin|japanese|korean|vietnamese`,
+  language: `language*|speaks|speaking, guide|guides _ speak, english|french|german|spanish|italian|russian|chinese|mandarin|japanese|korean|vietnamese`,
   coach: "coach|coaches|bus|buses|autobus*|autocar*|vehicle*|seater*|minibus*",
   surcharge:
-    "surcharge*|peak|blackout*|holiday|holidays|uplift, high|low season, lunar|chinese new year, new year|years",
+    "surcharge*|peak|blackout*|holiday|holidays|uplift, high|low season, public|bank holiday*, lunar|chinese new year, new year|years",
   destinations:
     "destinations, where do|can you, which|what places|cities|areas|regions, where _ for|best|good, somewhere",
   about: "about|like|describe|where|region",

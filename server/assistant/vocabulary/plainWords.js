@@ -37,9 +37,13 @@ love lovely mate mention mentioned moment myself nobody obviously oops otherwise
 rest silly simple simply sir madam speak started straight stupid suppose talk talking thinking trouble
 truly trying um understand unless wish worried worry advise inform clarify colleague inside foreseen
 necessary needful exist exists fall falls gets entered enter asks tells gives knows makes puts says sees
-seems thinks uses keeps lets means lot lots loads called calls calling heading headed off spending`.split(
-    /\s+/,
-  );
+seems thinks uses keeps lets means lot lots loads called calls calling heading headed off spending th pm
+free indoor indoors outdoor outdoors outside internal domestic international local swimming third fourth
+fifth sixth seventh museum museums couples view seat seats bay coast style`.split(/\s+/);
+
+/** Features that are seldom recorded. An answer that does not mention the one asked for is no answer. */
+export const AMENITIES =
+  "pool pools gym lift elevator wifi laundry parking balcony balconies rooftop bag bags".split(" ");
 
 /** What hurried typing stands for. */
 export const SHORTHAND = {
@@ -66,6 +70,25 @@ export const SHORTHAND = {
   people: "ppl",
   deposit: "dep depo dpst",
   balance: "bal",
+  bag: "luggage baggage",
+  bicycles: "bike bikes",
+  flights: "flt flts",
+  international: "intl",
+  domestic: "dom",
+  singles: "sgls",
+  supplement: "ss",
+  meeting: "mtg",
+  enquiry: "enq",
+  night: "nite",
+  screen: "av projector",
+  "they are": "theyre",
+  "they have": "theyve",
+  "we have": "weve",
+  "i have": "ive",
+  "you are": "youre",
+  "that is": "thats",
+  "can not": "cant",
+  "will not": "wont",
   booking: "bkg bkng",
   invoice: "inv",
   tomorrow: "tmrw tmr tomoz tmrow",

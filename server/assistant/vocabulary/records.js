@@ -3,6 +3,9 @@ export default {
   booking:
     "booking|bookings|booked|departure|departures|file|pencilled|reservation*, still on ., our|my _ group|groups|tours|tour|trip|trips",
   group: "group|groups|party|lot|tours|trips|travelling|traveling|departing|clients",
+  newcomer: "a|an|another|new|# NAME",
+  stranger: `the|our OTHER OTHER? group|booking|quote|request|party|lot|proposal|family,
+    deposit|balance|status|invoice|voucher|manifest for|on|of the? OTHER, . OTHER deposit|balance|status|invoice`,
   request: `request|requests|rfq|rfqs|proposal|proposals|quotes|quotation*|enquiries|pipeline|review, the|our|your offer,
     the|our|my|that|their|a|NAME quote|enquiry, quoted`,
   status: `status|stage|progress|update|updates|news|happening|standing|story|summary|details|overview|recap|info,
@@ -11,11 +14,11 @@ export default {
   dates: `date|dates|start|starts|starting|end|ends|finish*|arriv*|depart*|leave|leaves|leaving|return*,
     travel|travels|travelling|traveling|fly|flying, go home, get back|in, how many days|nights`,
   pax: "pax|people|persons|guests|travellers|travelers|passengers|headcount|numbers|heads|delegates|size, how big",
-  price: `price*|pricing|cost*|total|net|nett|gross|value|worth|rate|rates|quote|ballpark|figure|amount|pp|charge|hire|rental|tariff|bill|pppn|expensive,
+  price: `price*|pricing|cost*|total|net|nett|gross|value|worth|rate|rates|quote|ballpark|figure|amount|pp|charge|hire|rental|tariff|bill|pppn|rrp|rack|retail|expensive,
     how much, come|comes|came to|out|in, per person|head|pax|guest, the damage, work|works out`,
   deposit:
     "deposit*|downpayment|upfront, down|advance|first|initial payment, prepay*, put down, up front, to confirm|secure",
-  owing: `owe|owes|owed|owing|outstanding|balance*|unpaid|overdue|remain*|arrears|settle*|payable,
+  owing: `owe|owes|owed|owing|outstanding|balance*|unpaid|overdue|remain*|arrears|settle*|squared|shortfall|payable,
     left|still|have|need to pay, final|second|last payment, pay|paying the rest, short, behind, money`,
   paid: "paid|pay|paying|payment*|received|receive|landed|cleared|wired|remitted|transferred, sent you",
   manifest: `manifest*|names|named|entered|namelist|listed|nationalit*, name|pax|passenger|guest|traveller|rooming list|lists,
@@ -27,10 +30,10 @@ export default {
     passport number|no|numbers of, . passport number|no for, need _ OTHER passport number|no,
     dob|birthday*, date|dates of birth, passport expir*`,
   rooms:
-    "rooming|twin|twins|doubles|single|singles|sharing|doubling, room type|types|split|breakdown|list|count, many rooms, double room|rooms, in|a double, what|which|of room",
-  documents: "document*|docs|paperwork|voucher*|invoice*|receipt*|pdf",
+    "rooming|twin|twins|doubles|single|singles|sharing|doubling, room|rooms type|types|split|breakdown|list|count|allocation|mix, of rooms, many rooms, double room|rooms, in|a double, what|which|of room",
+  documents: "document*|docs|paperwork|voucher*|invoice*|pdf",
   live: `live|today|tonight|tomorrow|currently|ongoing, right|travelling|traveling now, on the ground|road,
-    on tour, in country, group|groups now, this night|evening, at the moment, getting on, how is|are _ going|doing, ops note|update`,
+    on tour, in country, group|groups now, this night|evening|week, at the moment, getting on, how is|are _ going|doing, ops note|update`,
   program: `itinerar*|programme|schedule|plan|route|doing|visit*|agenda|highlights, day by day,
     day #, first|last|second|third|final day|night, where _ go|goes|going|be, which|what cities|places|stops`,
   hotel:
@@ -38,7 +41,7 @@ export default {
   validity:
     "valid*|expir*|lapse*, good until|till, long _ good for, hold|holds for|until, to accept|decide, still accept, run|runs out",
   supplement: "supplement*|supp|sgl, single room|rooms|occupancy",
-  upcoming: "upcoming|future|forthcoming|ahead, coming up",
+  upcoming: "upcoming|future|forthcoming|ahead, coming up, going out, next #|few weeks|months",
   past: "past|completed|finished|previous|travelled|traveled, last year, already been|gone|run|back|operated",
   cancelled: "cancelled|canceled",
   confirmed: "confirmed",
@@ -51,12 +54,13 @@ export default {
     need _ for|to _ platinum|gold, lose|keep _ gold|silver|platinum|tier, next tier|level,
     gold|silver|platinum|tier _ expir*|renew*|lapse*`,
   discount:
-    "discount*|saving|savings|save|saved|reduction, percent off, get off, knock|knocked off",
+    "discount*|saving|savings|save|saved|reduction, percent off, get off, the|our # percent, knock|knocked off",
   turnaround: `sla|turnaround, turn _ around|round, response|lead time, how fast|quick|quickly,
     how long _ take|takes|wait, how long for|until|till|before, many hours`,
-  manager: "manager|rep, who _ looks|handles|manages|contact, point of contact, contact person",
+  manager:
+    "manager|rep, who _ looks|handles|manages|contact|speak|talk|deal|deals, point of contact, contact person",
   contact: "phone|telephone|email|website|contact|office|hotline, your number, reach you",
   markup: "markup, mark up, our|my margin",
   yearToDate:
-    "ytd, year to date, this calendar? year, so far, our|my production|volume|turnover|sales",
+    "ytd, year to date, this calendar? year, booked|spent|business|done _ so far, our|my production|volume|turnover|sales",
 };
