@@ -4,6 +4,7 @@
 //   3. text/context.js    marks what is not about this trip, and what corrects it
 //   4. fields/*           find candidates, judge them, and let each message revise the older ones
 import { nightsBetween } from "../../core/days.js";
+import { withAnchoredDays } from "./fields/anchoredDays.js";
 import { findDateMentions } from "./fields/dateMentions.js";
 import { readDates } from "./fields/dates.js";
 import { findDurations } from "./fields/durations.js";
@@ -33,7 +34,10 @@ function findCandidates({ text, today, places }) {
   return messages.map(({ sentences }) => ({
     sentences,
     // Dates come first: they claim their figures, which the others then leave alone.
-    mentions: sentences.flatMap((sentence) => findDateMentions(sentence, today)),
+    mentions: withAnchoredDays(
+      sentences,
+      sentences.flatMap((sentence) => findDateMentions(sentence, today)),
+    ),
     durations: sentences.flatMap(findDurations),
     places: findPlaces(sentences),
     tiers: sentences.flatMap(findTiers),
@@ -48,7 +52,7 @@ function reconcile(messages, today) {
         places,
         pax: readPax(message.sentences, known.pax),
         dates: readDates({ ...message, wanted: places.wanted, today }, known.dates),
-        tier: readHotelTier(message.tiers, known.tier),
+        tier: readHotelTier(message, known.tier),
       };
     },
     { places: readPlaces([]) },

@@ -7,13 +7,28 @@ function toDay(year, month, day) {
   return date.getUTCDate() === day && year < 2100 ? date.toISOString().slice(0, 10) : null;
 }
 
+/** The same day of a later or earlier month, or null when that month is too short. */
+export function monthsLater(date, months) {
+  const [year, month, day] = date.split("-").map(Number);
+  return toDay(year, month + months, day);
+}
+
 function inOrder(point, monthFirst) {
   const swaps = point.swappable && (point.month > 12 || (monthFirst && point.day <= 12));
   return swaps ? { ...point, day: point.month, month: point.day } : point;
 }
 
+function offsetFrom(anchor, { days, weekday }) {
+  if (weekday === undefined) return addDays(anchor, days);
+  return addDays(anchor, days * (((weekday - weekdayOf(anchor)) * days + 7) % 7 || 7));
+}
+
 /** The first day, from `earliest` on, that fits what was written. */
 export function dayFrom(written, earliest, monthFirst) {
+  if (written.offset) {
+    const anchor = dayFrom({ ...written, offset: null }, earliest, monthFirst);
+    return anchor && offsetFrom(anchor, written.offset);
+  }
   const { year, month, day, weekday } = inOrder(written, monthFirst);
   if (month > 12) return null;
   if (year && month) return toDay(year, month, day);

@@ -1,5 +1,5 @@
 // Finds days and ranges of days as written, before any year or order of day and month is decided.
-import { after, between, firstBut, is, tokensWith } from "../text/nearby.js";
+import { after, anyIs, between, firstBut, is, tokensWith, until } from "../text/nearby.js";
 import { SPANS, UNITS } from "../text/numbers.js";
 import { relativeDayAt } from "./relativeDays.js";
 
@@ -45,18 +45,21 @@ function withYear(point, thisYear) {
   return canTakeIt ? { ...point, year: short, last: dashed } : point;
 }
 
-function numericPoint(token) {
+function numericPoint(token, earlier) {
   const parts = token.raw.split(/\D/).map(Number);
   const point = { first: token, last: token };
   if (parts[0] > 1900) return { ...point, year: parts[0], month: parts[1], day: parts[2] };
+  // "2027.09.14~09.21" keeps its order to the end.
+  if (parts.length === 2 && /^\d{4}/.test(earlier?.first.raw))
+    return { ...point, month: parts[0], day: parts[1] };
   const [day, month, year] = parts;
   if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || token.raw === "24/7") return null;
   if (!year && month > 12 && token.raw.includes(".")) return null;
   return { ...point, day, month, year: year < 100 ? 2000 + year : year, swappable: true };
 }
 
-function pointAt(token, { today, thisYear }) {
-  if (is(token, "numericDate", "pair")) return numericPoint(token);
+function pointAt(token, { today, thisYear }, earlier) {
+  if (is(token, "numericDate", "pair")) return numericPoint(token, earlier);
   const relative = relativeDayAt(token, today);
   if (relative) return relative;
   const day = dayOf(token);
@@ -128,7 +131,11 @@ const isMarkedDay = ({ first }) =>
     !is(first.next, "unknown", "occasion", "thing", ...SPANS)) ||
   (is(first.previous, "dayWord", "weekday", "fromDay") &&
     first.shape === "digits" &&
-    !is(first.next, "unknown"));
+    !is(first.next, "unknown", "someone") &&
+    !anyIs(
+      until(after(first, 3), "and", "with", "comma", "number", "filler", "dayWord", "at"),
+      ...COUNTED,
+    ));
 
 /**
  * Each is `{ first, last, from, to? }`. A point has a `day`, and perhaps a `month` and a `year`;
@@ -139,7 +146,7 @@ export function findDateMentions(sentence, today) {
   const points = [];
   for (const token of tokensWith(sentence, ...OPENS_DATE)) {
     if (token.start < points.at(-1)?.last.end) continue;
-    const point = pointAt(token, clock);
+    const point = pointAt(token, clock, points.at(-1));
     if (point) points.push(point);
   }
   const mentions = [];

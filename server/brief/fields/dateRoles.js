@@ -6,6 +6,7 @@ import {
   before,
   clauseAfter,
   clauseBefore,
+  firstBut,
   holds,
   is,
   until,
@@ -75,7 +76,15 @@ function roleOfDay(mention) {
   const cueIsNear = travels && anyIs(earlier.slice(0, 5), cued);
   const isDeadline = is(lead, "deadline") && !is(lead, "to") && !cueIsNear;
   const isAboutPapers = travels && !cueIsNear && anyIs(clauseBefore(first, 8), "paperwork");
-  if (isDeadline || isAboutPapers || isOfFewPeople(first)) return "other";
+  // "Return to Hanoi from Sapa" is a journey within the tour.
+  const staysInCountry =
+    cued === "goHome" &&
+    first.sentence.language !== "vi" &&
+    upToDate(clauseBefore(first, 8)).some(
+      (token) => is(token, "goHome") && is(token.next, "to") && is(token.next.next, "place"),
+    ) &&
+    holds(first.clause, "from");
+  if (isDeadline || isAboutPapers || staysInCountry || isOfFewPeople(first)) return "other";
   // "Until" ends a stay or a wait, and only the rest of the message tells which.
   const runsTo =
     is(lead, "to") && !is(lead, "dash") && cued !== "paperwork" && !anyIs(earlier, "change");
@@ -86,6 +95,7 @@ function roleOfDay(mention) {
 
 function roleOfRange({ first, last }) {
   const role = roleIn(upToDate(clauseBefore(first, 8))) ?? roleIn(upToDate(clauseAfter(last, 3)));
+  if (holds(first.clause, "validity")) return "other";
   return role === "event" || role === "occasion" ? "event" : "tour";
 }
 
@@ -94,7 +104,10 @@ function isRefused({ first, last }) {
   return (
     isGivenUp(first) ||
     anyIs(later, "dropped", "tooMuch") ||
-    anyIs(clauseBefore(first, 5), "cannot")
+    anyIs(clauseBefore(first, 5), "cannot") ||
+    // "We must avoid Tet (6-12 February)", "we had wanted 9-16 March but".
+    (is(first.previous, "open") && anyIs(until(before(first, 5), "place", "comma"), "drop")) ||
+    (anyIs(clauseBefore(first, 3), "mooted") && is(firstBut(after(last, 2), "comma"), "contrast"))
   );
 }
 

@@ -2,17 +2,16 @@
 import { addDays, nightsBetween } from "../../../core/days.js";
 import { holds, is, quote, tokensWith } from "../text/nearby.js";
 import { dayFrom, isTourLength, placeOnCalendar } from "./calendar.js";
+import { keepsEnd, reviseDates } from "./dateChanges.js";
 import { judgeDates } from "./dateRoles.js";
-import { adjustmentOf, readLength } from "./durations.js";
+import { readLength } from "./durations.js";
 import { findSpan, lastDay } from "./span.js";
 
 const MOST_MENTIONS = 120;
 const UNLIKELY_NIGHTS = 28;
 
-const says = (sentences, tag) => sentences.some((sentence) => holds(sentence, tag));
-
 /** "In March, from the 3rd to the 9th" and "for 2028" say apart what the days leave out. */
-function surroundings(sentences, today) {
+function surroundings({ sentences, mentions, today }) {
   const loose = tokensWith(sentences, "year", "nextYear", "month", "nextMonth").filter(
     (token) => !token.aside && !token.inDate,
   );
@@ -26,7 +25,14 @@ function surroundings(sentences, today) {
       token.raw !== "may" &&
       !is(token.previous, "title", "greeting"),
   );
-  if (!monthToken) return { today, earliest, monthStart: earliest };
+  const yearToken = isNextYear ? loose[years.indexOf(nextYear)] : undefined;
+  if (!monthToken) {
+    // "Her birthday is on 12 March, so we arrive on the 9th."
+    const { from } =
+      mentions.find(({ first }) => !first.aside && holds(first.clause, "occasion")) ?? {};
+    const ofOccasion = from?.month && dayFrom({ day: 1, month: from.month }, earliest);
+    return { today, earliest, yearToken, monthStart: ofOccasion || earliest };
+  }
   const from = is(monthToken, "month") ? `${earliest.slice(0, 7)}-01` : earliest;
   return {
     today,
@@ -53,60 +59,24 @@ function readEitherOrder(mentions, setting, length, known) {
   return other && other.nights < usual.nights ? other : usual;
 }
 
-function moved(known, { shift = 0, stretch = 0, lead = 0 }, words) {
-  const start = addDays(known.start, shift + lead);
-  const end = known.end && addDays(known.end, shift + stretch);
-  return { ...known, start, end, evidence: [...known.evidence.slice(-4), words] };
-}
-
-/** "Scrap those dates", "March no longer works", "the trip is postponed". */
-const withdrawsDates = ({ clauses }) =>
-  clauses.some(
-    (clause) =>
-      !holds(clause, "same", "place", "number", "one") &&
-      (holds(clause, "postponed") ||
-        (holds(clause, "datesWord", "month") && holds(clause, "drop", "dropped", "cannot"))),
-  );
-
-/** A message with no date of its own may still move, stretch or withdraw the known ones. */
-function revise(known, { sentences, durations }, { monthToken, monthStart }, length) {
-  if (!known?.start) return length ? { ...known, nights: length.nights, evidence: [] } : known;
-  if (says(sentences, "datesOpen")) return null;
-  if (monthToken && monthStart.slice(0, 7) !== known.start.slice(0, 7)) {
-    const start = dayFrom({ day: Number(known.start.slice(8)) }, monthStart);
-    const shift = nightsBetween(known.start, start);
-    if (holds(monthToken.sentence, "same")) return moved(known, { shift }, quote(monthToken));
-    if (holds(monthToken.clause, "change", "later")) return null;
-  }
-  const adjusting = durations.find(adjustmentOf);
-  if (adjusting) {
-    const change = adjustmentOf(adjusting);
-    const keepsEnd = change.shift && says(sentences, "sameEnd");
-    return moved(
-      known,
-      keepsEnd ? { lead: change.shift } : change,
-      quote(adjusting.first, adjusting.last),
-    );
-  }
-  if (sentences.some(withdrawsDates)) return null;
-  if (!length || (known.end && length.isSum)) return known;
-  const evidence = [...known.evidence.slice(-4), ...length.evidence];
-  return { ...known, end: addDays(known.start, length.nights), evidence };
-}
-
 /** The nights to count from one known end of the tour to the other. */
 function nightsToCount({ opening }, { sentences, wanted }, length, known) {
   if (length) return length.nights;
-  if (!known) return wanted.length === 1 && holds(opening?.first.sentence, "sameDay") ? 0 : null;
+  if (!known) {
+    const isDayOut = wanted[0]?.isDayTrip && wanted[0].token.clause === opening?.first.clause;
+    return wanted.length === 1 && (isDayOut || holds(opening?.first.sentence, "sameDay"))
+      ? 0
+      : null;
+  }
   if (!known.start || !known.end) return known.nights ?? null;
-  const keepsEnd = says(sentences, "sameEnd") && known.end > opening?.start;
-  return nightsBetween(keepsEnd ? opening.start : known.start, known.end);
+  const endStays = keepsEnd(sentences) && known.end > opening?.start;
+  return nightsBetween(endStays ? opening.start : known.start, known.end);
 }
 
 /** `{ start, end, evidence, guess }` after this message, given what older messages said. */
 export function readDates(message, known) {
-  const { sentences, mentions, durations, wanted, today } = message;
-  const setting = surroundings(sentences, today);
+  const { sentences, mentions, durations, wanted } = message;
+  const setting = surroundings(message);
   const length = readLength(sentences, durations, wanted);
   const span = readEitherOrder(
     judgeDates(mentions.slice(0, MOST_MENTIONS)),
@@ -115,12 +85,17 @@ export function readDates(message, known) {
     known,
   );
   const { opening, closing } = span;
-  if (!opening && !closing) return revise(known, message, setting, length);
+  if (!opening && !closing) {
+    if (known?.start) return reviseDates(known, message, setting, length);
+    return length ? { ...known, nights: length.nights, evidence: [] } : known;
+  }
 
   const nights = nightsToCount(span, message, length, known);
   const counted = (day, sign) => (nights === null ? null : addDays(day, sign * nights));
   const start = opening?.start ?? known?.start ?? counted(lastDay(closing), -1);
-  const end = closing ? lastDay(closing) : counted(start, 1);
+  // The group leaves on the morning after its last night.
+  const sleepsOn = closing && !closing.to && holds(closing.first.clause, "endNight");
+  const end = closing ? addDays(lastDay(closing), sleepsOn ? 1 : 0) : counted(start, 1);
   const used = [...new Set([opening, closing])].filter(Boolean);
   const quotes = used.map(({ first, last }) => quote(first, last));
   const hasYear = used.some(({ from, to }) => from.year || to?.year);

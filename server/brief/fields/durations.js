@@ -4,16 +4,18 @@ import {
   after,
   anyIs,
   before,
+  between,
   clauseAfter,
   clauseBefore,
   firstBut,
   holds,
   is,
   quote,
-  until,
   tokensWith,
+  until,
 } from "../text/nearby.js";
 import { amountAt, SPANS } from "../text/numbers.js";
+import { moveOf } from "./moves.js";
 
 const NOT_THE_STAY = ["event", "paperwork", "spare", "dayTrip", "notice"];
 const BEFORE_PLACE = ["filler", "at", "one", "of", "boat", "hotel", "describing", "unknown"];
@@ -32,10 +34,20 @@ function unitOf(first, figure) {
   const earlier = before(first, 16);
   const label = firstBut(earlier.slice(0, 3), "colon", "close");
   if (is(earlier[0], "colon") && is(label, ...SPANS) && !is(label.previous, "number")) return label;
-  const isLeg =
-    is(next, "at") &&
-    anyIs(after(next, 3), "place", "boat") &&
-    is(earlier[0], "and", "comma", "then");
+  const isLeg = is(next, "at")
+    ? anyIs(after(next, 3), "place", "boat", "placeWord") &&
+      is(
+        firstBut(earlier, "more", "one", "lastOne", "dayWord"),
+        "and",
+        "comma",
+        "then",
+        "dash",
+        "plus",
+        "colon",
+      )
+    : is(earlier[0], "place") &&
+      is(earlier[1], "comma", "and", "slash") &&
+      (!next || is(next, "comma", "and", "slash"));
   return isLeg
     ? earlier.find((token) => is(token, "night") && is(token.previous, "number"))
     : undefined;
@@ -58,7 +70,13 @@ function durationAt(first, placeComesFirst) {
   const inDays = is(unit, "day") && !is(unit.next, "later");
   const nights = is(unit, "week") ? high * 7 * unit.tags.week : high - (inDays ? 1 : 0);
   const last = unit.start > first.start ? unit : figure;
-  const duration = { first, last, nights, count: high, isVague: low !== high };
+  const duration = {
+    first,
+    last,
+    nights,
+    count: high,
+    isVague: low !== high || (is(last.next, "and") && anyIs(after(last, 3), "half")),
+  };
   // "7D6N" says the same thing twice; its nights are the surer half.
   const second = firstBut(after(last, 2), "slash", "comma", "and", "dash", "open");
   const paired = is(second, "number") && is(second.next, "night", "day");
@@ -87,25 +105,6 @@ export function findDurations(sentence) {
     if (duration && (duration.isVague || !isGivenUp(token))) durations.push(duration);
   }
   return durations;
-}
-
-/** What a duration does to known dates: `{ shift }` moves the trip, `{ stretch }` its end. */
-export function adjustmentOf({ first, last, count, nights, inDays }) {
-  const days = inDays ? count : nights;
-  const around = [...until(clauseBefore(first, 7), "and"), ...until(clauseAfter(first, 6), "and")];
-  if (holds(first.clause, "paperwork", "maybe")) return null;
-  if (anyIs(around, "shorten")) return { stretch: -days };
-  if (
-    anyIs(around, "extend", "more", "add") &&
-    !anyIs(around, "later", "earlier") &&
-    !is(first.previous, "to")
-  )
-    return { stretch: days };
-  const sign = anyIs(around, "earlier") ? -1 : anyIs(around, "later") ? 1 : 0;
-  if (sign === 0) return null;
-  if (anyIs(around, "goHome") || (anyIs(around, "depart") && !is(last, "week")))
-    return { stretch: sign * days };
-  return anyIs(around, "arrive") ? { lead: sign * days } : { shift: sign * days };
 }
 
 const isAboutStay = ({ first, last, isWhole }) =>
@@ -137,7 +136,12 @@ function sumOfLegs(durations, wanted) {
   const sentences = new Set(placed.map(({ first }) => first.sentence));
   const legs = durations.filter(
     ({ place, first, last }) =>
-      place || (sentences.has(first.sentence) && anyIs(after(last, 4), "boat", "at", "then")),
+      place ||
+      (sentences.has(first.sentence) &&
+        (anyIs(until(after(last, 4), "number"), "boat", "at", "then") ||
+          (first.start > placed[0].first.start &&
+            /^\p{Lu}/u.test(first.previous.raw) &&
+            is(first.previous, "unknown")))),
   );
   if (placed.length === 0 || legs.some(({ isVague }) => isVague)) return null;
   const stays = wanted.filter(({ isDayTrip }) => !isDayTrip).length;
@@ -156,6 +160,42 @@ const isNotALeg = (duration) =>
     !anyIs(before(duration.first, 2), "including", "with") &&
     !anyIs(after(duration.place, 3), "then"));
 
+/** Not "the first three days", nor days in a sentence that is about something else. */
+function mayBeWhole(duration) {
+  const { first, last, isWhole } = duration;
+  if (is(first.previous, "afterThat") && !first.sentence.tokens.some(({ inDate }) => inDate))
+    return false;
+  if (is(first.previous, "ordinal", "lastOne") && !first.previous.inDate) return false;
+  if (
+    isWhole ||
+    is(last, "night") ||
+    first.sentence.tokens.length < 7 ||
+    first.sentence.tokens.some(({ inDate }) => inDate)
+  )
+    return true;
+  return holds(
+    first.sentence,
+    "tripWord",
+    "place",
+    "lengthWord",
+    "total",
+    "people",
+    "wish",
+    "ourPart",
+    "programType",
+    "star",
+  );
+}
+
+/** The 3 in "a week touring and then 3 nights on the beach". */
+function extensionOf(stated, durations) {
+  const next = durations[durations.indexOf(stated) + 1];
+  const gap = next && !next.isVague && between(stated.last, next.first, 6);
+  const follows =
+    gap && anyIs(gap, "then", "plus") && !anyIs(gap, "colon", "open", "place", "including", "dash");
+  return follows && is(next.last, "night") ? next : null;
+}
+
 /** "Day 1 … Day 8". */
 function numberedDays(sentences) {
   const days = tokensWith(sentences, "dayNumber").filter(
@@ -170,7 +210,7 @@ function numberedDays(sentences) {
 /** `{ nights, evidence }` for the whole trip, or null when the message does not tell. */
 export function readLength(sentences, allDurations, wanted) {
   const durations = allDurations.filter(
-    (duration) => isAboutStay(duration) && (!adjustmentOf(duration) || countsFromArrival(duration)),
+    (duration) => isAboutStay(duration) && (!moveOf(duration) || countsFromArrival(duration)),
   );
   const each = durations.find(({ last }) => anyIs(after(last, 2), "each"));
   const legs = each
@@ -181,6 +221,7 @@ export function readLength(sentences, allDurations, wanted) {
     (duration) =>
       duration !== each &&
       !duration.isVague &&
+      mayBeWhole(duration) &&
       duration.nights > (touchesDate(duration) ? 0 : 1) &&
       (!duration.place || (placed.length === 1 && isNotALeg(duration))),
   );
@@ -190,6 +231,8 @@ export function readLength(sentences, allDurations, wanted) {
     whole.find(({ isWhole }) => isWhole) ??
     whole.find(touchesDate) ??
     longest;
+  const extension = stated && extensionOf(stated, durations);
+  if (extension) return toLength([stated, extension], stated.nights + extension.nights);
   if (stated && !(legs?.nights > stated.nights + 1)) return toLength([stated], stated.nights);
   return legs ?? numberedDays(sentences);
 }

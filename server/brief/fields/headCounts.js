@@ -8,10 +8,11 @@ import {
   firstBut,
   holds,
   is,
-  until,
   tokensWith,
+  until,
 } from "../text/nearby.js";
 import { amountAt, SPANS } from "../text/numbers.js";
+import { multiplied } from "./products.js";
 
 const KINDS = ["couple", "leader", "child", "people", "member", "room"];
 const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
@@ -23,6 +24,8 @@ const ENDS_NOUN = `deadline coming verb number place and or to with at from fill
   alsoComing`.split(/\s+/);
 
 const kindOf = (token) => KINDS.find((kind) => is(token, kind));
+
+export const isNamed = ({ kind }) => kind !== "bare" && kind !== "unsure";
 
 /** The noun after a number, passing over a few describing words: "24 very keen retired golfers". */
 function nounAfter(last) {
@@ -83,8 +86,8 @@ const standsForPeople = (first, last) =>
 
 /** "24 quilters, so 25 with me". */
 const sumsUp = (first) =>
-  is(first.previous, "thatIs") &&
-  anyIs(before(first, 12), "number") &&
+  (is(first.previous, "leaves") ||
+    (is(first.previous, "thatIs") && anyIs(before(first, 12), "number"))) &&
   !holds(first.clause, "money");
 
 /** "An offsite for 36, …" has no noun, and little else that it could be counting. */
@@ -103,22 +106,61 @@ function mayBeGroup(first, last) {
   );
 }
 
+/** "41 including the conductor" counts what the conductor is one of. */
+const includesPeople = (trailer) =>
+  is(trailer, "including") &&
+  trailer.previous.tags.number > 9 &&
+  anyIs(after(trailer, 4), ...KINDS, "self", "spouse");
+
+/** The 30 in "six of the 30", which is passed over. */
+function wholeAfter(part) {
+  if (!is(part.next, "of", "outOfWhole")) return undefined;
+  const whole = firstBut(after(part.next, 3), "dayWord", "our", "formerly");
+  return whole?.tags.number > part.tags.number ? whole : undefined;
+}
+
 function countAt(first) {
   const isArticle = !is(first, "number");
-  const { low, high, last } = isArticle ? { low: 1, high: 1, last: first } : amountAt(first);
+  const { low, high, last: end } = isArticle ? { low: 1, high: 1, last: first } : amountAt(first);
+  const last = (high < 10 && wholeAfter(end)) || end;
   if (high > 7 && standsForPeople(first, last)) {
     return { first, last: last.next, size: high, kind: "people", isTotal: true };
   }
+  // "13 rooms, all twin share".
+  const allAlike =
+    is(last.next, "roomWord") &&
+    after(last, 5).find((word) => is(word, "room") && is(word.previous, "everyone"));
+  if (allAlike) return sized({ first, last: allAlike, size: high }, allAlike);
   const { noun, isThing } = nounAfter(last);
-  if (isThing || is(first.previous, "age", "dayNumber", "option", "roomWord")) return null;
+  const isLabelled = is(first.previous, "age", "dayNumber", "option", "roomWord");
+  if (isThing || (isLabelled && !is(first.previous.previous, "each"))) return null;
   const figure = { first, last: noun ?? last, size: high, isRange: low !== high };
-  if (isArticle) return is(noun, "leader", "couple", "child") ? sized(figure, noun) : null;
+  if (isArticle) {
+    const isChanging =
+      holds(first.clause, "more", "dropOut", "joined", "lose") && noun === first.next;
+    const isRooming = is(first.previous, "and", "plus") && anyIs(before(first, 3), "room");
+    const kinds = ["leader", "couple", "child", isChanging && "people", isRooming && "room"];
+    return is(noun, ...kinds) ? sized(figure, noun) : null;
+  }
 
   const label = labelBefore(first);
-  const trailer = firstBut(after(figure.last, 2), "comma", "linkVerb");
+  const trailer = firstBut(
+    after(figure.last, 3),
+    "comma",
+    "linkVerb",
+    "correction",
+    "firmly",
+    "orSo",
+  );
+  const verb = is(trailer, "including") ? firstBut(after(trailer, 2), "linkVerb") : trailer;
   const isTotal = !noun && high > 9 && sumsUp(first);
-  const announced = isTotal || label || is(trailer, "ofUs", "total") || isTotalled(first);
-  const count = { ...figure, announced, isTotal, travels: is(trailer, "ofUs") };
+  const announced =
+    isTotal ||
+    label ||
+    is(trailer, "ofUs", "total") ||
+    isTotalled(first) ||
+    includesPeople(trailer);
+  const count = { ...figure, announced, isTotal, travels: is(verb, "ofUs") };
   // In "ADT 20 CHD 4" each noun comes before its figure.
   const ownsLabel =
     kindOf(label) && label === first.previous && !label.glued && is(noun?.next, "number");
@@ -138,31 +180,17 @@ const isTotalled = (first) =>
 
 function sized(count, noun) {
   const kind = kindOf(noun) ?? "people";
-  const each = kind === "couple" ? 2 : (noun?.tags.room ?? 1);
+  const each = kind === "couple" ? (noun.tags.setOf ?? 2) : (noun?.tags.room ?? 1);
   return { ...count, kind, noun, size: count.size * each };
 }
 
-/** "2 coaches x 27 pax", "three groups of 20", "5 families of four". */
-function multiplied(count) {
-  const number = after(count.first, 3).find((token) => is(token, "number"));
-  const figure = is(count.first, "number") ? count.first : (number ?? count.first);
-  const earlier = before(figure, 5);
-  const at = earlier.findIndex((token) => is(token, "number"));
-  const link = earlier.slice(0, Math.max(at, 0));
-  const each = anyIs(after(count.last, 2), "each") || anyIs(link, "each");
-  const isProduct =
-    (anyIs(link, "times") && !anyIs(link, "comma", "room", "night")) ||
-    (anyIs(link, "party", "vehicle") && (each || anyIs(link, "of", "groupOf")));
-  if (!isProduct || count.kind === "room" || earlier[at].tags.number > 20) return count;
-  const size = count.size * earlier[at].tags.number;
-  return { ...count, first: earlier[at], size, kind: "people", announced: true };
-}
-
 /** A room for 200, 2 guests per room, the 5 of them who are vegan: not the size of the group. */
-function isSomethingElse({ first, last, kind, announced }) {
+function isSomethingElse({ first, last, kind, announced, factor }) {
+  if (factor) return false;
   const earlier = until(before(first, 5), "comma", "number", "pause");
   const later = until(clauseAfter(last, 6), "number", "and", "plus");
-  if (anyIs(earlier, "capacity", "per") || is(last.next, "per", "orMore")) return true;
+  if (anyIs(until(earlier, "contrast"), "capacity", "per") || is(last.next, "per", "orMore"))
+    return true;
   if (kind === "room") return false;
   const perRoom =
     first.tags.number <= 4 &&
@@ -175,19 +203,21 @@ function isSomethingElse({ first, last, kind, announced }) {
 /** Each is `{ first, last, size, kind, announced }`; `kind` is "bare" when no noun says what. */
 export function findHeadCounts(sentence) {
   const counts = [];
-  for (const token of tokensWith(sentence, "number", "one")) {
+  for (const token of tokensWith(sentence, "number", "one", "another")) {
     if (
       token.start < counts.at(-1)?.last.end ||
-      (token.aside && token.aside !== "absence") ||
+      (token.aside && token.aside !== "absence" && token.aside !== "formerly") ||
       token.inDate
     )
       continue;
     const found = countAt(token);
-    if (!found || isSomethingElse(found)) continue;
-    const count = multiplied(found);
-    if (count.first === counts.at(-1)?.first) counts.pop();
+    const count = found && multiplied(found);
+    if (!count || isSomethingElse(count)) continue;
+    if (count.first === counts.at(-1)?.figure) counts.pop();
     // "From 30 to 38 people" reads as a range, whose upper end is the new number.
-    counts.push({ ...count, givenUp: !count.isRange && isGivenUp(count.first) });
+    const givenUp = !count.isRange && !holds(token.clause, "uncounted") && isGivenUp(count.first);
+    const figure = count.factor ? count.first : token;
+    counts.push({ ...count, figure, givenUp, isFormer: token.aside === "formerly" });
   }
   return counts;
 }

@@ -1,6 +1,7 @@
 // Reads the class of hotel from stars, or failing those from words such as "luxury".
 import { HOTEL_TIERS } from "../../../core/schemas/fields.js";
 import { isGivenUp } from "../text/context.js";
+import { isUnticked } from "../text/forms.js";
 import {
   after,
   anyIs,
@@ -11,8 +12,9 @@ import {
   holds,
   is,
   quote,
-  until,
+  quoteAll,
   tokensWith,
+  until,
 } from "../text/nearby.js";
 import { amountAt } from "../text/numbers.js";
 
@@ -45,6 +47,7 @@ function starsAt(first) {
     "insteadOf",
     "filler",
     "pause",
+    "present",
   );
   const trails =
     !last.next ||
@@ -88,9 +91,6 @@ function gradeAt(token) {
   return fits ? { first: token, last: token, tier: token.tags.grade, inWords: true } : null;
 }
 
-const isUnticked = ({ previous }) =>
-  previous?.key === "☐" || (is(previous, "close") && is(previous.previous, "open"));
-
 /** Each is `{ first, last, tier, place?, forBoat }`. */
 export function findTiers(sentence) {
   const tiers = [];
@@ -110,7 +110,7 @@ export function findTiers(sentence) {
         anyIs(before(token, 7), "hired") &&
         !anyIs(before(token, 7), "and", "with", "plus", "comma")) ||
       is(firstBut(later, "hotel"), "wasOnce") ||
-      anyIs(later, "tooMuch", "dropped");
+      (anyIs(later, "tooMuch", "dropped") && !anyIs(before(token, 2), "below"));
     const place = firstBut(later, "hotel", "filler", "at", "dayWord", "boat", "unknown");
     tiers.push({
       ...found,
@@ -123,14 +123,41 @@ export function findTiers(sentence) {
   return tiers.filter(({ counts }) => counts);
 }
 
+/** "Go up a category", "drop the hotels by one star": 1 or -1, or 0 for a change of unknown size. */
+function stepIn(clause) {
+  if (!holds(clause, "hotel", "star", "step") || holds(clause, "maybe", "not", "place", "boat"))
+    return null;
+  const cue = clause.tokens.find(
+    (token) => !token.aside && is(token, "higher", "lower", "dearer", "cheaper"),
+  );
+  const isOneStep = clause.tokens.some(
+    (token) =>
+      is(token, "star", "step") &&
+      (token.previous?.tags.number === 1 || is(token.previous, "one") || token.next === cue),
+  );
+  if (cue && isOneStep) return is(cue, "higher", "dearer") ? 1 : -1;
+  const isOfHotels =
+    is(cue, "dearer", "cheaper") && anyIs([...before(cue, 2), ...after(cue, 3)], "hotel");
+  return isOfHotels ||
+    (holds(clause, "hotel") && holds(clause, "undecided") && !holds(clause, "or"))
+    ? 0
+    : null;
+}
+
+/** The known tier after a reply that names no stars. Null when it changes by an unknown step. */
+function stepped(known, sentences) {
+  const clause = sentences.flatMap(({ clauses }) => clauses).find((one) => stepIn(one) !== null);
+  if (!clause) return known;
+  const value = known.value + stepIn(clause);
+  const evidence = [...known.evidence, quoteAll(clause)];
+  return value !== known.value && HOTEL_TIERS.includes(value) ? { value, evidence } : null;
+}
+
 /** The tier after this message, given what older messages said. Of several, the lowest. */
-export function readHotelTier(tiers, known) {
-  const step = tiers.find(({ tier, last }) => tier === 1 && is(last.next, "higher", "lower"));
-  if (step && known) {
-    const value = known.value + (is(step.last.next, "higher") ? 1 : -1);
-    const evidence = [...known.evidence, quote(step.first, step.last.next)];
-    return HOTEL_TIERS.includes(value) ? { value, evidence } : known;
-  }
+export function readHotelTier({ tiers, sentences }, known) {
+  const revised = known && stepped(known, sentences);
+  if (revised && revised !== known && tiers.every(({ tier, inWords }) => inWords || tier === 1))
+    return revised;
   const narrow = (list, test) => (list.some(test) ? list.filter(test) : list);
   const forHotels = known
     ? tiers.filter(({ forBoat }) => !forBoat)
@@ -139,15 +166,21 @@ export function readHotelTier(tiers, known) {
     forHotels.filter(({ tier }) => tier > 1),
     ({ inWords }) => !inWords,
   );
-  const current = narrow(stated, ({ first }) => first.corrects);
+  const meant = narrow(stated, ({ first }) => !holds(first.clause, "habit"));
+  const current = narrow(meant, ({ first }) => first.corrects);
   const isTurn =
     current.length > 1 &&
     current.at(-1).first.sentence !== current[0].first.sentence &&
     current[0].first.corrects;
   const candidates = isTurn ? current.slice(-1) : current;
   const lowest = candidates.reduce((a, b) => (b.tier < a.tier ? b : a), candidates[0]);
-  if (!lowest || (known && lowest.inWords && !holds(lowest.first.sentence, "hotel", "change")))
-    return known;
+  if (
+    !lowest ||
+    (known &&
+      lowest.inWords &&
+      !holds(lowest.first.sentence, "hotel", "change", "correction", "instead"))
+  )
+    return revised;
   const isRange = lowest.isRange || candidates.some(({ tier }) => tier !== lowest.tier);
   return {
     value: Math.max(lowest.tier, HOTEL_TIERS[0]),

@@ -10,37 +10,16 @@ import {
   is,
   until,
 } from "../text/nearby.js";
-import { findHeadCounts } from "./headCounts.js";
+import { findHeadCounts, isNamed } from "./headCounts.js";
+import { changeOf } from "./paxChanges.js";
+import { endsWithStranger, headsOf, personsAfter, personsBefore, personsFrom } from "./persons.js";
 
 const MOST_COUNTS = 400;
-
-const sum = (counts) => counts.reduce((total, { size }) => total + size, 0);
-
-export const isNamed = ({ kind }) => kind !== "bare" && kind !== "unsure";
 
 const saysTotal = ({ first, last, isTotal }) =>
   isTotal ||
   anyIs(until(before(first, 4), "number", "comma"), "total") ||
   anyIs(until(clauseAfter(last, 2), "number"), "total");
-
-/** 1 for "2 more signed up", -1 for "3 have dropped out", 0 for a plain count. */
-function changeOf(count) {
-  const { first, last, isRange, kind } = count;
-  const isPlain = isRange || kind === "room" || !is(first, "number", "one") || saysTotal(count);
-  if (isPlain || is(first.previous, "to")) return 0;
-  const earlier = until(before(first, 2), "number", "comma");
-  const later = until(clauseAfter(first, 8), "number");
-  if (anyIs(later, "dropOut") || anyIs(earlier, "lose")) return -1;
-  const countsPeople =
-    isNamed(count) || (kind === "bare" && !is(last.next, "unknown", "interest", "event", "spare"));
-  // Where one word means both "more" and "plus", what follows it tells which.
-  const isMore = (token) =>
-    is(token, "more") &&
-    !(is(token, "plus") && is(token.next, "number", "dayWord", "one", "our", "self", "leader"));
-  const isAdded = anyIs(earlier, "more", "add") && !anyIs(earlier, "plus");
-  const hasJoined = anyIs(later, "joined") && count.size < 10;
-  return later.slice(0, 3).some(isMore) || (countsPeople && isAdded) || hasJoined ? 1 : 0;
-}
 
 /** A form lists adults and children on lines of their own. */
 function areListed(left, right) {
@@ -49,7 +28,10 @@ function areListed(left, right) {
     sentence.startsLine &&
     sentence.previous === left.last.sentence &&
     before(right.first, 3).length < 3;
-  const differs = left.noun?.key !== right.noun?.key && left.kind !== "people";
+  const differs =
+    left.noun?.key !== right.noun?.key &&
+    (left.kind !== "people" ||
+      (right.kind === "leader" && !saysTotal(left) && !holds(sentence, "including")));
   const alike = (left.kind === "room") === (right.kind === "room");
   return onNextLine && differs && alike && isNamed(left) && isNamed(right);
 }
@@ -65,19 +47,48 @@ function addsUp(left, right, gap) {
   }
   if (isPlus) return isNamed(right) || gap.length < 3;
   if (is(left.last.next, "from") && is(right.last.next, "from")) return anyIs(gap, "and", "comma");
+  // "We are 41 with the teachers" and "41 people with 3 wheelchair users" count them already.
+  if (
+    left.kind === "people" &&
+    anyIs(gap, "with") &&
+    (is(gap.at(-1), "dayWord") || right.isGuessed || right.kind === "unsure")
+  )
+    return false;
+  if (left.kind === "unsure" && left.size < 6 && right.kind === "people") return false;
   if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return false;
-  if (right.kind === "unsure" && (gap.length > 2 || left.kind === "people")) return false;
+  const endsList = gap.length < 7 && is(gap.at(-1), "and") && !anyIs(gap, "wish", "present");
+  if (right.kind === "unsure" && ((gap.length > 2 && !endsList) || left.kind === "people"))
+    return false;
   if (left.kind === "people" && right.kind === "people" && gap.length < 2) return false;
+  // "We have 140 members, 32 are signed up" goes from the whole to its part.
+  const narrows = right.travels || anyIs(gap, "present", "only");
+  if (narrows && right.kind === "people" && anyIs(before(left.first, 3), "possesses")) return false;
   return gap.length === 0 || anyIs(gap, "and", "with", "comma", "slash");
 }
+
+/** "Of our 120 members, 34 have signed up". */
+export const isWholeOf = ({ first }) =>
+  is(first.previous, "our", "dayWord") &&
+  is(first.previous.previous, "of", "outOfWhole") &&
+  first.previous.previous.placeInClause < 2 &&
+  !is(first.previous.previous.previous, "unknown", "number");
 
 /** How a count relates to the one before it: "adds", "each", "within" (a breakdown) or null. */
 function linkBetween(left, right) {
   const gap = between(left.last, right.first, 14);
+  if (left.isFormer !== right.isFormer) return null;
   if (!gap) return areListed(left, right) ? "adds" : null;
   if (anyIs(gap, "including") || anyIs(clauseAfter(right.last, 2), "included")) return "within";
+  if (isWholeOf(left)) return null;
   const eachBrings = anyIs([...gap, ...after(right.last, 1), ...before(left.first, 3)], "each");
-  if (eachBrings && right.size === 1 && right.kind !== "room" && left.kind !== "room")
+  if (left.factor && anyIs([...gap.slice(1), right.last.next], "each", "per")) return "each";
+  if (
+    eachBrings &&
+    right.size === 1 &&
+    !left.factor &&
+    right.kind !== "room" &&
+    left.kind !== "room"
+  )
     return "each";
   const lastIndex = (tag) => gap.findLastIndex((token) => is(token, tag));
   const explains =
@@ -86,10 +97,6 @@ function linkBetween(left, right) {
   return addsUp(left, right, gap) ? "adds" : null;
 }
 
-const isOnePerson = (token) =>
-  is(token, "self") || (is(token, "leader") && !is(token, "hired") && !token.key.endsWith("s"));
-const headsIn = (tokens) => tokens.reduce((heads, token) => heads + (token.tags.self ?? 1), 0);
-
 /** "Me plus 19 clients", "the bride, the groom and 21 guests", "Ann and Jo will escort 14". */
 function namedBefore({ first }) {
   const earlier = before(first, 10);
@@ -97,38 +104,34 @@ function namedBefore({ first }) {
     const subject = until(earlier, "comma", "pause");
     return anyIs(subject, "number") ? 0 : anyIs(subject, "and") ? 2 : 1;
   }
-  if (!is(firstBut(earlier, "our"), "plus", "and", "with")) return 0;
-  const isLink = (token) => is(token, "plus", "and", "with", "comma", "dayWord", "our", "spouse");
-  const stop = earlier.findIndex((token) => !isLink(token) && !isOnePerson(token));
-  const list = stop < 0 ? earlier : earlier.slice(0, stop);
-  return headsIn(list.filter((token) => isOnePerson(token) || is(token, "spouse")));
-}
-
-/** In "30 guests and I am sure of it" the person begins a statement, and is not one more. */
-function isAddedBy(link, { next }) {
-  if (is(link, "plus", "alsoComing")) return true;
-  if (is(link, "comma")) return is(next, "and");
-  return (
-    is(link, "and") &&
-    (is(next, "of") || !is(next, "linkVerb", "present", "verb", "not", "apostrophe", "unknown"))
-  );
+  const besides = earlier.find((token) => is(token, "besides"));
+  if (besides) return headsOf(personsFrom(besides.next, first));
+  const link = firstBut(earlier, "our", "about");
+  const isListed =
+    is(link, "plus", "and", "with") || (is(link, "comma") && is(link.previous, "self", "spouse"));
+  return isListed ? headsOf(personsBefore(link)) : 0;
 }
 
 /** "30 students and their teacher", "20 staff with partners". */
-function namedAfter({ last, size }) {
-  const tail = until(after(last, 14), "including", "number");
-  return tail.reduce((heads, token, index) => {
+function namedAfter({ last, size, kind, next }) {
+  const tail = until(after(last, 14), "including", "number").filter(
+    (token) => token.sentence !== next?.first.sentence || token.start < next.first.start,
+  );
+  const bringsOne = tail.slice(0, 8).some((token, index) => {
     const lead = tail.slice(Math.max(index - 3, 0), index);
     const link = lead.findLast(
       (word) => !is(word, "our", "dayWord", "unknown", "one", "describing"),
     );
     const brought = is(link, "plus", "and", "with", "alsoComing", "each");
-    const bringsOne = is(token, "bringsOne") || (brought && is(token, "spouses"));
-    if (bringsOne && index < 7 && !anyIs(lead, "maybe")) return heads + size;
-    const isOne = isOnePerson(token) || is(token, "spouse");
-    const counts = isOne && isAddedBy(link, token) && !anyIs(after(token, 2), "included");
-    return counts ? heads + headsIn([token]) : heads;
-  }, 0);
+    return (
+      (is(token, "bringsOne") || (brought && is(token, "spouses"))) && !anyIs(lead, "maybe", "not")
+    );
+  });
+  const rest = bringsOne
+    ? tail.slice(tail.findLastIndex((token) => is(token, "bringsOne", "spouses")) + 1)
+    : tail;
+  if (["member", "couple", "child", "leader"].includes(kind) && endsWithStranger(tail)) return 1;
+  return (bringsOne ? size : 0) + headsOf(personsAfter(rest, next?.first));
 }
 
 /** From 3, a sure count of people, down to 0, a figure that nothing ties to the trip. */
@@ -152,19 +155,29 @@ function strengthOf([head, ...rest]) {
 
 function toParty({ counts, inBreakdown }) {
   const [head, ...rest] = counts;
-  const whole = sum(counts);
+  const whole = headsOf(counts);
   // "42 people, 36 students and 6 teachers" says the same thing twice.
   const repeats = rest.length > 1 && [head, rest.at(-1)].some(({ size }) => size * 2 === whole);
   const stated = counts.findLast(saysTotal);
-  const isFinal = stated && (stated !== head || rest.length === 0 || stated.size === sum(rest));
+  const isFinal = stated && (stated !== head || rest.length === 0 || stated.size === headsOf(rest));
   const isClosed = repeats || (isFinal && rest.length > 0);
-  const others =
-    isClosed || head.change ? 0 : namedBefore(head) + (inBreakdown ? 0 : namedAfter(counts.at(-1)));
+  const followers = counts
+    .slice(0, inBreakdown ? -1 : undefined)
+    .reduce((heads, count) => heads + namedAfter(count), 0);
+  const others = isClosed || head.change ? 0 : namedBefore(head) + followers;
   const size = (isFinal ? stated.size : repeats ? whole / 2 : whole) + others;
   const { last } = counts.findLast(
     (count) => count.last.sentence.source === head.first.sentence.source,
   );
-  return { ...head, last, counts, size, isFinal, strength: strengthOf(counts) };
+  return {
+    ...head,
+    last,
+    counts,
+    size,
+    isFinal,
+    hasPersons: others > 0,
+    strength: strengthOf(counts),
+  };
 }
 
 /** Guides, drivers and coaches are ours to hire, unless they are listed among the travellers. */
@@ -199,12 +212,20 @@ function place(count, previous, groups) {
     return isRooming.counts.push(count);
   const link = previous && !count.change && linkBetween(previous, count);
   if (!link) return groups.push({ counts: [count], parts: [] });
-  if (link === "each") return group.counts.push({ ...count, size: previous.size });
+  if (link === "each")
+    return group.counts.push({ ...count, size: count.size * (previous.factor ?? previous.size) });
   // "400 employees, of whom 60 will travel".
+  const isOfBody =
+    link === "within" &&
+    anyIs(before(previous.first, 5), "organisation") &&
+    is(count.first.previous, "including") &&
+    !isNamed(count) &&
+    holds(count.first.clause, "forWhom", "tripWord");
+  if (isOfBody) return groups.splice(-1, 1, { counts: [{ ...count, kind: "people" }], parts: [] });
   if (link === "within" && count.travels && count.size > 9)
     return groups.splice(-1, 1, { counts: [count], parts: [] });
   const gap = between(previous.last, count.first) ?? [];
-  const fits = sum(group.parts) + count.size <= sum(group.counts);
+  const fits = headsOf(group.parts) + count.size <= headsOf(group.counts);
   const isPart = fits && (link === "within" || (group.inBreakdown && !anyIs(gap, "close")));
   const isAdded = link === "adds" && (!group.inBreakdown || anyIs(gap, "close", "plus"));
   group.inBreakdown = isPart;
@@ -218,7 +239,8 @@ export function findParties(sentences) {
   let previous = null;
   for (const found of firstCounts(sentences)) {
     if (found.givenUp || isHired(found, previous)) continue;
-    const count = { ...found, change: changeOf(found) };
+    const count = { ...found, change: saysTotal(found) ? 0 : changeOf(found) };
+    if (previous) previous.next = count;
     place(count, previous, groups);
     previous = count;
   }

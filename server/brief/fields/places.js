@@ -1,5 +1,4 @@
 // Judges each place that a message names: wanted, ruled out, or no part of the trip.
-import { isName } from "./unknownPlaces.js";
 import {
   after,
   anyIs,
@@ -10,9 +9,12 @@ import {
   firstBut,
   holds,
   is,
-  until,
+  isName,
   tokensWith,
+  until,
 } from "../text/nearby.js";
+import { isUnticked } from "../text/forms.js";
+import { isAskedAgain, isDoubtful } from "./placeDoubts.js";
 
 const LIST_LINKS = ["and", "or", "comma", "slash", "plus", "nor", "dayWord", "placeWord", "of"];
 const SMALL_WORDS = [
@@ -36,12 +38,18 @@ function findLists(sentence) {
     if (
       gap &&
       !(anyIs(gap, "comma") && is(lists.at(-1).at(-1).previous, "and")) &&
-      gap.every((link) => is(link, ...LIST_LINKS))
+      gap.every((link) => is(link, ...LIST_LINKS, "maybe"))
     )
       lists.at(-1).push(token);
     else lists.push([token]);
   }
   return lists;
+}
+
+/** An item of a list headed "Places to avoid:". */
+function isUnderRefusal({ heading }) {
+  const words = heading?.clauses.at(-2) ?? heading?.clauses[0];
+  return holds(words, "drop", "dropped", "not") && words.tokens.length < 7;
 }
 
 function isRefusedBefore(first) {
@@ -54,13 +62,18 @@ function isRefusedBefore(first) {
     is(nearest, "unknown") && is(further, "not") && !is(earlier[0], "at", "unknown")
       ? further
       : nearest;
+  if (isUnticked(first) || isUnderRefusal(first.sentence)) return true;
+  if (is(lead, "over")) return holds(lead.clause, "choose") && anyIs(before(lead, 3), "place");
   if (is(lead, "from")) return anyIs(clauseBefore(lead, 5), "change");
-  if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor");
+  if (is(lead, "swap") && !anyIs(earlier, "colon"))
+    return !anyIs(until(earlier, "swap"), "swapFor");
   if (is(lead, "except")) return !anyIs(clauseBefore(lead), "never", "not");
   if (is(lead, "nor")) return anyIs(before(lead), "not");
+  if (is(lead, "dropped") && is(earlier[0], "colon") && !lead.previous) return true;
   if (!is(lead, "not", "drop", "insteadOf", "cannot")) return false;
 
-  // "Don't skip Hue" wants it.
+  // "Don't skip Hue" and "we can't come and not see Hue" want it.
+  if (is(lead, "not") && anyIs(until(clauseBefore(lead), "place"), "cannot")) return false;
   return !(is(lead, "drop") && is(firstBut(before(lead, 4), ...SMALL_WORDS), "not", "cannot"));
 }
 
@@ -76,9 +89,17 @@ function isRefusedAfter(last) {
   if (is(follower, "not", "outward", "off") && !firstBut(clauseAfter(follower, 4), ...SMALL_WORDS))
     return true;
   if (is(follower, "swapFor") && is(last.previous, "swap")) return true;
+  // "Take Sapa off", "Sapa lassen wir aus", "Sapa: no".
+  const parts =
+    anyIs([last.previous, last.next], "parting") && anyIs(near.slice(0, 5), "off", "outward");
+  if (
+    parts ||
+    (is(last.next, "colon", "dash") && is(last.next.next, "not") && after(last, 4).length < 4)
+  )
+    return true;
   // "Sapa (too cold)", "Sapa is too remote".
   const [excess, quality] = after(last, 4).filter(
-    (token) => !is(token, "open", "linkVerb", "dash", "comma", "wasOnce"),
+    (token) => !is(token, "open", "linkVerb", "dash", "comma", "wasOnce", "becomes"),
   );
   if (is(excess, "excess") && is(quality, "unknown", "describing")) return true;
   const rest = after(last, 30);
@@ -89,9 +110,18 @@ function isRefusedAfter(last) {
     return true;
   const next = last.sentence.next;
   const onward = next?.paragraph === last.sentence.paragraph ? next.tokens.slice(0, 12) : [];
-  const wasMooted = holds(last.sentence, "mooted");
+  const wasMooted = tokensWith(last.sentence, "mooted").some(({ next }) => !is(next, "colon"));
   const later = until([...rest, ...(wasMooted ? onward : [])], "place");
   return anyIs(later, "droppedIt") || (wasMooted && anyIs(later, "dropped", "tooMuch", "contrast"));
+}
+
+/** "Our office in Hanoi", but not "we would like to visit a school in Mai Chau". */
+function isAddress(list) {
+  const isVisited =
+    anyIs(clauseBefore(list[0]), "routeWord", "wish", "mustSee", "day", "night", "hotel") &&
+    !holds(list[0].clause, "paperwork");
+  const lead = firstBut(before(list[0], 4), ...SMALL_WORDS);
+  return (is(lead, "office") && !isVisited) || is(list.at(-1).next, "office");
 }
 
 function isIncidental(token) {
@@ -105,7 +135,16 @@ function isIncidental(token) {
   const goesStraightOn =
     anyIs(before(token, 4), "arrive", "flight") &&
     anyIs(until(after(token, 8), "place"), "straight");
-  return isPerson || isStreet || isGateway || passesThrough || goesStraightOn || is(lead, "origin");
+  const isFile = is(token.next, "oldFile") || is(token.previous, "namesake");
+  return (
+    isFile ||
+    isPerson ||
+    isStreet ||
+    isGateway ||
+    passesThrough ||
+    goesStraightOn ||
+    is(lead, "origin")
+  );
 }
 
 /** Each is `{ name, token, status }` with a status of "wanted", "refused" or "incidental". */
@@ -113,8 +152,7 @@ function judgePlaces(sentence) {
   return findLists(sentence).flatMap((list) => {
     const refusedFirst = isRefusedBefore(list[0]);
     const refusedLast = isRefusedAfter(list.at(-1));
-    const isOffice =
-      is(firstBut(before(list[0], 4), ...SMALL_WORDS), "office") || is(list.at(-1).next, "office");
+    const isOffice = isAddress(list);
     const commaAt = (token) => is(token.next, "comma");
     const isClosed = list.length > 1 && (!commaAt(list.at(-2)) || is(list[0].previous, "colon"));
 
@@ -124,7 +162,11 @@ function judgePlaces(sentence) {
       const refused =
         (refusedFirst && reaches) || (refusedLast && (isClosed || token === list.at(-1)));
       const aside =
-        isOffice || holds(token.clause, "smallTalk") || (token.aside && token.aside !== "formerly");
+        isOffice ||
+        holds(token.clause, "smallTalk") ||
+        (token.aside &&
+          token.aside !== "formerly" &&
+          !(token.aside === "past" && isAskedAgain(token)));
       const dropsOld =
         token.aside === "formerly" && holds(sentence, "contrast", "correction", "side");
       const status =
@@ -140,30 +182,12 @@ function judgePlaces(sentence) {
   });
 }
 
-/** Words of refusal or of the past stand near the place, but no rule tied them to anything. */
-function isDoubtful({ token, status }, all) {
-  const { clause, sentence } = token;
-  if (
-    status !== "wanted" ||
-    holds(clause, "add", "instead", "only", "settled", "swap", "arrive", "didAlready") ||
-    (holds(clause, "not") && holds(clause, "drop"))
-  )
-    return false;
-  if (all.some((place) => place.status !== "wanted")) return false;
-  return (
-    anyIs(until(clauseBefore(token), "and", "present"), "not", "cannot") ||
-    anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
-    holds(clause, "drop", "pastTense") ||
-    holds(sentence, "dropped", "droppedIt", "tooMuch", "past")
-  );
-}
-
 /** A blank is better than a wrong place, so a doubtful one is left for the agent to add. */
 export function findPlaces(sentences) {
   const places = sentences.flatMap((sentence) =>
     judgePlaces(sentence).map((place, _, all) => ({
       ...place,
-      isDoubtful: isDoubtful(place, all),
+      isDoubtful: place.status === "wanted" && isDoubtful(place.token, all),
     })),
   );
   const sure = new Set(
@@ -186,7 +210,9 @@ function uniqueByName(places) {
 /** `{ wanted, refused }` after this message, given what older messages said. */
 export function readPlaces(mentions, known) {
   const verdicts = new Map();
-  for (const { name, status, token } of mentions) {
+  const old = known?.wanted ?? [];
+  for (const { name, status, token, isDoubtful } of mentions) {
+    if (isDoubtful && old.length > 0) continue;
     const staysRefused =
       verdicts.get(name) === "refused" && !token.corrects && !holds(token.clause, "add", "settled");
     if (["wanted", "refused"].includes(status) && !staysRefused) verdicts.set(name, status);
@@ -196,17 +222,19 @@ export function readPlaces(mentions, known) {
       (mention) => mention.status === status && verdicts.get(mention.name) === status,
     );
   const [wanted, refused] = [named("wanted"), named("refused")].map(uniqueByName);
-  const old = known?.wanted ?? [];
   const says = (...tags) => wanted.some(({ token }) => holds(token.sentence, ...tags));
   const isNew = wanted.some(({ name }) => !old.some((place) => place.name === name));
   const onlyThese = wanted.some(
-    ({ token }) => is(firstBut(before(token, 3), "filler"), "only") || is(token.next, "only"),
+    ({ token }) =>
+      is(firstBut(before(token, 3), "filler"), "only") ||
+      is(token.next, "only") ||
+      holds(token.sentence, "dropRest"),
   );
   const restates =
     isNew &&
     refused.length === 0 &&
-    !says("add") &&
-    (wanted.length > 1 || says("instead", "change", "swap"));
+    !says("add", "tagsOn") &&
+    (wanted.length > 1 || says("instead", "change", "swap", "drop"));
   // "Hue or Hoi An?" is settled by a reply that names one of them.
   const lostToRival = ({ name, rivals }) =>
     !verdicts.has(name) && wanted.some((place) => rivals.includes(place.name));

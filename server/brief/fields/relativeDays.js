@@ -2,7 +2,7 @@
 import { createRequire } from "node:module";
 import { addDays } from "../../../core/days.js";
 import { after, before, firstBut, is, quote } from "../text/nearby.js";
-import { dayFrom } from "./calendar.js";
+import { dayFrom, monthsLater } from "./calendar.js";
 
 // A locale is loaded when first needed, since most briefs have no such words.
 const load = createRequire(import.meta.url);
@@ -25,6 +25,19 @@ function parseDay(first, last, today) {
   );
 }
 
+/** "The first Monday in March", "the last Saturday of October". */
+function weekdayOfMonth(token, today) {
+  const { previous: first, tags } = token;
+  const last = firstBut(after(token, 2), "of", "at");
+  const rank = first?.tags.ordinal ?? first?.tags.rank;
+  if (!is(last, "month") || !(rank <= 4 || is(first, "lastOne"))) return null;
+  const monthStart = dayFrom({ day: 1, month: last.tags.month, year: last.next?.tags.year }, today);
+  const from = monthStart && (rank ? monthStart : monthsLater(monthStart, 1));
+  if (!from) return null;
+  const weekBefore = addDays(from, (rank ? rank - 1 : -1) * 7 - 1);
+  return pointOn(dayFrom({ weekday: tags.weekday }, weekBefore), first, last);
+}
+
 /** The day that relative words at this token mean. A weekday alone is left for the caller. */
 export function relativeDayAt(token, today) {
   if (is(token, "relativeDay"))
@@ -38,6 +51,8 @@ export function relativeDayAt(token, today) {
     return is(token.previous, "arrive", "depart") ? parseDay(token, token.next.next, today) : null;
   }
   if (!is(token, "weekday") || token.end - token.start < 4) return null;
+  const ofMonth = weekdayOfMonth(token, today);
+  if (ofMonth) return ofMonth;
   const follower = firstBut(after(token, 3), "comma", "dayWord", "open");
   const namesDate = is(follower, "ordinal", "month", "pair", "numericDate");
   if (namesDate || (is(follower, "number") && !is(follower.next, "night", "day", "people")))
@@ -55,7 +70,10 @@ export function relativeDayAt(token, today) {
   const cue = [token.previous, token.next].find((word) => is(word, "coming", "weekAfter"));
   if (!cue) return point;
   const [first, last] = cue === token.next ? [token, cue] : [cue, token];
-  const coming = dayFrom(point, today);
-  const parsed = is(cue, "weekAfter") && parseDay(first, last, today);
-  return parsed || pointOn(is(cue, "weekAfter") ? addDays(coming, 7) : coming, first, last);
+  const sunday = dayFrom({ weekday: 0 }, addDays(today, -1));
+  const coming = dayFrom(point, is(cue, "weekAfter") ? sunday : today);
+  // chrono-node takes the figure in "thứ 6 tuần sau" for a number of weeks.
+  const parsed =
+    is(cue, "weekAfter") && token.sentence.language !== "vi" && parseDay(first, last, today);
+  return parsed || pointOn(coming, first, last);
 }

@@ -1,6 +1,6 @@
 // Picks, among a message's dates, the one that opens the tour and the one that closes it.
 import { nightsBetween } from "../../../core/days.js";
-import { after, anyIs, before, holds, is } from "../text/nearby.js";
+import { after, anyIs, before, clauseBefore, holds, is } from "../text/nearby.js";
 import { SPANS } from "../text/numbers.js";
 import { isTourLength } from "./calendar.js";
 
@@ -21,6 +21,7 @@ const tripWeight = ({ first: { clause, sentence } }) =>
     holds(clause, "place"),
     holds(clause, "tripWord", "arrive") && !holds(clause, "paperwork", "occasion"),
     holds(sentence, "place"),
+    holds(clause, "ourPart"),
     holds(sentence, "people", "member", "ofUs", "groupOf"),
   ].filter(Boolean).length;
 
@@ -30,7 +31,9 @@ function mainRange(ranges) {
   const pool = tours.length > 0 ? tours : ranges;
   const chosen =
     pool.findLast(isCorrection) ?? pool.find(({ first }) => holds(first.clause, "choose"));
-  const isOpen = pool.some(({ first }) => holds(first.sentence, "undecided"));
+  const isOpen = pool.some(
+    ({ first }) => holds(first.sentence, "undecided") || holds(first.sentence.next, "undecided"),
+  );
   if (chosen || (isOpen && pool.length > 1)) return chosen ?? null;
   return pool.reduce((best, range) => (tripWeight(range) > tripWeight(best) ? range : best));
 }
@@ -172,10 +175,20 @@ function isWindow({ start, end, first }, length) {
   return isLoose && (spare > 2 || holds(first.clause, "window"));
 }
 
+/** The tour ends when the group leaves, and not when its night flight lands. */
+const isLandingAtHome = (day, placed) =>
+  day.role === "goHome" &&
+  anyIs(clauseBefore(day.first, 6), "home") &&
+  anyIs(clauseBefore(day.first, 7), "arrive", "reaches") &&
+  placed.some(
+    (other) =>
+      (other.to || LEAVING.includes(other.role)) && nightsBetween(lastDay(other), day.start) === 1,
+  );
+
 /** `{ opening, closing }`, each one of the `placed` mentions or undefined. */
 export function findSpan(placed, length, known) {
   const ranges = placed.filter((mention) => mention.to && !isWindow(mention, length));
-  const days = likeliestCluster(placed.filter(({ to }) => !to));
+  const days = likeliestCluster(placed.filter((day) => !day.to && !isLandingAtHome(day, placed)));
   const byDays = spanOfDays(days, length, known);
   const outranks = (range) =>
     range.role === "tour" &&

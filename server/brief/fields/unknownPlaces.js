@@ -1,9 +1,7 @@
 // Names that stand where a place would, but that the catalogue does not have.
-import { after, before, holds, is, quote } from "../text/nearby.js";
+import { after, before, holds, is, isName, quote } from "../text/nearby.js";
 
 const LINKS = ["and", "plus", "slash", "dash", "then"];
-
-export const isName = (token) => is(token, "unknown") && /^\p{Lu}\p{Ll}/u.test(token.raw);
 
 function endOfName(first) {
   const words = after(first, 2);

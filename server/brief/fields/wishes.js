@@ -10,8 +10,8 @@ import {
   holds,
   is,
   quoteAll,
-  until,
   tokensWith,
+  until,
 } from "../text/nearby.js";
 import { dayFrom } from "./calendar.js";
 

@@ -1,27 +1,45 @@
 // Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
-import { after, anyIs, before, clauseBefore, firstBut, holds, is, tokensWith } from "./nearby.js";
+import {
+  after,
+  anyIs,
+  before,
+  clauseBefore,
+  FACTS,
+  firstBut,
+  holds,
+  is,
+  tokensWith,
+} from "./nearby.js";
 import { markOptionsNotChosen } from "./options.js";
 
 const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
-const FACTS = ["number", "place", "month", "numericDate", "pair"];
 
 function asideOf(token, thisYear) {
   const { sentence, clause, tags } = token;
-  const isPast = tags.year < thisYear && !is(token.previous, "since", "reference");
+  const isPast = tags.year < thisYear && !is(token.previous, "since", "reference", "groupOf");
   const stillPast = is(token, "pastTense") && sentence.previous?.endsInPast;
   // "We did Hanoi" is past, and "we did a poll" is not.
   const wasDone =
     is(token, "didAlready") &&
-    is(firstBut(after(token, 4), "dayWord", "our", "unknown"), "place", "number");
-  const reason = isPast || stillPast || wasDone ? "past" : ASIDES.find((tag) => is(token, tag));
+    is(firstBut(after(token, 4), "dayWord", "our", "unknown", "member", "to"), "place", "number");
+  // "Notre dernier voyage" is past, and "au dernier pointage" is not.
+  const isEarlierOne =
+    is(token, "earlierOne") && anyIs([token.previous, token.next], "tripWord", "month", "period");
+  const reason =
+    isPast || stillPast || wasDone || isEarlierOne ? "past" : ASIDES.find((tag) => is(token, tag));
   // "The same hotels as last year" brings the past into this trip.
   if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
   return reason === "past" && anyIs(clauseBefore(token, 3), "never") ? null : reason;
 }
 
+/** "The list went round last month and has 34 names" comes back to the present at "has". */
+const isResumed = (token) =>
+  is(token, "present", "correction", "ourPart") ||
+  (is(token, "only") && is(token.previous, "number")) ||
+  (is(token, "presentTense") && anyIs(before(token, 2), "and", "contrast"));
+
 /** A cue covers its clause, and runs on while the sentence keeps to the same subject. */
 function markAside(cue, reason) {
-  const isResumed = (token) => is(token, "present", "correction");
   cue.aside = reason;
   if (reason !== "fallback" && reason !== "formerly") {
     const isToldInPast =
@@ -60,11 +78,25 @@ function markSentence(sentence, thisYear) {
     previous?.tokens.at(-1).corrects &&
     previous.paragraph === sentence.paragraph &&
     (is(tokens[0], "and", "add") || tokens.length < 6);
-  let corrects = Boolean(goesOn) || (holds(previous, "correction") && !holds(previous, ...FACTS));
-  for (const token of tokensWith(sentence, "year", "pastTense", "didAlready", ...ASIDES)) {
+  const isAnnounced =
+    holds(previous, "correction") &&
+    !holds(previous, ...FACTS) &&
+    (previous.paragraph === sentence.paragraph || previous.tokens.length < 8);
+  let corrects = Boolean(goesOn) || isAnnounced;
+  for (const token of tokensWith(
+    sentence,
+    "year",
+    "pastTense",
+    "didAlready",
+    "earlierOne",
+    ...ASIDES,
+  )) {
     const reason = token.aside ? null : asideOf(token, thisYear);
     if (reason) markAside(token, reason);
   }
+  // The items of a list share the standing of its heading.
+  const inherited = sentence.heading?.tokens.at(-1).aside;
+  if (inherited) tokens.forEach((token) => (token.aside = inherited));
   for (const token of corrects || holds(sentence, "correction") ? tokens : []) {
     corrects ||= is(token, "correction");
     token.corrects = corrects;
@@ -79,6 +111,13 @@ function recallRepeatedFacts(sentences) {
     sentences.some(({ clauses }) =>
       clauses.some((clause) => holds(clause, "same") && holds(clause, tag)),
     );
+  // "The same again" repeats the places, unless the writer names others.
+  const places = tokensWith(sentences, "place");
+  if (
+    (repeats("routeWord") || repeats("present") || repeats("tripWord")) &&
+    places.every(({ aside }) => aside === "past")
+  )
+    places.forEach((token) => (token.aside = undefined));
   const nouns = [
     ...(repeats("sizeWord") ? ["people", "member", "ofUs"] : []),
     ...(repeats("hotel") || repeats("tierLabel") ? ["star"] : []),

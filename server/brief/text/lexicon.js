@@ -10,6 +10,21 @@ const BORROWED = ["month", "people", "member", "child", "leader", "star", "night
 const BORROWED_FROM_ENGLISH = ["arrive", "depart", "goHome", "total", "countLabel", "paperwork"];
 /** Beside a figure, a typo in a month or in one of these is put right. */
 const CORRECTED = ["people", "member", "child", "night", "star"];
+/** A phrase keeps these meanings of its words, so that "want to go" still tells of a wish. */
+const INHERITED = ["present", "wish", "us", "groupOf"];
+/** Phrases with these mean something other than their words do, as "next time" does. */
+const IDIOMS = [
+  "neutral",
+  "past",
+  "side",
+  "fallback",
+  "absence",
+  "formerly",
+  "dropped",
+  "droppedIt",
+  "including",
+  "leader",
+];
 const CODES = Object.keys(LANGUAGES);
 const STEM_INDEX = 3;
 const MOST_WORDS_KEPT = 20_000;
@@ -128,11 +143,20 @@ function meaningOfWord(lexicon, word, own) {
   let meaning = lexicon.words.get(word);
   if (meaning === undefined) {
     const stem = own?.neutral ? null : stemTags(lexicon, word);
+    if (own) delete stem?.likelyPerson;
     meaning = own || stem ? meaningOf({ ...stem, ...own }) : null;
     if (lexicon.words.size >= MOST_WORDS_KEPT) lexicon.words.clear();
     if (word.length < 30) lexicon.words.set(word, meaning);
   }
   return meaning;
+}
+
+function meaningOfPhrase({ root, spelling }, { tags }, pieces) {
+  const words = IDIOMS.some((tag) => tags[tag]) ? [] : pieces;
+  const kept = INHERITED.filter((tag) =>
+    words.some((word) => root.get(word[spelling])?.tags?.[tag]),
+  );
+  return meaningOf({ ...Object.fromEntries(kept.map((tag) => [tag, true])), ...tags });
 }
 
 const isFigure = (piece) => piece?.shape === "digits";
@@ -149,7 +173,8 @@ export function lookUp(lexicon, pieces, first) {
     branches = node?.next;
   }
   if (last > first || pieces[first].shape !== "word") {
-    return found && { last, meaning: (found.meaning ??= meaningOf(found.tags)) };
+    if (found) found.meaning ??= meaningOfPhrase(lexicon, found, pieces.slice(first, last + 1));
+    return found && { last, meaning: found.meaning };
   }
   const word = spell(pieces[first]);
   const besideFigure =

@@ -4,7 +4,13 @@ import { hasAny } from "./tagSets.js";
 
 const WIDEST = 30;
 
+/** What a field's value is made of. */
+export const FACTS = ["number", "place", "month", "numericDate", "pair"];
+
 export const is = (token, ...tags) => !!token && hasAny(token.bits, tags);
+
+export const isName = (token) =>
+  is(token, "unknown", "likelyPerson") && /^\p{Lu}\p{Ll}/u.test(token.raw);
 
 /** Earlier tokens of the sentence, nearest first. */
 export function before(token, most = WIDEST) {

@@ -52,7 +52,19 @@ function figure(token, [earlier, previous], [next, later]) {
 }
 
 const isCodePrefix = (word) =>
-  !is(word, "month", "times", "people", "dayNumber", "leader", "room", "weekday", "to", ...SPANS);
+  !is(
+    word,
+    "month",
+    "times",
+    "people",
+    "groupOf",
+    "dayNumber",
+    "leader",
+    "room",
+    "weekday",
+    "to",
+    ...SPANS,
+  );
 
 function readFigures(tokens) {
   const read = [];
@@ -74,11 +86,68 @@ function readFigures(tokens) {
   return read;
 }
 
+/** How many tokens describe an age: "Year 10 and 11 pupils", "under-16 players", "15-year-olds". */
+function ageGroupLength(tokens, first) {
+  let index = first + 1;
+  while (index < first + 5 && is(tokens[index], "number", "pair", "dash", "and")) index += 1;
+  if (is(tokens[first], "ageGroup")) {
+    const hasFigure = is(tokens[index - 1], "number", "pair");
+    return hasFigure &&
+      is(tokens[index], ...UNITS, "likelyPeople", "unknown") &&
+      is(tokens[first - 1], "number")
+      ? index - first
+      : 0;
+  }
+  const isAge = is(tokens[index], "yearOlds") && !is(tokens[first + 1], "number");
+  return isAge ? index - first + 1 : 0;
+}
+
+/** How many tokens after "aged" give the ages: "16 and 17", "between 60 and 75". */
+function agesLength(tokens, aged) {
+  let length = 0;
+  for (let index = aged + 1; index < aged + 20; index += 1) {
+    const [token, next] = [tokens[index], tokens[index + 1]];
+    const counts =
+      length > 0 && is(next, ...UNITS, ...SPANS, "likelyPeople", "month", "unknown", "describing");
+    if (is(token, "number") && !counts) length = index - aged;
+    else if (!is(token, "and", "comma", "to", "between", "from", "or", "about")) break;
+    // What follows a comma is an age only while the ages are children's.
+    if (
+      is(token, "comma") &&
+      !(next?.tags.number < 18 && is(tokens[index + 2], "comma", "and", "close"))
+    )
+      break;
+  }
+  return length;
+}
+
+/** "May" beside a figure, or with a capital, is no verb, and must not make its sentence a maybe. */
+function isMonthAt(tokens, index) {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!is(token, "month") || is(next, "verb", "dropOut", "joined", "alsoComing", "self"))
+    return false;
+  return token.raw !== token.lower || is(previous, "number", "ordinalMark") || is(next, "number");
+}
+
 /** Joins what belongs to a number: "3rd", "5." in German, "tháng 6", "35/40" before a unit. */
 function attach(tokens, language) {
   const read = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
+    const ageLength = is(token, "ageGroup", "number") ? ageGroupLength(tokens, index) : 0;
+    if (ageLength > 0) {
+      index += ageLength - 1;
+      const isNoun = is(tokens[index], "yearOlds");
+      read.push(reread(token, isNoun ? { member: true } : { describing: true }, tokens[index]));
+      continue;
+    }
+    const ages = is(token, "aged") ? agesLength(tokens, index) : 0;
+    if (ages > 0) {
+      index += ages;
+      read.push(reread(token, { describing: true }, tokens[index]));
+      continue;
+    }
+    if (token.tags.maybe && isMonthAt(tokens, index)) reread(token, { month: token.tags.month });
     if (!is(token, "number", "pair", "monthWord")) {
       read.push(token);
       continue;
@@ -94,7 +163,7 @@ function attach(tokens, language) {
     } else if (is(token, "monthWord") && is(next, "numericDate", "pair")) {
       read.push(reread(token, { code: true }, next));
       index += 1;
-    } else if (number <= 31 && is(next, "ordinalMark") && next.glued) {
+    } else if (is(next, "ordinalMark") && next.glued) {
       read.push(reread(token, { ordinal: number }, next));
       index += 1;
     } else if (number <= 31 && dotted && (is(third, "month", "to") || germanDot)) {

@@ -1,5 +1,5 @@
-// Where one message lays out options and a later one chooses, the others are not the trip.
-import { after, anyIs, clauseBefore, holds, is } from "./nearby.js";
+// Where options are laid out, only the one chosen is the trip. Until then, only what they share is.
+import { after, anyIs, clauseBefore, holds, is, until } from "./nearby.js";
 
 const MOST_OPTIONS = 9;
 
@@ -14,8 +14,21 @@ const namedRank = (token) =>
 
 /** "Option B", or a line that starts "2)", "2." or "B:". */
 function offeredRank(token) {
-  const isListed = token.opensLine && (!token.next || is(token.next, "close", "colon"));
+  const isListed = token.opensLine && (!token.next || is(token.next, "close", "colon", "dash"));
   return namedRank(token) ?? (isListed ? rankOf(token) : undefined);
+}
+
+/** Nothing marks where the last option ends, so it has as many sentences as the one before. */
+function trimLast(offers) {
+  const sentencesOf = ({ tokens }) => [...new Set(tokens.map(({ sentence }) => sentence))];
+  const own = sentencesOf(offers.at(-1));
+  const earlier = sentencesOf(offers.at(-2));
+  const isOneLine = offers.at(-1).tokens[0].opensLine;
+  const end = own.findIndex(
+    (sentence, index) => index >= earlier.length && (!isOneLine || sentence.startsLine),
+  );
+  const kept = new Set(end < 0 ? own : own.slice(0, end));
+  offers.at(-1).tokens = offers.at(-1).tokens.filter(({ sentence }) => kept.has(sentence));
 }
 
 function findOffers(sentences) {
@@ -24,27 +37,34 @@ function findOffers(sentences) {
   for (const sentence of sentences) {
     if (sentence.paragraph !== sentence.previous?.paragraph) open = null;
     for (const token of sentence.tokens) {
-      const rank = (token.opensLine || is(token, "option")) && offeredRank(token);
+      const rank = (token.opensLine || token.tags.option) && offeredRank(token);
       if (rank) open = rank === offers.length + 1 && rank <= MOST_OPTIONS ? { tokens: [] } : null;
       if (rank && open) offers.push(open);
       open?.tokens.push(token);
     }
   }
   const isTrip = ({ tokens }) => anyIs(tokens, "place", "month", "pair", "numericDate", "star");
-  return offers.length > 1 && offers.every(isTrip) ? offers : [];
+  if (offers.length < 2 || !offers.every(isTrip)) return [];
+  trimLast(offers);
+  return offers;
 }
 
 /** "Option B", "the second one", "B please", or "the October one". */
 function offerMeantBy(token, offers) {
-  const chooses = holds(token.clause, "choose", "acceptable");
+  const chooses = holds(token.clause, "choose", "acceptable", "drop", "dropped");
   const standsAlone = !is(token.next, "month", "of", "night", "day", "week", "unknown");
-  const byLetter =
-    token.raw !== "A" || is(token.next, "acceptable") ? letterRank(token) : undefined;
+  const isLetter =
+    token.raw !== "A" || token.previous || is(token.next, "acceptable", "choose", "dropped");
+  const byLetter = isLetter ? letterRank(token) : undefined;
   const rank =
-    namedRank(token) ?? (chooses && standsAlone ? (ordinalOf(token) ?? byLetter) : undefined);
+    namedRank(token) ?? (chooses ? (standsAlone && ordinalOf(token)) || byLetter : undefined);
   if (rank) return offers[rank - 1];
   const tag = ["place", "month"].find((kind) => is(token, kind));
-  if (!tag || !(chooses || anyIs(after(token, 2), "option", "numeral"))) return undefined;
+  if (
+    !tag ||
+    !(holds(token.clause, "choose", "acceptable") || anyIs(after(token, 2), "option", "numeral"))
+  )
+    return undefined;
   const having = offers.filter(({ tokens }) =>
     tokens.some(({ tags }) => tags[tag] === token.tags[tag]),
   );
@@ -52,27 +72,71 @@ function offerMeantBy(token, offers) {
 }
 
 const isTurnedDown = (token) =>
-  anyIs(clauseBefore(token, 4), "not", "drop", "insteadOf") ||
+  anyIs(until(clauseBefore(token, 4), "choose"), "not", "drop", "insteadOf") ||
   holds(token.clause, "dropped", "tooMuch");
+
+/** The offers still in the running, after what these tokens say of them. */
+function narrowed(offers, tokens) {
+  const named = tokens.filter((token) => offerMeantBy(token, offers));
+  const meant = (list) => new Set(list.map((token) => offerMeantBy(token, offers)));
+  const refused = meant(named.filter(isTurnedDown));
+  const liked = named.filter((token) => !refused.has(offerMeantBy(token, offers)));
+  const choice = liked.find(
+    ({ clause }) => holds(clause, "choose") && !holds(clause, "undecided", "or", "between"),
+  );
+  const picked = meant(choice ? [choice] : liked);
+  return picked.size === 1 ? [...picked] : offers.filter((offer) => !refused.has(offer));
+}
+
+function setAside(offers, running) {
+  const factsOf = ({ tokens }, tag) =>
+    tokens
+      .filter(({ next }) => is(next, tag))
+      .map(({ raw }) => raw)
+      .join();
+  const isShared = (token) =>
+    running.every((offer) =>
+      is(token, "place")
+        ? offer.tokens.some(({ tags }) => tags.place === token.tags.place)
+        : ["star", "people"].some(
+            (tag) => is(token.next, tag) && factsOf(offer, tag) === token.raw,
+          ),
+    );
+  for (const offer of offers) {
+    const isRunning = running.includes(offer);
+    for (const token of offer.tokens) {
+      if (isRunning && running.length === 1)
+        token.aside = token.aside === "fallback" ? undefined : token.aside;
+      else if (!isRunning || !isShared(token)) token.aside = "option";
+    }
+  }
+}
 
 /** Takes each message's sentences, oldest message first. */
 export function markOptionsNotChosen(messages) {
-  let offers = [];
+  let [offers, running] = [[], []];
   for (const sentences of messages) {
     const fresh = findOffers(sentences);
-    const inFresh = new Set(fresh.flatMap(({ tokens }) => tokens));
-    if (fresh.length > 0) offers = fresh;
+    if (fresh.length > 0) [offers, running] = [fresh, fresh];
     if (offers.length === 0) continue;
-    const choices = sentences
+    const inFresh = new Set(fresh.flatMap(({ tokens }) => tokens));
+    const isNamed = is(offers[0].tokens[0], "option") || letterRank(offers[0].tokens[0]);
+    const remarks = sentences
       .flatMap(({ tokens }) => tokens)
-      .filter((token) => !inFresh.has(token) && (fresh.length === 0 || is(token, "option")))
-      .filter((token) => offerMeantBy(token, offers) && !isTurnedDown(token));
-    const choice = choices.find(({ clause }) => holds(clause, "choose")) ?? choices[0];
-    if (!choice) continue;
-    const chosen = offerMeantBy(choice, offers);
-    for (const { tokens } of offers.filter((offer) => offer !== chosen)) {
-      tokens.forEach((token) => (token.aside = "option"));
+      .filter(
+        (token) => !inFresh.has(token) && (fresh.length === 0 || isNamed || is(token, "option")),
+      );
+    running = narrowed(offers, remarks);
+    if (running.length > 1 && isNamed) {
+      const live = running.filter(
+        ({ tokens }) => !anyIs(tokens, "dropped", "tooMuch", "droppedIt"),
+      );
+      const marked = live.filter(({ tokens }) => anyIs(tokens, "choose"));
+      running = marked.length === 1 ? marked : live;
     }
-    offers = [];
+    if (running.length === 1) setAside(offers.splice(0), running);
   }
+  // A numbered list may be a route, so only what is called an option is left open.
+  if (is(offers[0]?.tokens[0], "option") && !offers.some(({ tokens }) => tokens[0].aside))
+    setAside(offers, running);
 }

@@ -1,4 +1,5 @@
 // Stage 2: a message becomes sentences and clauses of tagged tokens.
+import { joinAnswers } from "./forms.js";
 import { languageOf, lexiconFor, lookUp, votesOf } from "./lexicon.js";
 import { is } from "./nearby.js";
 import { readNumbers } from "./numbers.js";
@@ -64,7 +65,7 @@ function isIdle(token, previous, next) {
 }
 
 const endsSentence = (token, next) =>
-  token.key === "\n" || (is(token, "stop") && !(next?.glued && /^\d/.test(next.key)));
+  token.key === "\n" || (is(token, "stop") && !(next?.glued && /^[\d,]/.test(next.key)));
 
 /** A comma inside a list of places, or before a year, does not end the clause. */
 function startsClause(token, previous, next) {
@@ -106,6 +107,7 @@ function group(tokens, { source, paragraph, language, isReply }) {
         previous: undefined,
         next: undefined,
         endsInPast: false,
+        heading: undefined,
       };
       sentences.push(sentence);
     }
@@ -146,11 +148,19 @@ export function readSentences({ text, isReply }, places) {
   const sentences = paragraphs.flatMap(({ source, pieces }, paragraph) => {
     const language = languageOf(votes[paragraph], usual, 3);
     const tagged = tagPieces(pieces, lexiconFor(language, pieces), places);
-    return group(readNumbers(tagged, language), { source, paragraph, language, isReply });
+    return group(joinAnswers(readNumbers(tagged, language)), {
+      source,
+      paragraph,
+      language,
+      isReply,
+    });
   });
   sentences.forEach((sentence, index) => {
     sentence.previous = sentences[index - 1];
     sentence.next = sentences[index + 1];
+    const { previous, isBullet } = sentence;
+    if (isBullet)
+      sentence.heading = previous?.tokens.at(-1).key === ":" ? previous : previous?.heading;
   });
   return sentences;
 }

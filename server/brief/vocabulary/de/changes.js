@@ -1,3 +1,22 @@
 export default {
   // How a later message revises an earlier one
+  by: "um",
+  grown: "gewachsen, wächst, erhöh*, vergrößer*, gestiegen, steigt, größer",
+  shrunk: "geschrumpft, schrumpft, reduzier*, verkleiner*, verringer*, gesunken, sinkt, kleiner",
+  scaled: { 200: "verdoppelt", 50: "halbiert" },
+  leaves: "nur noch, bleiben noch, verbleiben",
+  uncounted: "nicht mitgezählt, nicht eingerechnet, nicht mitgerechnet, mitzuzählen",
+  someone: "einige, mehrere, ein paar, familie",
+  everyday: "weniger, storniert, abgesagt",
+  unchanged: "unverändert, bleibt, wie gehabt, wie geplant, wie bisher, ändert sich nichts",
+  atStart: "am anfang, vorab, vorne, davor, zu beginn, vorher",
+  nextWeek: "folgewoche, die woche darauf, die woche danach, die darauffolgende woche",
+  weekBefore: "vorwoche, die woche davor",
+  endNight: "letzte nacht, letzte übernachtung",
+  months: "monat, monate",
+  lengthWord: "dauer, *dauer, länge",
+  step: "kategorie, stufe, klasse, hotelkategorie",
+  dearer: "höher, höhere, bessere, besser, hochstufen",
+  cheaper: "niedriger, niedrigere, tiefer, günstigere, billigere, runter",
+  adds: "hängen, anhängen, dranhängen, ergänz*, hinzu*, dazu, zusätzlich",
 };

@@ -11,7 +11,7 @@ export default {
   then: "then, onto, on to, followed by",
 
   // Hotels
-  star: "star, stars, str, strs, starred, satr",
+  star: "star, stars, str, strs, starred, satr, star level, star rating",
   grade: {
     3: `budget, standard, economy, basic, cheap, tourist class, simple, inexpensive, low cost,
       modest, no frills`,
@@ -21,13 +21,17 @@ export default {
   twoFaced: `budget, standard, economy, basic, cheap, simple, modest, inexpensive, low cost,
     first class, superior, deluxe`,
   hotel: `accommodation, accommodations, accom, accomodation, lodging, lodgings, properties,
-    property, guesthouses, guesthouse, hostels, lodges, stays, digs, level, class, category`,
-  tierLabel:
-    "category, cat, tier, stars, star rating, rating, hotel category, hotel class, hotel tier",
+    property, guesthouses, guesthouse, hostels, lodges, stays, digs, level, class, category,
+    hotel standard, hotel level, hotel rating, hotel grade, hotel category, hotel class,
+    hotel tier, accommodation level, accommodation standard`,
+  tierLabel: `category, cat, tier, stars, star rating, rating, hotel category, hotel class,
+    hotel tier, hotel standard, hotel level, hotel rating, hotel stars, hotel grade, star level,
+    accommodation level, accommodation standard`,
   boat: "cruise, cruises, boat, junk, ship, yacht, aboard, on board, onboard, afloat",
   notHotel: `service, dinner, restaurant, restaurants, dining, meal, meals, experience, agency,
     brand, operator, goods, market, clients, clientele, chef, food, treatment, review, reviews,
-    rating on, feedback`,
+    rating on, feedback, michelin, performers, players, general, generals, pupils, employees,
+    ratings, safety, airline, airlines, reputation, guide, guides, spa`,
 
   // Small words
   and: "and",
@@ -44,7 +48,8 @@ export default {
     time, really, more, about, bother, with, stay, staying, like, wish, us, them, it, all, this,
     that, even, put, book, quote, again, please, either, at, have, looking, trip, stop, care,
     fancy, necessarily, require, offer, propose, suggest, send, planned, after, us to, entirely,
-    also, following, afford, manage, make, stretch, stretch to, accept, consider`,
+    also, following, afford, manage, make, stretch, stretch to, accept, consider, the morning of,
+    the evening of, the afternoon of, the night of`,
 
   // Wishes
   wish: `would like, 'd like, would love, 'd love, want, wants, need, needs, must, require, requires,
@@ -102,4 +107,5 @@ export default {
     ja: "japanese",
     ko: "korean",
   },
+  below: "less than, below, under, lower than",
 };

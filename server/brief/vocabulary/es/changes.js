@@ -1,3 +1,23 @@
 export default {
   // How a later message revises an earlier one
+  by: "en",
+  grown: "crecido, crece, creció, aument*, sube, subido",
+  shrunk: "reduc*, redujo, disminu*, encogido",
+  scaled: { 200: "duplicado, duplicó" },
+  leaves: "quedamos en, nos quedamos en, se queda en",
+  uncounted: "olvidé contar, olvidé incluir, olvidó contar, olvidó incluir, no incluía, no conté",
+  someone: "algunos, algunas, varios, varias, gente, familia",
+  everyday: "menos, baja, no van",
+  unchanged: `no cambia, no cambian, sin cambios, se mantiene, se mantienen, sigue igual,
+    queda igual, como estaba, mantenemos`,
+  atStart: "antes, al inicio, al comienzo",
+  nextWeek: "la semana siguiente",
+  weekBefore: "la semana anterior",
+  endNight: "última noche",
+  months: "mes, meses",
+  lengthWord: "duración",
+  step: "categoría, nivel, escalón",
+  dearer: "subir, subimos, superior, mejores",
+  cheaper: "bajar, bajamos, inferior, más baratos",
+  adds: "añad*, agreg*, sumar, suma, sumen",
 };

@@ -42,4 +42,11 @@ export default {
   later: "más tarde, retras*, pospon*, aplaz*, después",
   earlier: "adelant*",
   datesOpen: "sin fechas, fechas por confirmar, fechas por definir",
+  period: "primavera, verano, otoño, invierno, temporada, edición, semana santa, navidad",
+  lastOne: "último",
+  dayBefore: "la víspera, el día anterior, el día antes",
+  dayAfter: "al día siguiente, el día siguiente, el día después",
+  afterThat: "después",
+  validity: "válid*, vigencia, validez",
+  ourPart: "en destino, en el país, con ustedes, con vosotros",
 };

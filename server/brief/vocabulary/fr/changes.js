@@ -1,3 +1,23 @@
 export default {
   // How a later message revises an earlier one
+  by: "de, d'",
+  grown: "augment*, agrandi, grossi, étoffé",
+  shrunk: "diminu*, réduit, baisse, baissé, fondu",
+  scaled: { 200: "a doublé" },
+  leaves: `plus que, il reste, ce qui porte à, ce qui nous amène à, ne seront plus que,
+    ne serons plus que, ne sommes plus que, ne sont plus que, nous ne sommes plus que`,
+  uncounted: "oublié de compter, oublié d'inclure, pas compté, n'incluait pas, ne comprenait pas",
+  someone: "quelques, plusieurs, certains, famille",
+  unchanged: `inchang*, ne change pas, ne changent pas, ne bouge pas, ne bougent pas,
+    comme prévu, maintenu, maintenue, maintenus, maintenues, sans changement, identiques`,
+  atStart: "au début, en amont",
+  nextWeek: "la semaine suivante, la semaine d'après",
+  weekBefore: "la semaine précédente, la semaine d'avant",
+  endNight: "dernière nuit",
+  months: "mois",
+  lengthWord: "durée",
+  step: "catégorie, cran, gamme",
+  dearer: "supérieure, au-dessus, monter, surclass*",
+  cheaper: "inférieure, en dessous, descendre, baisser, moins cher, moins chers",
+  adds: "ajout*, rajout*",
 };

@@ -1,3 +1,20 @@
 export default {
   // How a later message revises an earlier one
+  grown: "tăng",
+  shrunk: "giảm",
+  scaled: { 200: "gấp đôi" },
+  leaves: "còn, còn lại",
+  uncounted: "quên tính, quên chưa tính",
+  someone: "vài, một số, mấy",
+  everyday: "hủy, huỷ, rút",
+  unchanged: "giữ nguyên, không đổi, như cũ, không thay đổi",
+  atStart: "lúc đầu, đầu tour",
+  nextWeek: "tuần kế tiếp, tuần sau đó",
+  endNight: "đêm cuối",
+  months: "tháng",
+  lengthWord: "thời lượng, số ngày",
+  step: "hạng, bậc",
+  dearer: "nâng, cao hơn",
+  cheaper: "hạ, thấp hơn, rẻ hơn",
+  adds: "thêm, bổ sung",
 };

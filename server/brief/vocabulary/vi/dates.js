@@ -36,4 +36,6 @@ export default {
   later: "lùi, muộn hơn, hoãn",
   earlier: "sớm hơn, sớm",
   datesOpen: "chưa chốt ngày, chưa có ngày",
+  dayAfter: "hôm sau, ngày hôm sau, sáng hôm sau",
+  validity: "hiệu lực, áp dụng",
 };

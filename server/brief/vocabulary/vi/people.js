@@ -1,8 +1,9 @@
 import { counting } from "../counting.js";
 
 export default {
-  marker: `đoàn, khách, ngày, đêm, người, sao, giá, báo, từ, đến, đi, cho, và, của, mình, bên, giúp,
-    nhé, tháng, sạn, chào, không, với, là, có, lịch, em, ơi, được, khởi, hành, lại, đổi`,
+  marker: `đoàn, khách, ngày, đêm, người, sao, giá, báo, từ, đến, đi, cho, và, của, mình, bên,
+    giúp, nhé, tháng, sạn, chào, không, với, là, có, lịch, em, ơi, được, khởi, hành, lại, đổi,
+    anh, chị, thêm, giữ, nguyên, còn, tuần, nhưng, thì, rồi, nữa, này, gồm, muốn, công, ty`,
 
   // The frame of an email
   mailHeader: "từ, đến, tới, gửi, đã gửi, ngày, chủ đề, tiêu đề, người gửi, người nhận",
@@ -17,7 +18,14 @@ export default {
   company: "travel, tourist, ơi",
 
   // Numbers
-  numeral: { ...counting(2, "hai; ba; bốn; lăm; sáu; bảy; tám; chín; mười"), 1: "mốt" },
+  numeral: {
+    ...counting(2, "hai; ba; bốn; lăm; sáu; bảy; tám; chín; mười"),
+    1: "mốt",
+    24: "hai mươi tư",
+    34: "ba mươi tư",
+    44: "bốn mươi tư",
+    50: "năm mươi, năm chục",
+  },
   multiplier: { 10: "mươi, chục", 100: "trăm" },
   one: "một",
   half: "nửa, nửa ngày, buổi",
@@ -37,19 +45,25 @@ export default {
   couple: "cặp, cặp đôi, cặp vợ chồng",
   room: counting(1, "phòng đơn; phòng đôi, phòng twin, phòng double; phòng ba, phòng triple"),
   roomWord: "phòng",
-  party: "nhóm, gia đình",
+  party: "nhóm, gia đình, lớp, đội, tổ, phòng ban, chi nhánh, hộ",
   vehicle: "xe",
   groupOf: "đoàn, nhóm",
-  countLabel: "số lượng, sl, số khách, số người, sĩ số, quân số, slk",
+  countLabel: "số lượng, sl, số khách, số người, sĩ số, quân số, slk, bao nhiêu",
   total: "tổng, tổng cộng, tất cả, tổng số",
   thatIs: "tức là, gồm",
   including: "trong đó, bao gồm, kể cả, tính cả, đã gồm",
   alsoComing: "đi cùng, đi kèm, kèm, cùng, chưa kể, chưa tính",
   plus: "cộng",
   more: "thêm, nữa",
-  dropOut: "hủy, huỷ, rút, không đi được, báo hủy, báo huỷ",
+  dropOut: "hủy, huỷ, rút, không đi được, báo hủy, báo huỷ, xin rút, không tham gia, báo bận",
   lose: "bớt, giảm",
   each: "mỗi",
   capacity: "sức chứa, hội trường",
   free: "miễn phí",
+  question: "bao nhiêu, khi nào, mấy, đâu",
+  relative: "con trai, con gái, anh trai, chị gái, em gái, em trai, bố, mẹ, đồng nghiệp",
+  organisation: "công ty, cty, trường, hội, câu lạc bộ, nhà máy, tập đoàn",
+  joined: "đăng ký thêm, phát sinh",
+  besides: "ngoài",
+  us: "mình, bên",
 };

@@ -11,7 +11,10 @@ export default {
 
   // Hotels
   star: "sao",
-  grade: { 3: "bình dân, tiêu chuẩn, giá rẻ, tiết kiệm", 5: "sang trọng, cao cấp, hạng sang" },
+  grade: {
+    3: "bình dân, tiêu chuẩn, giá rẻ, tiết kiệm",
+    5: "sang trọng, cao cấp, hạng sang, năm sao",
+  },
   twoFaced: "tiêu chuẩn, giá rẻ, tiết kiệm",
   hotel: "khách sạn, ks, lưu trú",
   boat: "du thuyền, tàu",

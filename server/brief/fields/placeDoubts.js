@@ -1,0 +1,110 @@
+// Whether a place that nobody rules out is really asked for, or only comes up in passing.
+import {
+  after,
+  anyIs,
+  before,
+  clauseAfter,
+  clauseBefore,
+  holds,
+  is,
+  tokensWith,
+  until,
+} from "../text/nearby.js";
+
+const ASKS = ["present", "wish", "add", "instead", "settled", "swap", "mustSee"];
+const PLANS = [
+  "arrive",
+  "depart",
+  "goHome",
+  "then",
+  "star",
+  "month",
+  "pair",
+  "numericDate",
+  "dayTrip",
+  "people",
+];
+const HINTS = [
+  "night",
+  "day",
+  "week",
+  "tripWord",
+  "interest",
+  "event",
+  "boat",
+  "hotel",
+  "choose",
+  "only",
+  "correction",
+  "routeWord",
+  "programType",
+];
+const SHORT_SENTENCE = 7;
+
+/** Words of refusal or of the past stand near the place, but no rule tied them to anything. */
+function hasLooseRefusal(token, all) {
+  const { clause, sentence } = token;
+  if (
+    holds(clause, "add", "instead", "only", "settled", "swap", "arrive", "didAlready") ||
+    (holds(clause, "mustSee") && !holds(clause, "pastTense")) ||
+    (holds(clause, "not") && holds(clause, "drop", "cannot")) ||
+    all.some((place) => place.status !== "wanted")
+  )
+    return false;
+  return (
+    anyIs(until(clauseBefore(token), "and", "present"), "not", "cannot") ||
+    anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
+    holds(clause, "drop", "pastTense") ||
+    holds(sentence, "dropped", "droppedIt", "tooMuch", "past")
+  );
+}
+
+const isPastVerb = (token) =>
+  is(token, "pastTense", "pastVerb") || (is(token, "unknown") && token.key.endsWith("ed"));
+
+/** "They loved Hoi An and want to go back". */
+export function isAskedAgain(token) {
+  const later = after(token);
+  const cue = later.find((word) => is(word, "thereAgain"));
+  const lead = cue && until(before(cue), "place");
+  return (
+    !!cue &&
+    anyIs([cue, ...lead], ...ASKS) &&
+    !anyIs(lead, "not", "cannot") &&
+    !anyIs(clauseAfter(cue, 3), "place", "to", "number")
+  );
+}
+
+/** "My father served near Da Nang": a story, with no request between it and the place. */
+function isInStory(token) {
+  const told = [
+    ...until(before(token), ...ASKS, "then", "contrast"),
+    ...until(clauseAfter(token), ...ASKS),
+  ];
+  const isPersonal = anyIs(told, "self", "relative", "spouse");
+  const isStory = anyIs(told, "story") || (isPersonal && told.some(isPastVerb));
+  return (
+    isStory &&
+    !holds(token.clause, ...ASKS, "star") &&
+    !anyIs(clauseBefore(token, 4), "night", "dayTrip") &&
+    !token.clause.tokens.some(({ inDate }) => inDate)
+  );
+}
+
+const continuesRoute = (sentence) =>
+  [sentence.previous, sentence.previous?.previous].some(
+    (earlier) => earlier?.paragraph === sentence.paragraph && holds(earlier, "place", "month"),
+  ) && !holds(sentence, "pastTense", "pastVerb", "office", "paperwork");
+
+/** A client names the trip's places in a list, or beside a request, a date or something to do. */
+const isAboutTrip = (sentence) =>
+  sentence.isBullet ||
+  sentence.tokens.length < SHORT_SENTENCE ||
+  holds(sentence, ...ASKS, ...PLANS, ...HINTS) ||
+  tokensWith(sentence, "place").length > 1 ||
+  continuesRoute(sentence);
+
+/** `all` are the judged places of the token's sentence. */
+export const isDoubtful = (token, all) =>
+  !isAskedAgain(token) &&
+  (hasLooseRefusal(token, all) || isInStory(token) || !isAboutTrip(token.sentence));
