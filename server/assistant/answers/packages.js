@@ -46,8 +46,10 @@ async function aboutPackage(offer, question, knowledge) {
   const yours =
     discountPct > 0 ? `, or ${usd(netPerPax)} net with your ${discountPct}% discount` : "";
   const isGeneral = program.length === 0 && !question.pax && !question.has("price");
-  // The price of a single room is not in a package.
-  const needsQuote = question.has("supplement") && question.has("price");
+  // A package has no price for a single room or for other hotels.
+  const isVaried = question.has("supplement") || (question.stars ?? hotelTier) !== hotelTier;
+  const needsQuote =
+    isVaried && !question.has("included") && (question.has("price") || !question.has("asking"));
   return {
     lines: [
       `${title}: ${days} days (${plural(days - 1, "night")}) in ${listOf(cities)}, with ${hotelTier}-star hotels.`,

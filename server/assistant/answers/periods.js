@@ -36,9 +36,7 @@ const describePeriod = ({
   (surchargePct
     ? `${surchargePct}% more on ${listOf(appliesTo)} rates`
     : (notice ?? "no surcharge")) +
-  (shutFrom
-    ? `. Many places shut ${formatDayRange(shutFrom, shutTo)}. ${notice ?? ""}`.trim()
-    : "");
+  (shutFrom ? `. Many sights and restaurants shut ${formatDayRange(shutFrom, shutTo)}` : "");
 
 export function aboutSurcharges(question, knowledge) {
   const named = periodsNamed(question, knowledge);

@@ -71,7 +71,8 @@ export function mentioning(lines, { tags, sought }) {
 
 export function describeInclusions({ inclusions, exclusions }, question) {
   const asked = [inclusions, exclusions].map((lines) => mentioning(lines, question));
-  const [included, excluded] = asked.flat().length > 0 ? asked : [inclusions, exclusions];
+  const isAnswered = asked.flat().length > 0 || question.has("supplement");
+  const [included, excluded] = isAnswered ? asked : [inclusions, exclusions];
   return [
     included.length > 0 && `Included: ${included.join("; ")}.`,
     excluded.length > 0 && `Not included: ${excluded.join("; ")}.`,
@@ -104,7 +105,7 @@ export function describeProgram({ days, title, ...cover }, question) {
   if (day && !asksMoney && !has("price")) return describeDay(day);
   const asksWhenThere =
     places.some((place) => !title.includes(place)) && has("when", "dates", "length");
-  const asksHotels = has("hotel", "stars", "ships") || (has("stayLength") && places.length > 0);
+  const asksHotels = has("hotel", "stars", "ships") || (has("stayLength") && places.length === 1);
   const isCovered = closest([...cover.inclusions, ...cover.exclusions], sought).length > 0;
   const asksDays = !asksMoney && !has("hotel", "manifest", "passport", "documents");
   const outline = (one) =>

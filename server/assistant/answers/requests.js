@@ -45,7 +45,7 @@ function describePrices(proposal, { has, sizes, stars }) {
     has("discount", "tier") &&
       "Tier discounts are for packages only, so a custom program has none (0%).",
     ...sized.map((size) => alternative(`For ${size.pax} pax`, size)),
-    tiered && alternative(`With ${stars}-star hotels`, tiered),
+    tiered && alternative(`With ${stars}-star hotels, for ${costing.pax} pax,`, tiered),
   ];
 }
 

@@ -17,7 +17,7 @@ const hasSubject = ({ records, offers, entries, places }) =>
 
 /** "Make it 26" or "two more", after a package's price. */
 function requote(earlier, question) {
-  const { sizes, sizeChange, topics, tags, strangeWords } = question;
+  const { text, stars = earlier.stars, sizes, sizeChange, topics, tags, strangeWords } = question;
   const resized = sizeChange && earlier.pax ? [earlier.pax + sizeChange] : sizes;
   const isOfQuote =
     earlier.records.length === 0 && earlier.offers.length + earlier.places.length > 0;
@@ -26,14 +26,25 @@ function requote(earlier, question) {
     !tags.has("ordering") &&
     strangeWords.length === 0 &&
     topics.every((topic) => ANY_TOPIC.has(topic) || RESIZING.has(topic));
-  if (!isOfQuote || !saysNoMore || resized.length === 0 || earlier.tags.has("hotel")) return null;
-  return { ...earlier, text: question.text, sizes: resized, pax: resized.at(-1) };
+  if (!isOfQuote || !saysNoMore || resized.length === 0) return null;
+  const quote = { ...earlier, text, stars, sizes: resized, pax: resized.at(-1) };
+  // What was asked of a named package has been answered, and only its price changes.
+  const priceOnly = {
+    tags: new Set(["price"]),
+    topics: ["price"],
+    sought: [],
+    strangeWords: [],
+    amenities: [],
+  };
+  return earlier.namesOffer ? { ...quote, ...priceOnly } : quote;
 }
 
 /** "And Kestrel?" keeps the last topic, and "how much have they paid?" the last subject. */
 export function continueFrom(earlier, question) {
   const { tags, topics, words } = question;
   if (tags.has("greeting") && words.length <= 2) return question;
+  if (question.year && tags.has("yearAlone"))
+    return { ...earlier, text: question.text, year: question.year };
   const requoted = requote(earlier, question);
   if (requoted) return requoted;
   const leans =
@@ -48,9 +59,6 @@ export function continueFrom(earlier, question) {
   }
   const isBare =
     topics.every((topic) => ANY_TOPIC.has(topic)) && question.strangeWords.length === 0;
-  if (isBare && question.year && tags.has("followUp") && !hasSubject(question)) {
-    return { ...earlier, text: question.text, year: question.year };
-  }
   if (isBare && hasSubject(continued) && tags.has("followUp")) {
     continued.topics = [...topics, ...earlier.topics];
     continued.tags = new Set([...tags, ...earlier.topics]);

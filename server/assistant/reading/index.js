@@ -59,7 +59,9 @@ function tagsAsked(tokens) {
     tokens.filter(({ isAside, clause }) => !isAside || naming.has(clause)),
   );
   const hasSubject = naming.size > 0 || tokens.some(({ place, isAside }) => place && !isAside);
-  const standsAlone = topicsOf(asked).some((topic) => hasSubject || !VAGUE.has(topic));
+  const standsAlone =
+    tokens.some(({ mask, isAside }) => mask === "NAME" && !isAside) ||
+    topicsOf(asked).some((topic) => hasSubject || !VAGUE.has(topic));
   return standsAlone ? new Set([...asked, ...[...all].filter((tag) => LASTING.has(tag))]) : all;
 }
 

@@ -15,17 +15,29 @@ const COUNTS_PEOPLE = new RegExp(`^ (?:${PEOPLE}|couples) `);
 const STARTS_RANGE = new RegExp(`^ (?:(?:to |or |and )?\\d+ )+(?:${PEOPLE}) `);
 const COUNTS_OTHERS = new RegExp(`^ (?:(?:to |or )?\\d+ )?(?:of )?(?:${UNITS}) `);
 const PARTS = new RegExp(
-  `(\\d+) (?:(?!(?:${UNITS}) )([a-z]+) (?:plus|and)|plus) (\\d+) (?!(?:${UNITS}|\\2) )`,
+  `(\\d+) (?:(?!(?:${UNITS}) )([a-z]+) )?(plus|and) (\\d+) (?!(?:${UNITS}) )(?=(\\S*))`,
   "g",
 );
+const KIND_OF_PERSON = /^(?!guests|persons|travell?ers|passengers)(?:\w+s|staff|children)$/;
 
 const MORE = / (?:add|another|plus) (\d+) | (\d+) (?:\w+ )?(?:more|extra|joined|joining) /;
 const FEWER = / (?:minus|less|take off) (\d+) | (\d+) (?:\w+ ){0,2}(?:fewer|less|dropped|pulled) /;
 
+/** "32 students and 4 teachers" are one group, and "20 pax and 25" are two sizes. */
+const withPartsSummed = (text) =>
+  text.replace(PARTS, (whole, first, label = "", joining, second, nextLabel) => {
+    const areKinds =
+      KIND_OF_PERSON.test(label) && KIND_OF_PERSON.test(nextLabel) && label !== nextLabel;
+    const isOneGroup =
+      joining === "plus" ||
+      areKinds ||
+      (label && second < MIN_PAX && KIND_OF_PERSON.test(nextLabel));
+    return isOneGroup ? `${Number(first) + Number(second)} pax ` : whole;
+  });
+
 /** `text` is the question's words, with a space at each end. */
 export function readSizes(text) {
-  // "32 students and 4 teachers" are one group.
-  const summed = text.replace(PARTS, (_, first, __, second) => `${+first + +second} pax `);
+  const summed = withPartsSummed(text);
   const numbers = [...summed.matchAll(/\b\d{1,3}\b/g)].flatMap(({ 0: digits, index }) => {
     const [before, after] = [summed.slice(0, index), summed.slice(index + digits.length)];
     const isCount =

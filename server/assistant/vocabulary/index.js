@@ -13,7 +13,7 @@ const setOf = (tags) => new Set(tags.split(/\s+/));
 
 /** Tags that say how something is asked. Any other tag is a topic. */
 export const MANNER = setOf(`greeting thanks followUp ours everything about group asking wondering
-  telling generally idiom ordering comparing`);
+  telling generally idiom ordering comparing yearAlone`);
 
 /** Topics that say little without a subject. */
 export const VAGUE = setOf(`when counting price status dates pax booking browsing live next latest

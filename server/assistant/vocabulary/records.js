@@ -27,7 +27,7 @@ export default {
     "missing|incomplete|without|lacking|short|outstanding|complete|full, still need*, to go|come",
   passport: "passport*|ppt",
   passportNumber: `what is _ passport number|no, give|send|tell|read|show|get|list|paste _ passport number|numbers|no,
-    passport number|no|numbers of, . passport number|no for, need _ OTHER passport number|no,
+    passport number|no|numbers of, . passport number|no for, need _ OTHER passport number|no, i|we need the passport number|numbers,
     dob|birthday*, date|dates of birth, passport expir*`,
   rooms:
     "rooming|twin|twins|doubles|single|singles|sharing|doubling, room|rooms type|types|split|breakdown|list|count|allocation|mix, of rooms, many rooms, double room|rooms, in|a double, what|which|of room",

@@ -59,7 +59,8 @@ export default {
     . just? doing|trying|catching|working|putting|writing|pitching|covering,
     is|are|was|were|has|have|had|am|want|wants`,
   wondering: `what|when|where|which|how|why|whether|if|know|asking|asks|wondering|need|needs|please|kindly|tell|remind|advise`,
-  generally: "generally|percent|percentage, in general, as a rule, normally|usually|typically due",
+  generally:
+    "generally|normally|usually|typically|standard|percent|percentage, in general, as a rule, how far ahead|in|before|out",
   comparing: "compare|compared|versus|vs|or|difference|cheaper|dearer|both",
   origin: `when|date did i|we _ send|submit|book|make|put, when|date was|were _ sent|submitted|booked|made|approved,
     who approved|signed`,
@@ -69,7 +70,7 @@ export default {
   supposing: `if, what happens, policy|policies|terms|conditions|penalty|penalties|fee|fees|charges,
     cost|costs _ to cancel, cancellation cost*|charge*`,
   bargaining: `better|best|special|lower|sharper price|rate|deal|rates, extra|additional|further|bigger _ discount|off,
-    negotiat*, price match, wiggle, competitor*, give|offer _ # percent, you do # percent, can|could we|i get|have # percent, any cheaper, beat, cheaper offer|quote|elsewhere, get|bring|come _ down to # pp|per|usd, sharpen,
+    negotiat*, knock|shave # usd|dollars? off, price match, wiggle, competitor*, give|offer _ # percent, you do # percent, can|could we|i get|have # percent, any cheaper, beat, cheaper offer|quote|elsewhere, get|bring|come _ down to # pp|per|usd, sharpen,
     get|bring it|that down,
     complimentary, for free, goodwill, exception`,
   // Nothing on the server records these, so a person must answer.
@@ -96,6 +97,7 @@ export default {
     much is|are|for|does a|an|the? OTHER, price|cost|rate of|for a|an|the? OTHER,
     what|which OTHER, how many OTHER, when|time is|are the? NAME? OTHER, NAME OTHER ., what would|will|does OTHER, would|will _ _ _ add to,
     tours|packages|trips|anything|package|tour to|in|for OTHER, weather in OTHER, OTHER allowed|permitted`,
+  yearAlone: ". and in|for|next|last? #|year ., . what|how about in|next|last? #|year .",
   followUp:
     "it|its|they|them|their|theirs|that|this|those|there|same|then|instead, . ok|okay|thanks|great? and|also, what|how about",
   everything: `all|any|every|each|total|altogether|overall|across|anyone|anything|list, which|what _ bookings|groups|tours|requests|ones,

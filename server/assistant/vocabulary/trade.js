@@ -10,7 +10,7 @@ export default {
   length: "how long, how many days|nights, duration|length",
   stars: "star|stars|category|rating, hotel class|standard|grade",
   included:
-    "includ*|incl|inc|inclusi*|exclu*|covered|extra|extras, come|comes with, in|inside|within the price|rate|package, on top, part of, what do _ get, get|have|there a|an guide",
+    "includ*|incl|inc|inclusi*|exclu*|covered|extra|extras, come|comes with, in|inside|within the price|rate|package, on top, part of _ price|package|quote|proposal|tour|NAME|PLACE|it|that|packages, what do _ get, get|have|there a|an guide",
   visa: "visa|visas|evisa",
   insurance: "insurance",
   flights: "flight|flights|airfare*, by air, air fare*|ticket*",
