@@ -6,7 +6,8 @@ import { readDayColumn, readNumberColumn } from "../platform/tableFiles/index.js
 
 const YES = /^(yes|y|true|1|x|✓|ja|wahr|oui|vrai|si|co)$/;
 const NO = /^(no|n|false|0|nein|falsch|non|faux|khong)$/;
-const LEFT_OPEN = /^([-–—]|n\/?a|#n\/a|null|none|tba|tbc|on request)$/i;
+const LEFT_OPEN = /^([-–—]|n\/?a|null|none|tba|tbc|on request)$/i;
+const FAILED_FORMULA = /^#(N\/A|NV|\p{Lu}[\p{Lu}/0]+[!?])$/u;
 const LATEST_YEAR = 2099;
 
 const twoDigits = (number) => String(number).padStart(2, "0");
@@ -103,12 +104,16 @@ export function readColumns(columns, rows, dateOrder) {
     rows.map(({ cells }) => (type !== "text" && LEFT_OPEN.test(cells[key]) ? null : cells[key]));
   const dayColumns = columns.filter(({ type }) => type === "day");
   const days = readDays(dayColumns.map(cellsOf), dateOrder);
-  return Object.fromEntries(
-    columns.map((column) => [
-      column.key,
-      days[dayColumns.indexOf(column)] ?? READERS[column.type](cellsOf(column), column),
-    ]),
-  );
+  const read = (column) => {
+    const cells = cellsOf(column);
+    const readings = days[dayColumns.indexOf(column)] ?? READERS[column.type](cells, column);
+    return readings.map((reading, at) =>
+      FAILED_FORMULA.test(cells[at])
+        ? { error: `${cells[at]} is a formula that failed. Correct it, or empty the cell.` }
+        : reading,
+    );
+  };
+  return Object.fromEntries(columns.map((column) => [column.key, read(column)]));
 }
 
 export function toCell(value, { type }) {

@@ -30,13 +30,14 @@ function tableNamedIn(name) {
   return named.length === 1 ? named[0] : undefined;
 }
 
-/** The table whose titles a sheet has, when no other fits as well. */
+/** The table with the most of a sheet's titles. Of equals, the one that it has all it needs for. */
 function tableFitting(sheet) {
-  const fit = (table) => Object.keys(findTable(sheet, headersOf(table))?.titles ?? {}).length;
-  const [best, next] = TABLE_NAMES.map((table) => ({ table, titles: fit(table) })).sort(
-    (a, b) => b.titles - a.titles,
-  );
-  return best.titles > next.titles ? best.table : undefined;
+  const [best, next] = TABLE_NAMES.map((table) => {
+    const titles = findTable(sheet, headersOf(table))?.titles ?? {};
+    const complete = CATALOGUE_TABLES[table].columns.every((it) => !it.required || titles[it.key]);
+    return { table, fit: 2 * Object.keys(titles).length + complete };
+  }).sort((a, b) => b.fit - a.fit);
+  return best.fit > next.fit ? best.table : undefined;
 }
 
 function refuseUnplaced(table) {

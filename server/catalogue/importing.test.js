@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { unzipSync, zipSync } from "fflate";
 import { TABLE_NAMES } from "../../core/schemas/catalogueTables.js";
 import { writeTableFile } from "../platform/tableFiles/index.js";
 import { formWith } from "../testing/client.js";
@@ -134,4 +135,28 @@ test("runs of days are spelt out, and other currencies and fractions are refused
   const sheet = { name: "Seasons", header, rows: [["Peak", "1 May", "May 31", 0.1]] };
   const { errors } = await preview(await writeTableFile("xlsx", [sheet]), {}, "a.xlsx");
   assert.match(errors[0].message, /Enter 10 for 10%/);
+});
+
+test("a formula that failed is an error, and never clears a rate", async (t) => {
+  const { preview } = await start(t);
+  const header = ["Name", "Place", "Stars", "Rooms", "Partner rate"];
+  const parts = unzipSync(
+    await writeTableFile("xlsx", [{ name: "Hotels", header, rows: [["Inn", "Hue", 4, 10, 70]] }]),
+  );
+  const path = "xl/worksheets/sheet1.xml";
+  const failed = Buffer.from(parts[path])
+    .toString()
+    .replace(/<c r="E2".*?<\/c>/, '<c r="E2" t="e"><f>NA()</f><v>#N/A</v></c>');
+  const workbook = Buffer.from(zipSync({ ...parts, [path]: Buffer.from(failed) }));
+  for (const file of [workbook, `${HEADER}Inn,Hue,4,10,#N/A,`]) {
+    const [{ row, column, message }] = (await preview(file)).errors;
+    assert.deepEqual([row, column], [2, "Partner rate"]);
+    assert.match(message, /#N\/A is a formula that failed/);
+  }
+});
+
+test("hotels are told from cruises by their titles, whatever the file is called", async (t) => {
+  const { commit, hotel } = await start(t);
+  await commit(`${HEADER}Inn,Hue,4,10,70,`, {}, "contract 2031.csv");
+  assert.equal((await hotel("Inn")).rate, "70.00");
 });

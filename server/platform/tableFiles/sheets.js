@@ -2,7 +2,7 @@
 import { text as readAll } from "node:stream/consumers";
 import { MAX_UPLOAD_BYTES } from "../../../core/limits.js";
 import { invalid, tooLarge } from "../errors.js";
-import { checkWorkbookSize, MB, readWorkbook, SAVE_AGAIN, SMALL } from "./workbook.js";
+import { MB, readWorkbook, SAVE_AGAIN, SMALL, unpackWorkbook } from "./workbook.js";
 
 const MAX_LINES = 100_000;
 const MAX_COLUMNS = 200;
@@ -97,7 +97,7 @@ export async function readSheets(bytes) {
 export async function isSmallFile(bytes) {
   if (bytes.length > SMALL.bytes) return false;
   if (bytes.toString("latin1", 0, 2) !== "PK") return true;
-  return checkWorkbookSize(bytes, SMALL).then(
+  return unpackWorkbook(bytes, SMALL).then(
     () => true,
     () => false,
   );

@@ -7,6 +7,7 @@ export const SAVE_AGAIN = "Save it as .xlsx or CSV and try again.";
 export const SMALL = { bytes: 200 * 1024, cells: 20_000 };
 
 const LARGEST = { bytes: 40 * MB, cells: 2_000_000 };
+const ERROR_TYPE = ' t="e"';
 const CELL_ADDRESS = /\sr\s{0,9}=\s{0,9}["']([A-Z]{0,9})(\d+)/g;
 
 const columnNumber = (letters) =>
@@ -16,10 +17,10 @@ function unzipParts(bytes, unzipSync, most) {
   let unzippedBytes = 0;
   const filter = ({ name, originalSize }) => {
     unzippedBytes += originalSize;
-    if (unzippedBytes <= most.bytes) return name.endsWith(".xml");
+    if (unzippedBytes <= most.bytes) return /\.(xml|rels)$/.test(name);
     throw tooLarge(`This workbook holds more than ${most.bytes / MB} MB once unpacked.`);
   };
-  return Object.values(unzipSync(bytes, { filter }));
+  return unzipSync(bytes, { filter });
 }
 
 /** The parser fills in a whole rectangle, so one stray cell far away could use all the memory. */
@@ -40,17 +41,31 @@ function checkExtent(parts, most) {
   }
 }
 
-export async function checkWorkbookSize(bytes, most) {
+/** The parts that hold a workbook's cells, by name. Refuses one that is larger than `most`. */
+export async function unpackWorkbook(bytes, most) {
   const { unzipSync } = await import("fflate");
-  checkExtent(unzipParts(bytes, unzipSync, most), most);
+  const parts = unzipParts(bytes, unzipSync, most);
+  checkExtent(Object.values(parts), most);
+  return parts;
+}
+
+/** The parser reads a failed formula as an empty cell. Marked as text, "#REF!" arrives as in a CSV. */
+async function withErrorsAsText(parts) {
+  const marked = Object.entries(parts)
+    .map(([name, part]) => [name, Buffer.from(part)])
+    .filter(([name, part]) => name.includes("worksheets/") && part.includes(ERROR_TYPE))
+    .map(([name, part]) => [name, Buffer.from(part.toString().replaceAll(ERROR_TYPE, ' t="str"'))]);
+  if (marked.length === 0) return null;
+  const { zipSync } = await import("fflate");
+  return zipSync({ ...parts, ...Object.fromEntries(marked) }, { level: 0 });
 }
 
 /** `[{ sheet, data }]`, where `data` is the sheet's rows of cells. */
 export async function readWorkbook(bytes) {
   const { default: readExcelFile } = await import("read-excel-file/universal");
   try {
-    await checkWorkbookSize(bytes, LARGEST);
-    return await readExcelFile(new Uint8Array(bytes).buffer);
+    const marked = await withErrorsAsText(await unpackWorkbook(bytes, LARGEST));
+    return await readExcelFile(new Uint8Array(marked ?? bytes).buffer);
   } catch (error) {
     throw error instanceof Refusal ? error : invalid(`This workbook is damaged. ${SAVE_AGAIN}`);
   }
