@@ -104,7 +104,8 @@ export const CATALOGUE_TABLES = {
       optional("weatherNote", "Weather", "text", 'What to expect then: "heavy rain and floods"'),
       interests,
       phrase("the old capital on the river"),
-      optional("leisure", "Free time ideas", "list", 'Each ends "Free time to …": "swim"'),
+      optional("leisure", "Free time ideas", "list", 'Each ends "Free time to …": "try a spa"'),
+      optional("outdoors", "Active ideas", "list", "The same, for fair weather and fit guests"),
     ],
   },
   links: {
@@ -148,6 +149,7 @@ export const CATALOGUE_TABLES = {
       closedOnHolidays,
       interests,
       optional("strenuous", "Strenuous", "yesNo", "Treks, stairs, tunnels or small boats"),
+      optional("needsNight", "Needs a night", "yesNo", "Too far for a day trip to the place"),
       optional("indoor", "Indoor", "yesNo", "Serves as a fallback in bad weather"),
       optional("meal", "Meal included", "choice", "In the rate", oneOf(["lunch", "dinner"])),
       optional("choiceOf", "One of", "text", "Sights with the same word here are alternatives"),
@@ -202,6 +204,7 @@ export const CATALOGUE_TABLES = {
       place,
       tier,
       phrase("a short walk from the lake"),
+      interests,
       required("rooms", "Rooms", "whole", "The most that one group can get", range(1, 2000)),
       ...rate(
         "A twin room for a night, with breakfast",

@@ -11,9 +11,11 @@ function inYearlySpan(date, from, to) {
 
 export const inClosedSeason = (entry, date) => inYearlySpan(date, entry.closedFrom, entry.closedTo);
 
-export const shutForHoliday = (atlas, entry, date) =>
-  Boolean(entry.closedOnHolidays) &&
+export const isShutdown = (atlas, date) =>
   atlas.holidays.some(({ shutFrom, shutTo }) => shutFrom && shutFrom <= date && date <= shutTo);
+
+export const shutForHoliday = (atlas, entry, date) =>
+  Boolean(entry.closedOnHolidays) && isShutdown(atlas, date);
 
 export const shutOnWeekday = (sight, date) =>
   sight.weekdays.length > 0 && !sight.weekdays.includes(WEEKDAYS[weekdayOf(date)]);

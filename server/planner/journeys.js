@@ -9,7 +9,7 @@ const REST_STOP_MINUTES = 15;
 const FLIGHT_BOTHER = 60;
 const UNSURE_LINK_BOTHER = 240;
 const CHANGE_BOTHER = 20;
-const TIRING_DRIVE = 5 * HOUR;
+export const TIRING_DRIVE = 5 * HOUR;
 
 const BY_COACH = ["road", "transfer"];
 const isByCoach = (leg) => BY_COACH.includes(leg.mode);
@@ -185,8 +185,9 @@ function journeysOver(atlas, open, extraStopMinutes) {
       out.minutes <= 6.5 * HOUR &&
       total("driving") <= minutesOf(limits.maxDriveHours) &&
       total("flights") <= (via ? 1 : 2);
-    const [travel, flightCount, effort] = ["minutes", "flights", "effort"].map(total);
-    return fits ? { out, on, visit, load, longest, travel, flights: flightCount, effort } : null;
+    if (!fits) return null;
+    const [travel, driving, effort] = ["minutes", "driving", "effort"].map(total);
+    return { out, on, visit, load, longest, travel, driving, flights: total("flights"), effort };
   }
 
   return { between, forDay, visitAt, hasDayTrip: (from, to) => Boolean(excursion(from, to)) };

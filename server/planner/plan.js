@@ -45,6 +45,7 @@ function explainAdded(trip, route, days) {
       return "It has a venue that holds the group.";
     }
     if (stay < 0 && trip.nights > 0) return "There is time for it as a day trip.";
+    if (route.stays[stay]?.nights > 1) return "The dates leave time to see it on the way.";
     if (stay === route.stays.length - 1)
       return "It keeps the group near the airport for the flight home.";
     return stay === 0 ? "The group rests there after landing." : "It breaks a long journey.";
@@ -71,7 +72,8 @@ function explainOmitted(trip, missing) {
     }
     if (needed <= dates.length) return `It could not be fitted around the other wishes; ${has}.`;
     const count = feasible.wanted.length;
-    const subject = count === 1 ? "It needs" : `All ${count} places need`;
+    const subject =
+      { 1: "It needs", 2: "The two places need" }[count] ?? `All ${count} places need`;
     const more = plural(needed - dates.length, "more day");
     return `${subject} ${needed} days, and ${has}. It can be included with ${more}.`;
   };

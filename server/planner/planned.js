@@ -1,5 +1,8 @@
 // Reading a plan's days.
+import { EVENING } from "./clock.js";
 import { unique } from "./lists.js";
+
+const SHOWS_A_PLACE = ["visit", "cruise", "event"];
 
 /** Where the group spends time on a day, in order, not counting airports and places driven past. */
 export function placesOn(day) {
@@ -10,6 +13,9 @@ export function placesOn(day) {
 
 export const placesIn = (days) =>
   unique(days.flatMap((day) => [day.via, day.overnight]).filter(Boolean));
+
+export const isAtLeisure = (day) =>
+  day.slots.every((slot) => slot.kind === "free" || slot.start >= EVENING);
 
 /** Runs of nights in one place, each with its first `day`. */
 export function staysOf(days) {
@@ -30,3 +36,13 @@ export const sightsOn = (atlas, day) =>
       ),
     )
     .filter(Boolean);
+
+/** The places asked for where the group stays or stops, with no visit, cruise, event or free day. */
+export const unseenPlaces = ({ requested }, days) =>
+  requested
+    .map(({ name }) => name)
+    .filter((name) => placesIn(days).includes(name))
+    .filter((name) => {
+      const shows = ({ kind, place }) => place === name && SHOWS_A_PLACE.includes(kind);
+      return !days.some((day) => day.slots.some(shows) || (day.to === name && isAtLeisure(day)));
+    });

@@ -34,6 +34,7 @@ export function hotelsFor(trip, place, date, preferred) {
     tierDistance(trip.tierAt(place)),
     (hotel) => !hasRateOn(hotel, date),
     (hotel) => -Math.min(roomsIn(hotel), rooms),
+    (hotel) => !trip.wishes.interests?.some((interest) => hotel.interests.includes(interest)),
     // An incentive is a reward, so it gets the best of its tier.
     (hotel) => (trip.wishes.programType === "incentive" ? -Number(hotel.rate) : 0),
   );
@@ -70,8 +71,9 @@ export function restaurantsFor(trip, slot, date) {
       (restaurant.capacity ?? Infinity) >= trip.group.pax &&
       !shutForHoliday(trip.atlas, restaurant, date),
   );
-  // Lunch is the simpler meal, which saves the better tables for the evening.
-  const tier = trip.tierAt(place) + (meal === "lunch" ? -0.5 : 0.5);
+  // Lunch is the simpler meal, which saves the better tables for the evening and the best for last.
+  const evening = date === trip.dates.at(-2) ? 1 : 0.5;
+  const tier = trip.tierAt(place) + (meal === "lunch" ? -0.5 : evening);
   return sortBy(
     open,
     (restaurant) => !hasRateOn(restaurant, date),
@@ -133,14 +135,16 @@ export function assignSuppliers(trip, timedDays, preferred = {}) {
     return entry ? { ...slot, table, name: entry.name, diets: dietsOf(trip) } : ownAccount(slot);
   }
 
-  return days.map((day) => ({
-    ...day,
-    slots: day.slots.map((slot) => {
-      const supplied = supply(day, slot);
-      taken.add(supplierKey(supplied));
-      return supplied;
-    }),
-  }));
+  const isFarewell = ({ day, slot }) =>
+    day.index === trip.nights - 1 && slot.kind === "meal" && slot.meals[0] === "dinner";
+  const all = days.flatMap((day) => day.slots.map((slot) => ({ day, slot })));
+  const supplied = new Map();
+  // The farewell dinner chooses first, or it would get whatever table was left.
+  for (const { day, slot } of sortBy(all, (item) => !isFarewell(item))) {
+    supplied.set(slot, supply(day, slot));
+    taken.add(supplierKey(supplied.get(slot)));
+  }
+  return days.map((day) => ({ ...day, slots: day.slots.map((slot) => supplied.get(slot)) }));
 }
 
 export const ownAccount = (slot) => ({ ...slot, table: "own", name: null, diets: [] });

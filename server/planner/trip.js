@@ -4,7 +4,7 @@ import { MAX_DESTINATIONS, MAX_TOUR_DAYS } from "../../core/limits.js";
 import { atlasOf } from "./atlas.js";
 import { groupOf, roomsInAll } from "./group.js";
 import { journeysFor } from "./journeys.js";
-import { range, remembered, sortBy, unique } from "./lists.js";
+import { range, remembered, sortBy, sum, unique } from "./lists.js";
 import { DraftRefusal } from "./refusal.js";
 
 /** Diets that an ordinary kitchen cannot improvise. */
@@ -88,25 +88,33 @@ export function tripFor(brief, atlas) {
     return sortBy(international, distance).slice(0, 1);
   });
 
+  const wanted = unique([...requested, ...alsoNamed])
+    .filter((place) => place && !avoided.includes(place))
+    .slice(0, MAX_DESTINATIONS);
+  const nights = dates.length - 1;
+  const usualNightsAt = (place) => stayWishes.get(place)?.nights || place.usualNights;
+
   return {
     brief,
     wishes,
     atlas,
     limits: atlas.limits,
     dates,
-    nights: dates.length - 1,
+    nights,
+    spareNights: Math.max(0, nights - sum(wanted, usualNightsAt)),
+    // Nobody flies in for one day unless they say so: the group is in the country already.
+    isExcursion: nights === 0 && !wishes.arrivalPlace && !wishes.departurePlace,
     group,
     journeys,
     requested,
     unknown: unique(brief.destinations.filter((name) => !atlas.recognise(name))),
-    wanted: unique([...requested, ...alsoNamed])
-      .filter((place) => place && !avoided.includes(place))
-      .slice(0, MAX_DESTINATIONS),
+    wanted,
     avoided,
     events,
     strictDiets: strictDietsOf(wishes, group),
     arrivals: () => gateways(wishes.arrivalPlace),
     departures: () => gateways(wishes.departurePlace),
+    usualNightsAt,
     nightsWishedAt: (place) => stayWishes.get(place)?.nights,
     tierAt: (place) => stayWishes.get(place)?.hotelTier ?? brief.hotelTier,
     canSleepAt: (place) => roomsInAll(place.hotels) >= group.rooms,

@@ -2,6 +2,10 @@ import { remembered } from "./lists.js";
 
 export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
+const NUMBERS = "no one two three four five six seven eight nine ten".split(" ");
+
+export const spelt = (count) => NUMBERS[count] ?? String(count);
+
 export const listOf = (items, last = "and") =>
   items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} ${last} ${items.at(-1)}`;
 

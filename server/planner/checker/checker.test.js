@@ -177,11 +177,7 @@ const WARNINGS = [
       days.forEach((day) => (day.slots = day.slots.filter(({ kind }) => kind !== "free"))),
   ],
   ["capacity", /comfortable for up to 20/, ({ row }) => (row("places", "Highmoor").maxGroup = 20)],
-  [
-    "season",
-    /snow.*fallback is Wool Mill/,
-    ({ row }) => (row("places", "Highmoor").badWeather = ["May"]),
-  ],
+  ["season", /snow.*indoor visits/, ({ row }) => (row("places", "Highmoor").badWeather = ["May"])],
   [
     "season",
     /Founders' Week.*50% surcharge/,

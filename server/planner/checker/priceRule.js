@@ -7,9 +7,11 @@ import {
   subtractAmount,
   sumAmounts,
 } from "../../../core/money.js";
-import { rateRowOn } from "../calendar.js";
+import { periodsOn, rateRowOn } from "../calendar.js";
+import { shareRooms } from "../group.js";
 import { sum } from "../lists.js";
-import { plural } from "../words.js";
+import { isAtLeisure } from "../planned.js";
+import { listOf, plural } from "../words.js";
 import { blocking, eachSlot, hard, slotsOf, warning } from "./findings.js";
 
 const SMALL_GROUP = 16;
@@ -99,18 +101,37 @@ export function usualDayPrice(limits, { hotelTier, pax }) {
   };
 }
 
-function priceBand({ trip, priced }) {
+/** What explains a price outside the usual range, so that ops need not hunt for a wrong rate. */
+function likelyCause(trip, days, isLow) {
+  const { atlas, group, brief } = trip;
+  if (!isLow) {
+    const periods = days.flatMap((day) => periodsOn(atlas, day.to, day.date));
+    const holiday = periods.find(
+      (period) => period.surchargePct && atlas.holidays.includes(period),
+    );
+    return holiday && `It includes the ${holiday.name} surcharge.`;
+  }
+  const atLeisure = days.filter(isAtLeisure).length;
+  const belowTier = days.filter(
+    (day) =>
+      day.beds && shareRooms(atlas, day, group).some((s) => s.lodging?.tier < brief.hotelTier),
+  ).length;
+  const causes = [
+    atLeisure > 0 && `${plural(atLeisure, "day")} at leisure`,
+    belowTier > 0 && `${plural(belowTier, "night")} at a lower tier`,
+  ].filter(Boolean);
+  return causes.length > 0 && `This one has ${listOf(causes)}.`;
+}
+
+function priceBand({ trip, days, priced }) {
   // Events take the place of ordinary meals and visits, so no usual price applies.
   if (trip.nights < 2 || trip.events.length > 0) return false;
   const { low, high } = usualDayPrice(trip.limits, trip.brief);
   // The days of arrival and departure are half days, with one bed between them.
   const dayPrice = Math.round(dayPriceOf(priced, trip.nights));
-  return (
-    (dayPrice < low || dayPrice > high) &&
-    warning(
-      `The land price is $${dayPrice} a guest a full day; ${trip.brief.hotelTier}-star tours are usually $${low} to $${high}.`,
-    )
-  );
+  if (dayPrice >= low && dayPrice <= high) return false;
+  const figures = `The land price is $${dayPrice} a guest a full day; ${trip.brief.hotelTier}-star tours are usually $${low} to $${high}.`;
+  return warning([figures, likelyCause(trip, days, dayPrice < low)].filter(Boolean).join(" "));
 }
 
 /** By how much the price per paying guest is over the budget; null if it is not. */
@@ -125,7 +146,7 @@ export function price({ trip, days, priced }) {
   const losses = priced.lines.filter((l) => l.cost && l.unit && compareAmounts(l.unit, l.cost) < 0);
   return [
     ...arithmetic(priced),
-    ...(days ? [...matchesPlan({ trip, days, priced }), priceBand({ trip, priced })] : []),
+    ...(days ? [...matchesPlan({ trip, days, priced }), priceBand({ trip, days, priced })] : []),
     gap &&
       warning(
         `The price is ${formatAmount(gap)} a guest over the budget of ${formatAmount(trip.wishes.budgetPerPax)}.`,

@@ -1,7 +1,7 @@
 // Is this the tour that was asked for, and can it be travelled?
 import { shareRooms } from "../group.js";
 import { groupBy, sum, unique } from "../lists.js";
-import { placesOn, staysOf } from "../planned.js";
+import { placesIn, placesOn, staysOf, unseenPlaces } from "../planned.js";
 import { duration, plural } from "../words.js";
 import { eachSlot, hard, slotsOf, warning } from "./findings.js";
 
@@ -65,6 +65,7 @@ function coverage({ trip, days, plan }) {
           : `${name} is left out. ${reason}`,
       );
     }),
+    ...unseenPlaces(trip, days).map((name) => warning(`The program shows nothing of ${name}.`)),
     ...trip.avoided.map(({ name }) => seen.includes(name) && hard(`${name} was ruled out.`)),
     ...seen.map(
       (name) =>
@@ -132,6 +133,7 @@ function links({ trip, days }) {
 }
 
 function gateways({ trip, days }) {
+  if (trip.isExcursion) return [];
   const ends = [
     ["starts", days[0].from, trip.wishes.arrivalPlace, days[0]],
     ["ends", days.at(-1).to, trip.wishes.departurePlace, days.at(-1)],
@@ -168,23 +170,42 @@ function bestOrderMinutes(minutesBetween, stops) {
   return { planned: total(stops), best: total(best) };
 }
 
+/** Whether the places asked for come in an order that runs down the country and up again. */
+function turningBack({ trip: { atlas, requested }, days }) {
+  const order = unique(atlas.places.map((place) => place.region));
+  const regions = placesIn(days)
+    .map(atlas.place)
+    .filter((place) => requested.includes(place))
+    .map((place) => place.region)
+    .filter((region, index, all) => region !== all[index - 1]);
+  const ways = regions.slice(1).map((to, at) => order.indexOf(to) > order.indexOf(regions[at]));
+  return unique(ways).length > 1 && warning(`The route turns back: ${regions.join(", then ")}.`);
+}
+
 function backtracking({ trip, days }) {
   const stays = staysOf(days);
-  const returns = [...groupBy(stays, (stay) => stay.place)].map(
-    ([name, visits]) =>
-      visits.length > 1 &&
-      !trip.atlas.place(name)?.hub &&
-      hard(`The tour stays in ${name} twice.`, visits[1].day),
-  );
+  const returns = [
+    ...[...groupBy(stays, (stay) => stay.place)].map(
+      ([name, visits]) =>
+        visits.length > 1 &&
+        !trip.atlas.place(name)?.hub &&
+        hard(`The tour stays in ${name} twice.`, visits[1].day),
+    ),
+    turningBack({ trip, days }),
+  ];
 
   const stops = [days[0].from, ...stays.map((stay) => stay.place), days.at(-1).to].map(
     trip.atlas.place,
   );
   if (stops.includes(undefined) || stays.length > MOST_STAYS_TO_REORDER) return returns;
+  const isPlanned = (from, to) =>
+    stops.some((stop, at) => stop === from && [stops[at - 1], stops[at + 1]].includes(to));
   const minutesBetween = (from, to) => {
-    // A journey too long for a comfortable day is no saving, so it counts double.
-    const minutes = trip.journeys.between(from, to)?.minutes ?? Infinity;
-    return minutes <= trip.limits.longDayHours * 60 ? minutes : 2 * minutes;
+    // An order that brings a long day or a long drive of its own is no better.
+    const { minutes = Infinity, driving } = trip.journeys.between(from, to) ?? {};
+    const { longDayHours, longDriveHours } = trip.limits;
+    const comfortable = minutes <= longDayHours * 60 && driving <= longDriveHours * 60;
+    return comfortable || isPlanned(from, to) ? minutes : Infinity;
   };
   const { planned, best } = bestOrderMinutes(minutesBetween, stops);
   const wasteful = planned > best * (1 + trip.limits.detourPct / 100) && planned - best > 120;

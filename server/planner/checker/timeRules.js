@@ -8,13 +8,14 @@ import {
 } from "../calendar.js";
 import { at, formatTime, HOUR, lengthOf, minutesOf } from "../clock.js";
 import { sum } from "../lists.js";
-import { sightsOn, staysOf } from "../planned.js";
+import { isAtLeisure, sightsOn, staysOf } from "../planned.js";
 import { weatherIn } from "../text/notes.js";
 import { duration, plural } from "../words.js";
 import { eachSlot, hard, slotsOf, warning } from "./findings.js";
 
 const HALF_DAY = 3 * HOUR;
 const DAYS_FOR_EACH_REST = 5;
+const MOST_EMPTY_DAYS = 3;
 
 const minutesIn = (day, ...kinds) => sum(slotsOf(day, ...kinds), lengthOf);
 const legsBy = (day, ...modes) => day.slots.filter((slot) => modes.includes(slot.mode));
@@ -81,6 +82,7 @@ function driving({ trip, days }) {
 }
 
 function arrivalDay({ trip, days: [day] }) {
+  if (trip.isExcursion) return [];
   const visits = minutesIn(day, "visit");
   const travel = minutesIn(day, "travel");
   return [
@@ -94,7 +96,8 @@ function arrivalDay({ trip, days: [day] }) {
   ];
 }
 
-function departureDay({ trip: { limits }, days }) {
+function departureDay({ trip: { limits, isExcursion }, days }) {
+  if (isExcursion) return [];
   const day = days.at(-1);
   const last = day.slots.at(-1);
   const [visits, travel] = [minutesIn(day, "visit"), minutesIn(day, "travel")];
@@ -154,7 +157,12 @@ function pace({ trip, days }) {
     (_, index) =>
       index + 2 < stays.length && stays.slice(index, index + 3).every((s) => s.nights === 1),
   );
+  const empty = days.filter(
+    (day) => isAtLeisure(day) && trip.atlas.place(day.to)?.scene !== "beach",
+  );
   return [
+    empty.length > MOST_EMPTY_DAYS &&
+      warning(`${empty.length} days have nothing to see. Suggest another place.`, empty[0]),
     ...stays.map(({ place, day }) => {
       const fewest = trip.atlas.place(place)?.minNights;
       return (

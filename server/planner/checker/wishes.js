@@ -4,18 +4,15 @@ import { formatAmount } from "../../../core/money.js";
 import { HOUR, lengthOf } from "../clock.js";
 import { shareRooms } from "../group.js";
 import { sum, unique } from "../lists.js";
-import { placesIn, sightsOn } from "../planned.js";
+import { placesIn, unseenPlaces } from "../planned.js";
+import { CERTIFIED_DIETS } from "../trip.js";
 import { capitalised, dietName, languageName, listOf, plural } from "../words.js";
-import { slotsOf } from "./findings.js";
+import { changed, met, notIncluded, slotsOf } from "./findings.js";
 import { judgeEvent, needsOwnCaterer, strenuousSights } from "./groupRules.js";
+import { interests } from "./interests.js";
 import { budgetGap } from "./priceRule.js";
 
-const met = (label, note = null) => ({ label, status: "met", note });
-const changed = (label, note) => ({ label, status: "changed", note });
-const notIncluded = (label, note) => ({ label, status: "notIncluded", note });
-
 const RELAXED_DAY = 9 * HOUR;
-const EXAMPLES_SHOWN = 3;
 
 const lodgingsOf = ({ atlas, group }, days) =>
   days
@@ -27,14 +24,16 @@ const lodgingsOf = ({ atlas, group }, days) =>
     );
 
 function places({ trip, days, plan }) {
+  const unseen = unseenPlaces(trip, days);
   const visited = trip.requested
     .map(({ name }) => name)
-    .filter((name) => placesIn(days).includes(name));
+    .filter((name) => placesIn(days).includes(name) && !unseen.includes(name));
   const noNight = visited.filter((name) => !days.some((day) => day.overnight === name));
   const note =
     trip.nights > 0 && noNight.length > 0 ? `${listOf(noNight)} by day, without a night.` : null;
   return [
     visited.length > 0 && met(listOf(visited), note),
+    ...unseen.map((name) => changed(name, "The group stops there, but no visit fits.")),
     ...plan.omitted.map(({ place, reason }) => notIncluded(place, reason)),
   ];
 }
@@ -106,6 +105,18 @@ const events = ({ trip, days }) =>
       : met(label, `${formatDay(day.date)}, ${slot.name}, ${slot.place}.`);
   });
 
+/** Only restaurants list their diets, so no other kitchen is passed off as certified. */
+function dietNote(days, diet) {
+  const elsewhere = days.some((day) =>
+    day.slots.some(
+      ({ meals, table }) => meals.length > 0 && !["restaurants", "own"].includes(table),
+    ),
+  );
+  return CERTIFIED_DIETS.includes(diet) && elsewhere
+    ? `The restaurants cook ${diet}. Other meals are ordered specially, from kitchens that may not be certified.`
+    : "Ordered with every included meal.";
+}
+
 function comforts({ trip, days }) {
   const { diets = [], limitedMobility, pace, guideLanguage } = trip.wishes;
   const hardGoing = strenuousSights(trip, days).map(({ name }) => name);
@@ -121,7 +132,7 @@ function comforts({ trip, days }) {
             label,
             "Not every restaurant is certified, so some of these meals are ordered in.",
           )
-        : met(label, "Ordered with every included meal.");
+        : met(label, dietNote(days, kind));
     }),
     limitedMobility &&
       (hardGoing.length > 0
@@ -136,24 +147,6 @@ function comforts({ trip, days }) {
         : met(paceLabel)),
     guideLanguage && met(`${languageName(guideLanguage)}-speaking guide`),
   ];
-}
-
-function interests({ trip, days }) {
-  const sights = days.flatMap((day) => sightsOn(trip.atlas, day));
-  const stayedAt = unique(days.map((day) => trip.atlas.place(day.overnight)));
-  return (trip.wishes.interests ?? []).map((interest) => {
-    const suits = (entry) => entry?.interests.includes(interest);
-    const ships =
-      interest === "cruise" ? days.filter((day) => day.afloat).map((day) => day.beds.names[0]) : [];
-    const beaches = interest === "beach" ? stayedAt.filter(suits) : [];
-    const examples = unique([
-      ...ships,
-      ...[...sights.filter(suits), ...beaches].map(({ name }) => name),
-    ]);
-    return examples.length > 0
-      ? met(capitalised(interest), `${examples.slice(0, EXAMPLES_SHOWN).join("; ")}.`)
-      : notIncluded(capitalised(interest), "Nothing of this kind fits the route and the dates.");
-  });
 }
 
 function budget({ trip, plan, priced: { costing } }) {

@@ -3,6 +3,7 @@ import { at, clamp, DUSK, HOUR, lengthOf, minutesOf } from "../clock.js";
 import { sortBy } from "../lists.js";
 import { sightsOn } from "../planned.js";
 import { cruisesFor } from "../suppliers.js";
+import { DINNER, evening } from "./evening.js";
 import { travelOf } from "./outline.js";
 import { LUNCH, openSights, sightLog } from "./sightseeing.js";
 import { timetable } from "./timetable.js";
@@ -10,9 +11,8 @@ import { exploreHere, HALF_DAY, lastMorning, sessionsOf, visitOnTheWay } from ".
 
 const USUAL_START = at("08:30");
 const EARLY_START = at("07:00");
-const DINNER = { usual: at("18:30"), last: at("20:30") };
-const LATEST_NIGHT = at("22:00");
 const IMMIGRATION_MINUTES = HOUR;
+const BOARDING_MINUTES = 15;
 const SHORT_RIDE = HOUR;
 const DAYS_BETWEEN_RESTS = 3;
 
@@ -23,6 +23,7 @@ function startOf({ trip, outline, travel, ship, landing, fullDaysAhead }) {
   if (landing) return EARLY_START;
   if (ship) return toQuarter(at(ship.boards) - travel.load);
   const byDinner = DUSK - travel.load - LUNCH.minutes;
+  if (trip.isExcursion) return at("08:00");
   if (outline.index === 0) {
     if (sessionsOf(outline).length > 0) return at("06:30");
     const visitFrom = outline.overnight === null ? USUAL_START + HOUR / 2 : at("11:00");
@@ -42,7 +43,7 @@ function startOf({ trip, outline, travel, ship, landing, fullDaysAhead }) {
 
 function sail({ trip, log, day, outline }, place, until, meals) {
   const room = Math.ceil((Math.min(until, DUSK) - day.now) / HALF_DAY);
-  const excursions = openSights(trip, log.aboard(place), outline.date)
+  const excursions = openSights(trip, log, log.aboard(place), outline.date)
     .filter(({ opens, closes, minutes }) => opens + minutes <= until && day.now + minutes <= closes)
     .slice(0, room)
     .map(({ sight }) => sight);
@@ -68,42 +69,12 @@ function holdSessions({ day, outline }) {
   }
 }
 
-function evening(
-  { trip, day, outline, earlyTomorrow, lateYesterday, rideHome = 0 },
-  place = outline.to,
-) {
-  const gala = outline.events.find(({ kind }) => kind === "gala");
-  if (gala) {
-    day.freeUntil(at("19:00"), place);
-    const fields = { place, event: gala.index, eventKind: "gala", length: 0, meals: ["dinner"] };
-    return day.add("event", Math.max(2 * HOUR, LATEST_NIGHT - day.now), fields);
-  }
-  const atLeisure = day.slots.length === 0;
-  day.freeUntil(DINNER.usual, place);
-  if (day.now > DINNER.last) return;
-  const spare =
-    minutesOf(trip.limits.longDayHours) - rideHome - day.spentOn("travel", "visit", "event");
-  const startOfOuting = ({ sight, opens }) =>
-    Math.max(opens, day.now + (sight.meal === "dinner" ? 0 : LUNCH.minutes + 15));
-  const outing = day.sightsAt(place).find((option) => {
-    const { sight, minutes, closes } = option;
-    const start = startOfOuting(option);
-    const welcome = outline.index > 0 && !earlyTomorrow && (!lateYesterday || sight.rank === 1);
-    const dinesInTime = sight.meal !== "dinner" || start <= DINNER.last;
-    const fits = minutes <= spare && start + minutes <= Math.min(closes, LATEST_NIGHT - rideHome);
-    return option.evening && welcome && dinesInTime && fits;
-  });
-  const start = outing && startOfOuting(outing);
-  if (outing?.sight.meal !== "dinner" && (outing || !atLeisure)) day.meal("dinner", place);
-  if (outing) day.visit(outing.sight, start, outing.minutes);
-}
-
 function fillDay(context) {
   const { trip, day, outline, travel, ship, landing } = context;
   const { from, via, to, overnight } = outline;
   if (outline.index === 0) {
     day.lunched = day.now >= LUNCH.from;
-    day.add("arrive", IMMIGRATION_MINUTES, { place: from });
+    day.add("arrive", trip.isExcursion ? BOARDING_MINUTES : IMMIGRATION_MINUTES, { place: from });
   }
   if (landing && ship) return sail(context, to, at("21:00"), ["breakfast", "lunch", "dinner"]);
   // The brunch before landing stands in for lunch.
@@ -118,21 +89,24 @@ function fillDay(context) {
   const dayTrip = via && from === to && outline.index > 0 && overnight !== null;
   // A neighbouring town is at its best after dark, and the hotel is only a short ride away.
   if (dayTrip && travel.on.minutes <= SHORT_RIDE && outline.events.length === 0) {
-    evening({ ...context, rideHome: travel.on.minutes }, via);
+    evening(context, via, travel.on.minutes);
     return day.travel(travel.on);
   }
+  if (overnight === null && outline.events.some(({ kind }) => kind === "gala"))
+    evening(context, to);
   day.travel(travel.on);
   if (meets && outline.index === 0 && !via) holdSessions(context);
 
   if (overnight === null) {
-    return day.add("depart", trip.limits.internationalCheckInMinutes, { place: to });
+    const minutes = trip.isExcursion ? BOARDING_MINUTES : trip.limits.internationalCheckInMinutes;
+    return day.add("depart", minutes, { place: to });
   }
   if (ship) {
     day.now = Math.max(day.now, at(ship.boards));
     return sail(context, to, at("21:00"), ["lunch", "dinner"]);
   }
   if (!dayTrip) exploreHere(context);
-  evening(context);
+  evening(context, to);
 }
 
 /** `kept` lists the finished days that stay as they are. */
@@ -148,9 +122,18 @@ export function fillDays(trip, outlines, kept = []) {
   const lastNight = () => days.at(-1)?.slots.at(-1)?.end ?? 0;
   const earliestStart = () => lastNight() + minutesOf(trip.limits.restHours) - 24 * HOUR;
 
+  /** The days since this stay's last morning of sightseeing; endless if it has had none. */
+  function easyDaysAt(stay) {
+    const isMorningVisit = ({ kind, start }) => kind === "visit" && start < at("12:00");
+    const last = days.findLast((day) => day.stay === stay && day.slots.some(isMorningVisit));
+    return last ? days.length - 1 - last.index : Infinity;
+  }
+
   function fill(outline) {
     const { index } = outline;
     const tomorrow = outlines[index + 1];
+    const earlyTomorrow =
+      tomorrow && travelOf(trip, tomorrow).load > (tomorrow.afloat ? 4 : 8) * HOUR;
 
     const context = {
       trip,
@@ -162,14 +145,13 @@ export function fillDays(trip, outlines, kept = []) {
       pace: trip.wishes.pace ?? (trip.wishes.limitedMobility ? "relaxed" : "standard"),
       needsRest: daysSinceRest >= DAYS_BETWEEN_RESTS,
       lateYesterday: lastNight() > DINNER.last,
-      touredYesterday: days
-        .at(-1)
-        ?.slots.some((slot) => slot.kind === "visit" && slot.start < at("12:00")),
-      earlyTomorrow: tomorrow && travelOf(trip, tomorrow).load > (tomorrow.afloat ? 4 : 8) * HOUR,
+      easyDays: easyDaysAt(outline.stay),
+      earlyTomorrow,
+      busyTomorrow: earlyTomorrow || Boolean(tomorrow?.via || tomorrow?.afloat),
       fullDaysAhead: outlines
         .slice(index + 1, -1)
-        .filter((later) => later.stay === outline.stay && !later.via && !later.afloat)
-        .filter((later) => sessionsOf(later).length === 0).length,
+        .filter((later) => later.from === outline.to && later.to === outline.to)
+        .filter((later) => !later.via && !later.afloat && sessionsOf(later).length === 0).length,
     };
     const earliest = earliestStart();
     const day = timetable(trip, log, { date: outline.date, start: startOf(context), earliest });

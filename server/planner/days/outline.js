@@ -102,7 +102,10 @@ function placeGalas(trip, days) {
   const galas = trip.events.filter((event) => event.kind === "gala");
   for (const event of sortBy(galas, ({ day, place }) => (day === null) + !place)) {
     const open = days.filter(
-      (day) => !hasGala(day) && event.hosts.some((place) => place.name === day.overnight),
+      (day) =>
+        !hasGala(day) &&
+        (day.overnight || trip.isExcursion) &&
+        event.hosts.some((place) => place.name === day.to),
     );
     const [day] = sortBy(
       open,

@@ -4,6 +4,7 @@ import { at, HOUR, minutesOf } from "../clock.js";
 import { stopMinutes } from "../journeys.js";
 import { sortBy } from "../lists.js";
 import { isMustSee, isSignature } from "../mustSees.js";
+import { placesIn } from "../planned.js";
 
 export const LUNCH = { from: at("11:00"), usual: at("12:00"), last: at("13:30"), minutes: HOUR };
 const RANK_WORTH = { 1: 10, 2: 4.5, 3: 2 };
@@ -29,11 +30,19 @@ export function sightLog(trip, days) {
     !(sight.cruise === "instead" && afloatAt.has(sight.place)) &&
     !keysOf(sight).some((key) => seen.has(key));
   const unseen = (place) => trip.atlas.place(place).sights.filter(suits);
+  const mustSees = placesIn(days).flatMap(unseen).filter(isMustSee);
+  const unmet = new Set(
+    trip.wishes.interests?.filter((wish) => !mustSees.some((s) => s.interests.includes(wish))),
+  );
   return {
-    mark: (sight) =>
+    mark(sight) {
       keysOf(sight)
         .slice(0, sight.choiceOf ? 2 : 1)
-        .forEach((key) => seen.add(key)),
+        .forEach((key) => seen.add(key));
+      sight.interests.forEach((interest) => unmet.delete(interest));
+    },
+    /** A minor sight is a must while the client has an interest that only such sights can meet. */
+    rankOf: (sight) => (sight.interests.some((interest) => unmet.has(interest)) ? 1 : sight.rank),
     hasShown: (place) =>
       afloatAt.has(place) ||
       trip.atlas
@@ -44,7 +53,7 @@ export function sightLog(trip, days) {
   };
 }
 
-function worthOf(trip, sight, date) {
+function worthOf(trip, sight, rank, date) {
   const interests = trip.wishes.interests ?? [];
   const factors = [
     [isSignature(trip.atlas, sight), 2],
@@ -57,7 +66,7 @@ function worthOf(trip, sight, date) {
   ];
   return factors.reduce(
     (worth, [applies, factor]) => (applies ? worth * factor : worth),
-    RANK_WORTH[sight.rank] * sight.hours ** 0.8,
+    RANK_WORTH[rank] * sight.hours ** 0.8,
   );
 }
 
@@ -68,14 +77,15 @@ export const canTake = (trip, sight) =>
   (sight?.capacity ?? Infinity) * MOST_TURNS >= trip.group.pax;
 
 /** The sights that are open on a date and suit the group, best first. */
-export const openSights = (trip, sights, date) =>
+export const openSights = (trip, log, sights, date) =>
   sortBy(
     sights
       .filter((sight) => sightOpensOn(trip.atlas, sight, date))
       .filter((sight) => canTake(trip, sight))
       .map((sight) => ({
         sight,
-        worth: worthOf(trip, sight, date),
+        rank: log.rankOf(sight),
+        worth: worthOf(trip, sight, log.rankOf(sight), date),
         minutes: minutesOf(sight.hours),
         ...openingHours(sight),
       })),

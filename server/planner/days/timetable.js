@@ -57,7 +57,7 @@ export function timetable(trip, log, { date, start, earliest }) {
     log.mark(sight);
   };
 
-  day.sightsAt = (place) => openSights(trip, log.ashore(place), date);
+  day.sightsAt = (place) => openSights(trip, log, log.ashore(place), date);
 
   /** The visits that `tour` would make. */
   day.plans = (place, { only = () => true, ...window }) =>

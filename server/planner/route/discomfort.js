@@ -1,5 +1,6 @@
 // What a route costs its travellers, in points. A point is about a minute on a coach.
-import { HOUR } from "../clock.js";
+import { HOUR, minutesOf } from "../clock.js";
+import { sum } from "../lists.js";
 
 export const POINTS = {
   omittedPlace: 10_000,
@@ -20,6 +21,8 @@ const NIGHT_SHORT = 110;
 const NIGHT_BELOW_MINIMUM = 260;
 const NIGHT_AGAINST_WISH = 1500;
 const SPARE_NIGHT = 60;
+const EMPTY_DAY = 100;
+const GRUELLING_DAY = 350;
 const MISSED_CRUISE = 450;
 const FIRST_NIGHT_AWAY = 280;
 const FIRST_DAY_FLIGHT = 100;
@@ -27,16 +30,23 @@ const LAST_NIGHT_AWAY = 260;
 const LAST_DAY_FLIGHT = 350;
 const CHANGE_OF_PLANES = 250;
 const FULL_DAY = 9 * HOUR;
+const SIGHTSEEING_HOURS_A_DAY = 4;
 const PACE_NIGHTS = { relaxed: 0.5, standard: 0, packed: -0.25 };
 
 const over = (value, limit) => Math.max(0, value - limit);
 
-/** Whether a day's travel leaves no time to see the place where it ends. */
-export const arrivesLate = (travel, first) => travel.load > (first ? 3 : 6) * HOUR;
+/**
+ * Whether a day's travel, after `morning` minutes of visits, leaves no time to see the place where
+ * it ends. One that is seen from a ship must be reached by midday, so never straight after landing.
+ */
+export function arrivesLate(travel, { to, first }, morning = 0) {
+  const [usual, afterLanding] = to.cruises.length > 0 ? [4.75, 0] : [6, 3];
+  return morning + travel.load > (first ? afterLanding : usual) * HOUR;
+}
 
 /** Whether a day's travel leaves no morning for the place where it starts. */
 export function leavesEarly(trip, travel, { from, via, to }) {
-  const boards = to.cruises.length > 0 && !arrivesLate(travel, false);
+  const boards = to.cruises.length > 0 && !arrivesLate(travel, { to });
   return (
     via !== null || boards || travel.load + trip.journeys.visitAt(from) > travel.longest - HOUR
   );
@@ -47,7 +57,10 @@ export const isGruelling = (travel) => travel.load > FULL_DAY;
 
 export function travelPoints(trip, travel, { from, first, last }) {
   const points =
-    travel.effort + over(travel.load, FULL_DAY) + CHANGE_OF_PLANES * over(travel.flights, 1);
+    travel.effort +
+    (isGruelling(travel) ? GRUELLING_DAY + 2 * over(travel.load, FULL_DAY) : 0) +
+    4 * over(travel.driving, minutesOf(trip.limits.longDriveHours)) +
+    CHANGE_OF_PLANES * over(travel.flights, 1);
   const tooFar = over(travel.load, trip.limits.lastNightFromAirportMinutes);
   if (tooFar === 0 || !(first || last)) return points;
   if (last) return points + 1.2 * tooFar + LAST_NIGHT_AWAY + LAST_DAY_FLIGHT * travel.flights;
@@ -63,9 +76,16 @@ export function visitPoints(trip, place, { dayTrip }) {
   return (
     (dayTrip ? 130 : 300) * place.usualNights +
     NIGHT_BELOW_MINIMUM * place.minNights +
+    SPARE_NIGHT * Math.min(trip.spareNights, 4) +
     NIGHT_AGAINST_WISH * (wished ?? 0) +
     (place.cruises.length > 0 ? MISSED_CRUISE : 0)
   );
+}
+
+/** Only at a beach is a day with nothing to see no loss. */
+function nightsFilledBy(place) {
+  const days = sum(place.sights, ({ hours }) => hours) / SIGHTSEEING_HOURS_A_DAY;
+  return place.scene === "beach" ? Infinity : Math.max(days, place.usualNights + 1);
 }
 
 /** `busy` counts the days that go to day trips and events. `again` is any stay but the main one. */
@@ -74,15 +94,19 @@ export function stayPoints(trip, { place, nights, busy, late, first, again }) {
   // Moving a large group and its luggage takes half a day.
   const crowd = Math.min(300, 3 * over(trip.group.pax, trip.limits.largeGroupPax));
   const moving = POINTS.hotelChange + crowd;
+  const overstay = EMPTY_DAY * over(own, 2 * place.usualNights);
   if (again && !trip.wanted.includes(place)) {
-    return POINTS.unrequestedStop + crowd + 1.5 * SPARE_NIGHT * (own - 1);
+    const timeLost = trip.spareNights > 0 ? 0 : crowd;
+    return POINTS.unrequestedStop + timeLost + 1.5 * SPARE_NIGHT * (own - 1) + overstay;
   }
   // Each spare night costs a little more than the last, so they spread over the longer stays.
   const appeal = place.usualNights * (place.hub || place.scene === "beach" ? 2.5 : 1.3);
   const sparePoints = (spare) => SPARE_NIGHT * (spare - appeal * Math.log1p(spare / appeal));
   const wished = trip.nightsWishedAt(place);
-  if (again)
-    return POINTS.returnToHub + crowd + sparePoints(own) + (wished ? 2 * SPARE_NIGHT * own : 0);
+  if (again) {
+    const beyondWish = wished ? 2 * SPARE_NIGHT * own : 0;
+    return POINTS.returnToHub + crowd + sparePoints(own) + overstay + beyondWish;
+  }
   if (wished !== undefined) return NIGHT_AGAINST_WISH * Math.abs(nights - wished);
 
   const usual = place.usualNights + PACE_NIGHTS[trip.wishes.pace ?? "standard"];
@@ -94,6 +118,7 @@ export function stayPoints(trip, { place, nights, busy, late, first, again }) {
     NIGHT_SHORT * (place.hub ? 1.2 : 1) * short * (1 + 0.35 * short) +
     NIGHT_BELOW_MINIMUM * over(place.minNights, nights) +
     sparePoints(over(felt, usual)) +
+    EMPTY_DAY * over(felt, nightsFilledBy(place)) +
     (noBoarding ? MISSED_CRUISE : 0)
   );
 }

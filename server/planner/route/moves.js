@@ -1,4 +1,5 @@
 // The steps that a route can take, worked out once for each place.
+import { HOUR } from "../clock.js";
 import { remembered, sortBy, subsets, sum, unique } from "../lists.js";
 import {
   arrivesLate,
@@ -11,6 +12,7 @@ import {
 
 const MOST_DAY_TRIP_CHOICES = 4;
 const FARTHEST_REACH = 900;
+const MORNING_AFLOAT = 2 * HOUR;
 
 /** Each wanted place is one bit of a route's `done`: seen, or left behind for good. */
 function bitsFor(trip) {
@@ -67,8 +69,10 @@ export function movesFor(trip, needs) {
         const points =
           travelPoints(trip, travel, { from, ...ends }) +
           (via ? visitPoints(trip, via, { dayTrip: false }) : 0);
+        const lateAfter = (morning) => arrivesLate(travel, { to, ...ends }, morning);
         const strain = {
-          late: arrivesLate(travel, ends.first),
+          late: lateAfter(from.cruises.length > 0 ? MORNING_AFLOAT : 0),
+          lateAfterVisit: lateAfter(journeys.visitAt(from)),
           early: leavesEarly(trip, travel, { from, via, to }),
           gruelling: isGruelling(travel),
         };

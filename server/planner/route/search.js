@@ -3,7 +3,8 @@
 // A route finishes a region before it starts on the next, which keeps it running one way and the
 // states few. The search is exact until a day has more states than BEAM_WIDTH.
 import { MAX_TOUR_DAYS } from "../../../core/limits.js";
-import { remembered, sortBy, sum } from "../lists.js";
+import { remembered, sum } from "../lists.js";
+import { dayTour } from "./dayTour.js";
 import { POINTS, pointsAhead, stayPoints } from "./discomfort.js";
 import { eventNeeds } from "./eventNeeds.js";
 import { movesFor } from "./moves.js";
@@ -94,6 +95,8 @@ function searchSteps(trip) {
     // The visit on the way may have led out of the region of this stay.
     if (!again) see(next, move.to);
     next.again = again;
+    // A place reached too late yesterday takes this morning.
+    next.late = state.rushed ? move.lateAfterVisit : move.late;
     // Tonight's place may wait for tomorrow.
     return keepsPace(next, day + 1) ? next : null;
   }
@@ -106,7 +109,7 @@ function searchSteps(trip) {
   );
 
   function stay(arrival, program, nights) {
-    const { at, day, again, move } = arrival;
+    const { at, day, again, late, move } = arrival;
     const dated = needs.duringStay(at, day, nights);
     const busy = program.busy + dated.busy;
     if (nights <= busy) return null;
@@ -119,7 +122,7 @@ function searchSteps(trip) {
       region: arrival.region,
       omitted: arrival.omitted,
       points: arrival.points + points + program.points + dated.points,
-      rushed: !again && forItself && move.late && nights - busy === 1,
+      rushed: !again && forItself && late && nights - busy === 1,
       worn: move.gruelling && nights === 1,
       at,
       arrival,
@@ -186,7 +189,7 @@ function* finishedRoutes(trip, { nights, stayLengths, keeps, endsOn, guess }) {
       for (const move of day === 0 ? moves.arrivals() : moves.onward(state.at)) {
         const next = arrive(state, move, day);
         if (next && keeps(next))
-          keepBetter(arrivals, next, next.again * 4 + move.gruelling * 2 + move.late);
+          keepBetter(arrivals, next, next.again * 4 + move.gruelling * 2 + next.late);
       }
     }
     for (const arrival of promising(arrivals, day)) {
@@ -217,32 +220,14 @@ function toRoute(end) {
   return { arrival: first.move.from.name, departure: end.at.name, stays, lastVia };
 }
 
-/** A tour with no night sees one place between two flights. */
-function dayTour(trip) {
-  const { remoteness } = movesFor(trip, eventNeeds(trip));
-  const tours = trip.arrivals().flatMap((from) =>
-    trip.departures().flatMap((to) =>
-      [...trip.wanted, from].flatMap((via) => {
-        const travel = trip.journeys.forDay({ from, via, to, first: true, last: true });
-        if (!travel || trip.avoided.includes(via)) return [];
-        const omission = trip.wanted.includes(via) ? 0 : POINTS.omittedPlace + remoteness(from);
-        const route = { arrival: from.name, departure: to.name, stays: [], lastVia: via.name };
-        return [{ route, points: travel.effort + omission }];
-      }),
-    ),
-  );
-  return sortBy(tours, ({ points }) => points)[0]?.route;
-}
-
 /** The best route, or undefined when none joins the gateways in the time. */
 export function searchRoute(trip) {
   const { nights } = trip;
   if (nights === 0) return dayTour(trip);
-  const usual = (place) => trip.nightsWishedAt(place) || place.usualNights;
-  const spare = Math.max(0, nights - sum(trip.wanted, usual));
 
   function* stayLengths({ at, day }, { busy }, needs) {
-    const most = usual(at) + busy + 1 + spare + (needs.hasDates ? needs.days + 2 : 0);
+    const most =
+      trip.usualNightsAt(at) + busy + 1 + trip.spareNights + (needs.hasDates ? needs.days + 2 : 0);
     for (let length = busy + 1; length <= most; length += 1) yield length;
     if (nights - day > most) yield nights - day;
   }

@@ -1,12 +1,16 @@
 // Each day's heading and paragraphs, written from its slots.
+import { hasBadWeather, isShutdown } from "../calendar.js";
 import { at, formatTime, HOUR, lengthOf } from "../clock.js";
 import { coachesFor } from "../group.js";
-import { sortBy, unique } from "../lists.js";
+import { isAtLeisure } from "../planned.js";
 import { cooksFor, isPaidMeal } from "../suppliers.js";
-import { capitalised, duration, EVENT_NAMES, listOf, plural } from "../words.js";
+import { CERTIFIED_DIETS } from "../trip.js";
+import { duration, listOf, spelt } from "../words.js";
+import { headingOf } from "./heading.js";
 import { phrasebook, withArticles } from "./phrasebook.js";
 
 const CHECK_IN_MINUTES = 30;
+const EARLY_START = at("07:15");
 
 const aside = (entry, mark = ",") => (entry?.phrase ? `${mark} ${entry.phrase}` : "");
 
@@ -14,7 +18,10 @@ const isMeatless = (diet) => diet === "vegetarian" || diet === "vegan";
 
 function travelText({ trip, day, say }, slot, index) {
   const [before, after] = [day.slots[index - 1], day.slots[index + 1]];
-  const facts = { ...slot, time: duration(slot.moving), how: aside(trip.atlas.link(slot), "") };
+  const how = slot.through
+    ? ` by way of ${listOf(slot.through)}`
+    : aside(trip.atlas.link(slot), "");
+  const facts = { ...slot, time: duration(slot.moving), how };
   if (slot.mode === "transfer") {
     return before?.kind === "arrive" && !day.via && day.overnight ? [say("toHotel", facts)] : [];
   }
@@ -25,8 +32,9 @@ function travelText({ trip, day, say }, slot, index) {
     return [flight, !fed && overLunch && day.index > 0 && say("lunchInTransit", facts)];
   }
   if (slot.mode !== "road") return [say("carrier", facts)];
-  const dayTrip = day.via && day.from === day.to && day.index > 0 && day.overnight;
-  const toAirport = after?.mode === "flight" || after?.kind === "depart";
+  const dayTrip =
+    trip.isExcursion || (day.via && day.from === day.to && day.index > 0 && day.overnight);
+  const toAirport = after?.mode === "flight" || (after?.kind === "depart" && !trip.isExcursion);
   const outing = slot.to === day.via ? "roadOut" : "roadBack";
   const topic = toAirport ? "roadToAirport" : dayTrip ? outing : "road";
   const drive = say(topic, facts);
@@ -34,16 +42,20 @@ function travelText({ trip, day, say }, slot, index) {
 }
 
 function mealText({ trip, day, say, book }, slot) {
-  if (!isPaidMeal(slot)) return [];
   const [meal] = slot.meals;
+  const occasion =
+    meal === "dinner" && { [trip.nights - 1]: "farewellDinner", 0: "welcomeDinner" }[day.index];
   // Once the wordings run out, the day's list of meals is enough.
-  if (slot.table === "hotels") return [book.fresh("hotelMeal", { ...slot, meal })];
-  const occasion = { [trip.nights - 1]: "farewellDinner", 0: "welcomeDinner" }[day.index];
+  if (!isPaidMeal(slot)) return [book.fresh("ownMeal", { ...slot, meal })];
+  if (slot.table === "hotels" && !occasion) return [book.fresh("hotelMeal", { ...slot, meal })];
   const restaurant = trip.atlas.entry("restaurants", slot);
   // A house speciality is no recommendation to a group that cannot eat it.
   const ownMenu = restaurant && (!cooksFor(trip, restaurant) || trip.strictDiets.some(isMeatless));
-  const about = ownMenu ? "" : aside(restaurant, ":");
-  return [say((meal === "dinner" && occasion) || meal, { ...slot, about })];
+  const certified = CERTIFIED_DIETS.filter(
+    (diet) => slot.diets.includes(diet) && restaurant?.diets.includes(diet),
+  );
+  const name = certified.length > 0 ? `${slot.name} (${listOf(certified)})` : slot.name;
+  return [say(occasion || meal, { name, about: ownMenu ? "" : aside(restaurant, ":") })];
 }
 
 function cruiseText({ trip, day, say, yesterday }, slot) {
@@ -64,25 +76,37 @@ function partOfDay(slot) {
   return slot.end > at("15:00") ? "day" : "morning";
 }
 
+/** Nobody is sent swimming in a storm or before a flight, or shopping while the shops are shut. */
+function ideasFor({ atlas, wishes }, day, name) {
+  const place = atlas.place(name);
+  if (!place) return [];
+  const active = day.overnight && !wishes.limitedMobility && !hasBadWeather(place, day.date);
+  const kinds = [isShutdown(atlas, day.date) ? [] : place.leisure, active ? place.outdoors : []];
+  const bathing = place.scene === "beach" || wishes.interests?.includes("beach");
+  return (bathing ? kinds.toReversed() : kinds).flat();
+}
+
 function freeText({ trip, day, say, book, ideasUsed }, slot, index) {
   const brief = lengthOf(slot) < 2.5 * HOUR && slot.place !== day.via && day.overnight;
   if (brief && day.slots[index + 1]?.kind === "meal") return [];
   const part = partOfDay(slot);
-  const idea = trip.atlas.place(slot.place)?.leisure.find((option) => !ideasUsed.has(option));
-  if (!idea) return [say("leisure", { part, place: slot.place })];
+  const idea = ideasFor(trip, day, slot.place).find((option) => !ideasUsed.has(option));
+  if (!idea) return [say(part === "day" ? "dayOff" : "leisure", { part, place: slot.place })];
   ideasUsed.add(idea);
-  return [book.fresh("free", { part, idea })];
+  return [book.fresh(part === "day" ? "freeDay" : "free", { part, idea })];
 }
 
 function slotText(context, slot, index) {
   const { trip, day, say } = context;
   const guide =
     coachesFor(trip.atlas, trip.group.pax).count > 1 ? "your guides are" : "your guide is";
+  const time = formatTime(slot.start);
   const writers = {
-    arrive: () => [say("arrive", { ...slot, guide })],
-    depart: () => [
-      say(day.slots[index - 1]?.mode === "transfer" ? "transferAndDepart" : "depart", slot),
-    ],
+    arrive: () => [say(trip.isExcursion ? "pickUp" : "arrive", { ...slot, guide, time })],
+    depart: () => {
+      const flight = day.slots[index - 1]?.mode === "transfer" ? "transferAndDepart" : "depart";
+      return [say(trip.isExcursion ? "dropOff" : flight, { ...slot, time })];
+    },
     visit: () => [trip.atlas.entry("sights", slot)?.text ?? `Visit ${slot.name}.`],
     event: () => {
       const about = aside(
@@ -110,7 +134,7 @@ function checkInText({ trip, days, day, say, yesterday }) {
   const overflow = others.length > 0 ? `; part of the group stays at ${listOf(others)}` : "";
   const about = aside(trip.atlas.entry("hotels", { place: day.overnight, name })) + overflow;
   return [
-    say("checkIn", { name, about, nights: count === 1 ? "the night" : plural(count, "night") }),
+    say("checkIn", { name, about, nights: count === 1 ? "the night" : `${spelt(count)} nights` }),
   ];
 }
 
@@ -128,53 +152,35 @@ function checkInPosition(day) {
   return position < 0 ? day.slots.length : position;
 }
 
-/** Neighbouring stretches of free time read as one. */
-const joinFreeTime = (slots) =>
+const oneDrive = (first, second) => ({
+  ...second,
+  from: first.from,
+  start: first.start,
+  through: [...(first.through ?? []), first.to],
+  moving: first.moving + second.moving,
+  lunchStop: first.lunchStop || second.lunchStop,
+});
+
+/** Neighbouring stretches of free time, or of road, read as one. */
+const joinAlike = (slots) =>
   slots.reduce((joined, slot) => {
     const before = joined.at(-1);
+    if (before?.mode === "road" && slot.mode === "road") {
+      return joined.with(-1, oneDrive(before, slot));
+    }
     if (before?.kind !== "free" || slot.kind !== "free") return [...joined, slot];
     return joined.with(-1, { ...before, end: slot.end });
   }, []);
 
-function headingOf(trip, day) {
-  const { from, via, to } = day;
-  const events = unique(
-    day.slots.filter((s) => s.kind === "event").map((s) => EVENT_NAMES[s.eventKind]),
-  );
-  const withEvents = (heading) =>
-    events.length > 0 ? `${heading}, with ${listOf(events)}` : heading;
-  const stops = (...places) => listOf(unique(places.filter(Boolean)));
-  if (trip.nights === 0) return withEvents(`A day in ${via}`);
-  if (day.index === 0) {
-    const onward = [via, to].filter((place) => place && place !== from);
-    return withEvents(`Arrive in ${from}${onward.length > 0 ? `, on to ${stops(...onward)}` : ""}`);
-  }
-  if (!day.overnight) {
-    const before = [from, via].filter((place) => place && place !== to);
-    return withEvents(
-      before.length > 0 ? `${stops(...before)}, then depart from ${to}` : `Depart from ${to}`,
-    );
-  }
-  if (from !== to) {
-    const through = via ? ` by way of ${via}` : "";
-    return withEvents(`${from} to ${to}${through}${day.afloat ? ", and a night aboard" : ""}`);
-  }
-  if (via) return withEvents(`Day trip to ${via}`);
-  if (day.afloat) return `Cruising in ${to}`;
-  const visits = day.slots.filter((slot) => slot.kind === "visit");
-  const rankOf = (slot) => trip.atlas.entry("sights", slot)?.rank ?? 3;
-  const highlights = sortBy(visits, rankOf, (slot) => -lengthOf(slot)).slice(
-    0,
-    2 - Math.min(2, events.length),
-  );
-  const names = unique(
-    day.slots
-      .filter((slot) => slot.kind === "event" || highlights.includes(slot))
-      .map((slot) => EVENT_NAMES[slot.eventKind] ?? slot.name),
-  );
-  if (names.length === 0) return `${to} at leisure`;
-  const program = names.map(capitalised).join(" · ");
-  return program.includes(to) ? program : `${to}: ${program}`;
+function earlyStartText({ day, book }) {
+  const [{ start }] = day.slots;
+  const early = day.index > 0 && start <= EARLY_START && day.slots[0].kind !== "cruise";
+  return early && book.fresh("earlyStart", { place: day.from, time: formatTime(start) });
+}
+
+function lateArrivalText({ day, book }) {
+  const dines = day.slots.some((slot) => slot.meals.includes("dinner"));
+  return day.overnight && !dines && !isAtLeisure(day) && book.fresh("lateArrival", day);
 }
 
 /** `{ heading, items }` for each day. */
@@ -182,13 +188,12 @@ export function writeDays(trip, days) {
   const book = phrasebook();
   const ideasUsed = new Set();
   return days.map((planned) => {
-    const day = { ...planned, slots: joinFreeTime(planned.slots) };
+    const day = { ...planned, slots: joinAlike(planned.slots) };
     const say = (topic, facts) => book.say(topic, facts, day.date);
     const context = { trip, days, day, yesterday: days[day.index - 1], book, say, ideasUsed };
     const paragraphs = day.slots.map((slot, index) => slotText(context, slot, index));
     if (day.beds) paragraphs.splice(checkInPosition(day), 0, checkInText(context));
-    const items = paragraphs
-      .flat()
+    const items = [earlyStartText(context), ...paragraphs.flat(), lateArrivalText(context)]
       .filter(Boolean)
       .map((sentence) => withArticles(trip.atlas, sentence));
     return { heading: withArticles(trip.atlas, headingOf(trip, day)), items };

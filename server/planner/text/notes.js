@@ -1,13 +1,18 @@
 // What the partner and their client should know beside the program. No prices.
-import { hasBadWeather, periodsOn } from "../calendar.js";
+import { formatDay } from "../../../core/days.js";
+import { hasBadWeather, inClosedSeason, openingHours, periodsOn } from "../calendar.js";
 import { formatTime } from "../clock.js";
 import { shareRooms } from "../group.js";
 import { unique } from "../lists.js";
-import { placesOn } from "../planned.js";
+import { isAtLeisure, placesOn } from "../planned.js";
 import { shipsNeeded } from "../suppliers.js";
 import { listOf, plural } from "../words.js";
+import { withArticles } from "./phrasebook.js";
 
-function flightNote({ days }) {
+function flightNote(trip, { days }) {
+  if (trip.isExcursion) {
+    return `The day starts and ends at the group's own hotel in ${days[0].from}; no night is included.`;
+  }
   const [arrival, departure] = [days[0].slots[0], days.at(-1).slots.at(-1)];
   const leaves = Math.ceil(departure.end / 15) * 15;
   return (
@@ -32,7 +37,7 @@ export function splitsIn({ atlas, group }, days) {
       if (count === 1) return null;
       return travels
         ? `From ${slot.from} to ${slot.to} the group travels on ${plural(count, slot.mode)}.`
-        : `At ${slot.name} the group divides into ${count} parties.`;
+        : `${slot.name}: the group divides into ${count} parties.`;
     });
     return [
       shares.length > 1 && `In ${day.overnight} the group is split between ${hotels}.`,
@@ -52,10 +57,19 @@ export function weatherIn({ atlas }, days) {
       .map(atlas.place)
       .filter((place) => place && hasBadWeather(place, day.date))
       .map((place) => {
-        const indoors = place.sights.filter((sight) => sight.indoor && sight.cruise !== "aboard");
-        const fallback = indoors.find((sight) => !visited.has(sight.name)) ?? indoors[0];
-        const outlook = `${place.name} at this time of year: ${place.weatherNote ?? "poor weather is likely"}.`;
-        const message = fallback ? `${outlook} The indoor fallback is ${fallback.name}.` : outlook;
+        const indoors = place.sights.filter(
+          (sight) =>
+            sight.indoor &&
+            sight.cruise !== "aboard" &&
+            !openingHours(sight).evening &&
+            !inClosedSeason(sight, day.date),
+        );
+        const spare = indoors.find((sight) => !visited.has(sight.name));
+        const outlook = `The weather in ${place.name} at this time of year can bring ${place.weatherNote ?? "disruption"}.`;
+        const fallback = spare
+          ? ` Indoor fallback: ${spare.name}.`
+          : " The guide keeps the indoor visits for the worst of it.";
+        const message = withArticles(atlas, outlook) + (indoors.length > 0 ? fallback : "");
         return { day: day.index + 1, message };
       }),
   );
@@ -68,24 +82,32 @@ function roomingNote({ brief, group, nights }) {
   return `The numbers are odd, so ${who} has a single room, which is in the total.`;
 }
 
+function holidayNote({ name, shutFrom, shutTo }) {
+  const [first, last] = [shutFrom, shutTo].map((day) => day && formatDay(day, "D MMMM"));
+  const dates = first ? ` (${unique([first, last]).join(" to ")})` : "";
+  return `The tour falls around ${name}${dates}, when hotels and transport fill early.`;
+}
+
 /** Holidays count on any day of the tour, and seasons on its nights. */
 const calendarNotes = ({ atlas }, { days }) =>
   days.flatMap((day) =>
     periodsOn(atlas, day.to, day.date).flatMap((period) =>
       atlas.holidays.includes(period)
-        ? [`The tour falls around ${period.name}, when services fill early.`, period.notice]
+        ? [holidayNote(period), period.notice]
         : [day.overnight && period.notice],
     ),
   );
 
 export function writeNotes(trip, plan) {
   const notes = [
-    flightNote(plan),
+    flightNote(trip, plan),
     ...plan.added.map(({ place, reason }) => `${place} was added to the route. ${reason}`),
     roomingNote(trip),
+    plan.days.some(isAtLeisure) &&
+      "Days at leisure have no coach or guide by day, and meals not listed are on own account.",
     ...[...splitsIn(trip, plan.days), ...weatherIn(trip, plan.days)].map(({ message }) => message),
     ...calendarNotes(trip, plan),
-    "Hotels, ships, flights and venues are on request until the booking is confirmed.",
+    "Every service is on request until the booking is confirmed.",
   ];
   return unique(notes.filter(Boolean));
 }

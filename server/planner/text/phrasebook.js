@@ -6,6 +6,16 @@ const PHRASES = {
   arrive: [
     ({ place, guide }) => `Land at ${place} airport, where ${guide} waiting in the arrivals hall.`,
   ],
+  pickUp: [
+    ({ place, guide, time }) => `At ${time}, ${guide} waiting at the group's hotel in ${place}.`,
+  ],
+  dropOff: [({ time }) => `The day ends back at the hotel at about ${time}.`],
+  earlyStart: [
+    ({ time }) => `The day starts early, at ${time}.`,
+    ({ time }) => `Be ready in the lobby at ${time}.`,
+    ({ place, time }) => `An early start in ${place}: the coach leaves at ${time}.`,
+  ],
+  lateArrival: [({ to }) => `The group arrives late in ${to}, so dinner is on own account.`],
   toHotel: [({ time }) => `Transfer to the hotel, about ${time} away.`],
   road: [
     ({ to, how, time }) => `Travel by road to ${to}${how} (about ${time}).`,
@@ -13,7 +23,7 @@ const PHRASES = {
     ({ from, to, how, time }) => `Leave ${from} for ${to}${how} (about ${time} by coach).`,
   ],
   roadOut: [
-    ({ to, how, time }) => `Set out${how} for ${to}, about ${time} away.`,
+    ({ to, how, time }) => `Set out for ${to}, about ${time} away${how}.`,
     ({ to, how, time }) => `Spend the day in ${to}, about ${time} each way${how}.`,
   ],
   roadBack: [
@@ -67,6 +77,11 @@ const PHRASES = {
     ({ meal, name }) => `Stay in for ${meal} at ${name}.`,
     ({ meal, place }) => `Have ${meal} at the hotel in ${place}.`,
   ],
+  ownMeal: [
+    ({ meal }) => `${capitalised(meal)} is on own account.`,
+    ({ meal, place }) => `Choose your own table for ${meal} in ${place}; it is not included.`,
+    ({ meal, place }) => `No ${meal} is booked in ${place} today, so eat where you please.`,
+  ],
   gala: [({ name, about }) => `Dress for the gala dinner at ${name}${about}.`],
   conference: [
     ({ name, about, hours }) => `The conference runs from ${hours} at ${name}${about}.`,
@@ -87,23 +102,42 @@ const PHRASES = {
   free: [
     ({ part, idea }) => `The ${part} is free to ${idea}.`,
     ({ part, idea }) => `Keep the ${part} for yourself, perhaps to ${idea}.`,
-    ({ part, idea }) => `Nothing is planned for the ${part}, so there is time to ${idea}.`,
+    ({ part, idea }) => `A free ${part} leaves time to ${idea}.`,
+  ],
+  freeDay: [
+    ({ idea }) => `The whole day is free, with time to ${idea}.`,
+    ({ idea }) => `There is no touring today; you might ${idea}.`,
+    ({ idea }) => `Have a slow start, and perhaps ${idea} later on.`,
   ],
   leisure: [
     ({ part, place }) => `Spend the ${part} at leisure in ${place}.`,
     ({ part, place }) => `The ${part} is your own in ${place}.`,
     ({ part }) => `No touring is planned for the ${part}.`,
     ({ part }) => `Enjoy an unhurried ${part}, with no timetable.`,
-    ({ part, place }) => `Use the ${part} to go back to a favourite corner of ${place}.`,
+    ({ part, place }) => `Use the ${part} to explore ${place} for yourself.`,
     ({ part }) => `The ${part} is left open, to rest or to explore.`,
     ({ part }) => `Make your own plans for the ${part}.`,
     ({ part, place }) => `Take the ${part} at your own pace in ${place}.`,
+  ],
+  dayOff: [
+    ({ place }) => `Spend the day at leisure in ${place}.`,
+    () => "Sleep late: there is no touring today.",
+    ({ place }) => `The day is your own in ${place}.`,
+    () => "Enjoy an unhurried day, with no timetable.",
+    ({ place }) => `Use the day to go back to a favourite corner of ${place}.`,
+    () => "The day is left open, to rest or to explore.",
+    ({ place }) => `Take the day at your own pace in ${place}.`,
+    () => "Linger over breakfast, and make your own plans from there.",
+    () => "The coach stays parked today, and the time is yours.",
+    ({ place }) => `Another free day in ${place}, to spend as you like.`,
+    () => "Make the most of the hotel, with nowhere that you need to be.",
+    () => "Today is for rest, postcards and a long lunch of your choosing.",
   ],
   depart: [({ place }) => `Check in at ${place} airport for the flight home.`],
   transferAndDepart: [({ place }) => `Transfer to ${place} airport for the flight home.`],
 };
 
-const WANTS_ARTICLE = /(?:\b(?:to|in|into|for|from|of|and|between|Leave)|,) $/;
+const WANTS_ARTICLE = /(?:\b(?:to|in|into|for|from|of|and|between|explore|Leave)|,) $/;
 
 /** Puts "the" before the places that take it, where a sentence needs it. */
 export const withArticles = (atlas, text) =>

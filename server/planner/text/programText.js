@@ -2,7 +2,7 @@
 import { groupBy, sortBy, unique } from "../lists.js";
 import { isSignature } from "../mustSees.js";
 import { placesIn } from "../planned.js";
-import { capitalised, EVENT_NAMES, listOf, plural } from "../words.js";
+import { capitalised, EVENT_NAMES, listOf, plural, spelt } from "../words.js";
 import { withArticles } from "./phrasebook.js";
 
 const MOST_PLACES_IN_A_TITLE = 4;
@@ -31,7 +31,7 @@ function titleOf(trip, places) {
 
 function routeSentence(trip, places, { stays }) {
   const introduced = (name) => [name, trip.atlas.place(name)?.phrase].filter(Boolean).join(", ");
-  const opening = `This ${trip.dates.length}-day program`;
+  const opening = `This ${spelt(trip.dates.length)}-day program`;
   if (places.length === 1) return `${opening} is devoted to ${introduced(places[0])}.`;
   const end = stays.findLast(({ place }) => places.includes(place))?.place ?? places.at(-1);
   if (end === places[0]) {
@@ -40,7 +40,7 @@ function routeSentence(trip, places, { stays }) {
   }
   const beginning = `${opening} begins in ${introduced(places[0])}.`;
   const others = places.slice(1).filter((place) => place !== end);
-  const onward = others.length > 0 ? `takes in ${listOf(others)}, and ends in` : "goes on to";
+  const onward = others.length > 0 ? `takes in ${listOf(others)} before ending in` : "goes on to";
   return `${beginning} From there it ${onward} ${introduced(end)}.`;
 }
 
@@ -48,9 +48,10 @@ function highlightsSentence(trip, places, days) {
   const slots = days.flatMap((day) => day.slots);
   const sights = slots
     .map((slot) => slot.kind === "visit" && trip.atlas.entry("sights", slot))
-    .filter((sight) => sight && places.includes(sight.place));
+    .filter((sight) => sight && sight.rank < 3 && places.includes(sight.place));
   const best = sortBy(
     sights,
+    (sight) => !sight.interests.some((interest) => trip.wishes.interests?.includes(interest)),
     (sight) => !isSignature(trip.atlas, sight),
     (sight) => sight.rank,
     (sight) => !trip.atlas.place(sight.place).highlight,
