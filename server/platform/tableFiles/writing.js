@@ -3,7 +3,9 @@ const MAX_COLUMN_WIDTH = 50;
 async function writeCsv([{ header, rows }]) {
   const { default: Papa } = await import("papaparse");
   // The byte order mark is what makes Excel read accents properly.
-  return Buffer.from(`\ufeff${Papa.unparse([header, ...rows], { escapeFormulae: true })}\r\n`);
+  return Buffer.from(
+    `\ufeff${Papa.unparse([header, ...rows], { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`,
+  );
 }
 
 async function writeWorkbook(sheets) {
