@@ -4,22 +4,23 @@
 //   3. text/context.js    marks what is not about this trip, and what corrects it
 //   4. fields/*           find candidates, judge them, and let each message revise the older ones
 import { nightsBetween } from "../../core/days.js";
-import { withAnchoredDays } from "./fields/anchoredDays.js";
-import { findDateMentions } from "./fields/dateMentions.js";
-import { readDates } from "./fields/dates.js";
-import { findDurations } from "./fields/durations.js";
+import { withAnchoredDays } from "./fields/dates/anchoredDays.js";
+import { findDateMentions } from "./fields/dates/mentions.js";
+import { readDates } from "./fields/dates/index.js";
+import { findDurations } from "./fields/dates/durations.js";
 import { findTiers, readHotelTier } from "./fields/hotelTier.js";
-import { readPax } from "./fields/pax.js";
-import { findPlaces, readPlaces } from "./fields/places.js";
+import { readPax } from "./fields/pax/index.js";
+import { findPlaces, readPlaces } from "./fields/places/index.js";
 import { readFreePlaces, readSingles } from "./fields/rooming.js";
-import { findUnknownPlaces } from "./fields/unknownPlaces.js";
+import { findUnknownPlaces } from "./fields/places/unknown.js";
 import { collectWishes } from "./fields/wishes.js";
 import { markContext } from "./text/context.js";
-import { is, quote } from "./text/nearby.js";
+import { holds, is, quote } from "./text/nearby.js";
 import { placeIndex } from "./text/placeNames.js";
 import { readSentences } from "./text/sentences.js";
 import { splitThread } from "./text/thread.js";
 
+const LETTER_SENTENCES = 6;
 const CANDIDATES = ["sentences", "mentions", "durations", "places", "tiers"];
 
 function findCandidates({ text, today, places }) {
@@ -59,6 +60,17 @@ function reconcile(messages, today) {
   );
 }
 
+/** One day, or a count in a long letter, with nothing else about a trip is about something else. */
+function isBrief({ pax, places, tier, dates }, messages) {
+  if (tier || places.wanted.length > 0 || (dates?.start && dates.end)) return true;
+  const sentences = messages.flatMap((message) => message.sentences);
+  return (
+    !!pax &&
+    (sentences.length < LETTER_SENTENCES ||
+      sentences.some((sentence) => holds(sentence, "journey")))
+  );
+}
+
 function doubtfulAmong(mentions, { wanted, refused }) {
   const decided = new Set([...wanted, ...refused].map(({ name }) => name));
   const names = mentions.filter(({ status }) => status === "doubtful").map(({ name }) => name);
@@ -71,10 +83,9 @@ function doubtfulAmong(mentions, { wanted, refused }) {
  */
 export function readBrief({ text, today, places: catalogue }) {
   const messages = findCandidates({ text, today, places: catalogue });
-  const { pax, places, tier, dates: stated } = reconcile(messages, today);
-  // One day in an email with nothing else about a trip is about something else.
-  const isBrief = pax || tier || places.wanted.length > 0 || (stated?.start && stated.end);
-  const dates = isBrief ? stated : null;
+  const stated = reconcile(messages, today);
+  const { places, tier } = stated;
+  const { pax, dates } = isBrief(stated, messages) ? stated : {};
   const found = Object.fromEntries(
     CANDIDATES.map((kind) => [kind, messages.flatMap((message) => message[kind])]),
   );

@@ -28,9 +28,14 @@ function starsAt(first) {
         [...signs, null].findIndex((sign) => !is(sign, "starSign")),
       ),
     ];
-    return run.length >= 3 ? { first, last: run.at(-1), tier: run.length } : null;
+    // Asterisks also frame a heading.
+    const isRating =
+      first.key !== "*" ||
+      holds(first.sentence, "hotel", "tierLabel") ||
+      (first.previous && !is(first.sentence.tokens[0], "starSign"));
+    return run.length >= 3 && isRating ? { first, last: run.at(-1), tier: run.length } : null;
   }
-  if (!is(first, "number") || first.inDate) return null;
+  if (!is(first, "number") || (first.inDate && (first.next || first.previous?.inDate))) return null;
   const { low, high, last } = amountAt(first);
   const unit = firstBut(after(last, 2), "dash", "plus");
   const label = firstBut(before(first, 2), "colon");
@@ -54,7 +59,11 @@ function starsAt(first) {
     is(last.next, "comma", "acceptable", "instead", "linkVerb", "forWhom", "present") ||
     is(last.next.next, "acceptable");
   const isShort =
-    low >= 3 && leads && trails && (holds(first.sentence, "star") || holds(first.clause, "hotel"));
+    low >= 3 &&
+    ((leads && trails && (holds(first.sentence, "star") || holds(first.clause, "hotel"))) ||
+      (!first.previous &&
+        is(last.next, "choose", "acceptable") &&
+        holds(first.sentence.previous, "star")));
   const isAnswer =
     low >= 3 &&
     first.sentence.isReply &&
@@ -115,7 +124,9 @@ export function findTiers(sentence) {
     tiers.push({
       ...found,
       counts:
-        !refused && !is(noun, "vehicle", "notHotel") && !(found.inWords && is(subject, "vehicle")),
+        !refused &&
+        (is(noun, "boat") || !is(noun, "vehicle", "notHotel")) &&
+        !(found.inWords && is(subject, "vehicle")),
       forBoat: is(subject, "boat"),
       place: is(place, "place") ? place.tags.place : undefined,
     });
@@ -166,7 +177,7 @@ export function readHotelTier({ tiers, sentences }, known) {
     forHotels.filter(({ tier }) => tier > 1),
     ({ inWords }) => !inWords,
   );
-  const meant = narrow(stated, ({ first }) => !holds(first.clause, "habit"));
+  const meant = narrow(stated, ({ first }) => !holds(first.clause, "habit", "pastTense", "mooted"));
   const current = narrow(meant, ({ first }) => first.corrects);
   const isTurn =
     current.length > 1 &&

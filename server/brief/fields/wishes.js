@@ -13,7 +13,7 @@ import {
   tokensWith,
   until,
 } from "../text/nearby.js";
-import { dayFrom } from "./calendar.js";
+import { dayFrom } from "./dates/calendar.js";
 
 const TYPED = ["event", "diet", "mobility", "pace", "guideLanguage"];
 const MAIN_FIELDS = ["place", "star", "people", "month", "paperwork", "pair", "numericDate"];

@@ -44,7 +44,13 @@ function markAside(cue, reason) {
   if (reason !== "fallback" && reason !== "formerly") {
     const isToldInPast =
       reason === "past" && holds(cue.sentence, "pastTense") && !holds(cue.sentence, "present");
-    for (const token of isToldInPast ? before(cue) : clauseBefore(cue)) {
+    // "Four star please, last year's three was poor": the story starts with its own clause.
+    const opening = cue.sentence.clauses.find((clause) => holds(clause, "pastTense"));
+    const startsHere =
+      opening === cue.clause &&
+      is(opening.tokens[0], "comma", "semicolon", "dash") &&
+      cue.placeInClause < 3;
+    for (const token of isToldInPast && !startsHere ? before(cue) : clauseBefore(cue)) {
       if (isResumed(token) && reason === "past") break;
       token.aside = reason;
     }

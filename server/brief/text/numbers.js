@@ -45,10 +45,30 @@ function figure(token, [earlier, previous], [next, later]) {
   }
   if (token.shape === "pair") return { pair: true };
   const isCode = token.glued && previous?.shape === "word" && isCodePrefix(previous);
-  if (isCode || is(previous, "reference") || token.raw.length > 4) return { code: true };
+  if (
+    isCode ||
+    is(previous, "reference") ||
+    token.raw.length > 4 ||
+    isInCode(token, previous, next, later)
+  )
+    return { code: true };
   if (token.raw.length === 4)
     return value > 1900 && value < 2100 ? { year: value } : { code: true };
   return { number: value };
+}
+
+const isLongFigure = (token) =>
+  token?.shape === "digits" && token.raw.length > 2 && !/^20\d\d$/.test(token.raw);
+
+/** A part of a phone number, or the figure of a flight such as "VN 54". */
+function isInCode(token, previous, next, later) {
+  if (is(next, ...UNITS, ...SPANS, "month", "plus", "likelyPeople")) return false;
+  if (is(previous, "unknown") && /^[A-Z]{2}$/.test(previous.raw)) return true;
+  const follows = is(previous, "code") && previous.shape === "digits" && !is(next, "dash", "to");
+  const leads =
+    (next?.shape === "digits" && /^0|^\d{3}/.test(token.raw)) ||
+    (isLongFigure(token) && is(next, "dash") && later?.raw.length > 3 && isLongFigure(later));
+  return follows || (leads && !/^20\d\d$/.test(token.raw));
 }
 
 const isCodePrefix = (word) =>
@@ -156,6 +176,7 @@ function attach(tokens, language) {
     const { number } = token.tags;
     const dotted = next?.key === "." && next.glued && token.shape !== "word";
     const goesOn = is(third, "month", "to", "and") || /^\p{Ll}/u.test(third?.raw);
+    const opensOwnDate = language === "en" && is(third, "month") && is(tokens[index + 3], "number");
     const germanDot = language === "de" && is(read.at(-1), "dayWord", "from", "to");
     if (is(token, "monthWord") && next?.tags.number <= 12) {
       read.push(reread(token, { month: next.tags.number }, next));
@@ -166,7 +187,11 @@ function attach(tokens, language) {
     } else if (is(next, "ordinalMark") && next.glued) {
       read.push(reread(token, { ordinal: number }, next));
       index += 1;
-    } else if (number <= 31 && dotted && (is(third, "month", "to") || germanDot)) {
+    } else if (
+      number <= 31 &&
+      dotted &&
+      ((is(third, "month", "to") && !opensOwnDate) || germanDot)
+    ) {
       read.push(reread(token, { ordinal: number }, goesOn ? next : token));
       index += goesOn ? 1 : 0;
     } else if (is(token, "pair") && dotted && goesOn) {

@@ -57,7 +57,7 @@ function isIdle(token, previous, next) {
   }
   if (token.key !== "." || !token.glued) return false;
   const goesOn = next && (/^[\p{Ll}\d]/u.test(next.raw) || is(next, "to", "comma"));
-  const isShort = is(previous, "month", "weekday") && previous.raw.length <= 4;
+  const isShort = is(previous, "shortened", "weekday") && previous.raw.length <= 5;
   const numberedSentence =
     is(next, "number") &&
     (!is(previous, "shortened") || is(previous.previous, "number", "ordinal"));

@@ -21,7 +21,7 @@ export default {
   total: "=, total, ttl",
   reference: "#, ref, nr, tel, fax, ext",
   abbreviation: `approx, ca, incl, inkl, max, min, ref, nr, tel, mr, mrs, ms, dr, arr, dep, vs,
-    tp, cat, nb, appr, abt, inc, excl, rev, revd, prof, fr`,
+    tp, cat, nb, appr, abt, inc, excl, rev, revd, prof, fr, nos`,
   currency: `$, €, £, ¥, ₫, ₹, usd, us$, eur, euro, euros, gbp, aud, cad, nzd, sgd, chf, myr, rm,
     inr, vnd, thb, zar, dollar, dollars, k, a$, au$, s$, sg$, c$, ca$, nz$, hk$, nt$, r$, nok,
     sek, dkk, pln, jpy, krw, cny, rmb, idr, php, aed, hkd`,
@@ -54,4 +54,8 @@ export default {
   interest: { golf: "golf", wellness: "spa, yoga, wellness, massage*", adventure: "trek*, kayak*" },
   emptyBox: "☐, □, ❌, ✗, ✘, 🚫, ⬜",
   countLabel: "👥, 👤",
+  via: "via",
+  dropped: "cxl, cxld, cnx, xld",
+  insteadOf: "iso, i/o",
+  atMost: "max, maximum",
 };

@@ -18,5 +18,9 @@ export default {
   step: "kategorie, stufe, klasse, hotelkategorie",
   dearer: "höher, höhere, bessere, besser, hochstufen",
   cheaper: "niedriger, niedrigere, tiefer, günstigere, billigere, runter",
-  adds: "hängen, anhängen, dranhängen, ergänz*, hinzu*, dazu, zusätzlich",
+  adds: `hängen, anhängen, dranhängen, ergänz*, hinzu*, dazu, zusätzlich, hängt, angehängt,
+    anzuhängen`,
+  yet: "noch nicht, noch",
+  flexible: "flexibel, verschiebbar",
+  moved: "verschieb*, verschoben, verlegt",
 };

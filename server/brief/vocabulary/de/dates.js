@@ -45,7 +45,7 @@ export default {
   extend: "verlänger*",
   shorten: "verkürz*, kürzer, kürzen, weniger",
   later: "später, nach hinten",
-  earlier: "früher, vorverleg*, nach vorne, nach vorn",
+  earlier: "früher, vorverleg*, nach vorne, nach vorn, vorziehen, vorgezogen",
   datesOpen: "kein termin, termin offen, termin folgt",
   period: "frühjahr, frühling, sommer, herbst, winter, ostern, weihnachten",
   lastOne: "letzten, letzter",
@@ -55,4 +55,5 @@ export default {
   afterThat: "danach",
   validity: "gültig*",
   ourPart: "vor ort, im land, bei ihnen",
+  journey: "reise, *reise, reisen, reisende, pax, hotels, hotel, gruppe, termin, incentive",
 };

@@ -3,7 +3,7 @@ export default {
   transit: "umstieg, umsteigen, zwischenstopp, via",
   straight: "direkt, weiterflug",
   airport: "flughafen",
-  flight: "flug",
+  flight: "flug, rückflug, hinflug, flüge, heimflug",
   dayTrip: "tagesausflug, ausflug, tagestour",
   placeWord: "bucht, stadt, insel, delta, region",
   then: "dann, danach, anschließend",

@@ -39,4 +39,7 @@ export default {
   adds: "add, adding, added, tack, tag on, gained, picked up, put on",
   dropRest: `lose the rest, drop the rest, forget the rest, scrap the rest, cut the rest,
     drop everything else, nowhere else, the whole time, for the whole stay, whole time`,
+  yet: "yet, haven't got, have no, no idea",
+  flexible: "flexible, flexibility, negotiable, movable, wrong, other",
+  moved: "moved, move, moves, moving, shifted, shift, changed, rescheduled, switched",
 };

@@ -20,4 +20,6 @@ export default {
   dearer: "subir, subimos, superior, mejores",
   cheaper: "bajar, bajamos, inferior, más baratos",
   adds: "añad*, agreg*, sumar, suma, sumen",
+  yet: "todavía, aún",
+  flexible: "flexibles",
 };

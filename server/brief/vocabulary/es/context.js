@@ -59,7 +59,7 @@ export default {
     yo iré como, yo viajo con, yo voy con, voy yo, yo las acompaño, iré yo, yo los acompañaré,
     yo les acompañaré`,
   bringsOne: "con acompañante, con pareja, con su pareja, con sus parejas, con sus acompañantes",
-  datesWord: "fechas, fecha",
+  datesWord: "fechas, fecha, nuevas fechas",
   postponed: "aplazado, pospuesto",
   settled: "elegido, eligieron, elegimos, nos quedamos con, decidido por",
   smallTalk: "todo bien por, todo bien en",
@@ -79,4 +79,6 @@ export default {
     por mi cuenta, por su cuenta, mochilero, mochilera, estuvo, estuve, vive`,
   thereAgain: "allí, repetirlo",
   habit: "normalmente, suelen, solemos, acostumbrados, habitualmente",
+  but: "pero",
+  compared: "dudaban entre, dudábamos entre, dudaba entre",
 };

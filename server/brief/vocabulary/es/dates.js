@@ -27,7 +27,8 @@ export default {
   since: "desde",
   arrive:
     "lleg*, entrada, inicio, empez*, empieza*, comenz*, comienz*, aterriz*, arribo, ida, inici*",
-  depart: "salida, salimos, salen, sale, saliendo, salir, saldr*, partida",
+  depart: `salida, salimos, salen, sale, saliendo, salir, saldr*, partida, volar, vuelan,
+    volamos, se van, se marchan, parten`,
   goHome: "regres*, vuelta, volvemos, vuelven, volver*, retorno, fin, termin*, finaliz*",
   deadline: "antes del, antes de, para el, a más tardar, hasta",
   paperwork: `presupuesto, cotización, respuesta, propuesta, oferta, pago, depósito, factura, señal,
@@ -36,7 +37,7 @@ export default {
   tripWord: "viaje, viaj*, fechas, fecha, circuito, estancia, grupo, programa, qued*",
   spare: "libre, libres, descanso",
   notice: "hace, antelación, plazo",
-  beforeThat: "antes, previas",
+  beforeThat: "antes, previas, anteriores, previos",
   extend: "ampli*, alarg*, extend*, prolong*",
   shorten: "acort*, recort*, menos",
   later: "más tarde, retras*, pospon*, aplaz*, después",
@@ -49,4 +50,5 @@ export default {
   afterThat: "después",
   validity: "válid*, vigencia, validez",
   ourPart: "en destino, en el país, con ustedes, con vosotros",
+  journey: "viaje, viajar, circuito, viajeros, pax, hoteles, hotel, grupo de, fechas, destino",
 };

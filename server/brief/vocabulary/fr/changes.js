@@ -20,4 +20,7 @@ export default {
   dearer: "supérieure, au-dessus, monter, surclass*",
   cheaper: "inférieure, en dessous, descendre, baisser, moins cher, moins chers",
   adds: "ajout*, rajout*",
+  yet: "pas encore, encore",
+  flexible: "flexibles, modifiables",
+  moved: "déplac*",
 };

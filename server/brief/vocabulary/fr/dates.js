@@ -39,7 +39,7 @@ export default {
     resterons, resteront, rester`,
   spare: "libre, libres, repos",
   notice: "il y a, sous, délai, à l'avance",
-  beforeThat: "avant, auparavant",
+  beforeThat: "avant, auparavant, précédentes, précédents, qui précèdent",
   extend: "prolong*, rallong*",
   shorten: "raccourci*, écourt*, de moins, en moins",
   later: "plus tard, décal*, repouss*, report*",
@@ -52,4 +52,6 @@ export default {
   afterThat: "après",
   validity: "valable*, validité",
   ourPart: "sur place, chez vous, avec vous",
+  journey: `voyage, séjour, circuit, voyageurs, pax, séminaire, groupe de, hôtels, hôtel,
+    destination, dates, partir`,
 };

@@ -17,4 +17,6 @@ export default {
   dearer: "nâng, cao hơn",
   cheaper: "hạ, thấp hơn, rẻ hơn",
   adds: "thêm, bổ sung",
+  yet: "chưa",
+  moved: "dời, đổi, chuyển",
 };

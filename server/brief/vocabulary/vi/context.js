@@ -45,4 +45,5 @@ export default {
   undecided: "chưa chốt, chưa quyết, phân vân",
   thereAgain: "quay lại, đi lại",
   habit: "thường, mọi năm, mọi khi",
+  but: "nhưng",
 };

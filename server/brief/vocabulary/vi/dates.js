@@ -38,4 +38,5 @@ export default {
   datesOpen: "chưa chốt ngày, chưa có ngày",
   dayAfter: "hôm sau, ngày hôm sau, sáng hôm sau",
   validity: "hiệu lực, áp dụng",
+  journey: "tour, đoàn, chuyến đi, du lịch, khách sạn, pax",
 };

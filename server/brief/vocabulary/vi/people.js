@@ -66,4 +66,7 @@ export default {
   joined: "đăng ký thêm, phát sinh",
   besides: "ngoài",
   us: "mình, bên",
+  senderLabel: "họ tên, họ và tên, công ty, địa chỉ, đơn vị",
+  ofUs: "đăng ký, tham gia",
+  atMost: "tối đa",
 };

@@ -10,8 +10,8 @@ import {
   is,
   tokensWith,
   until,
-} from "../text/nearby.js";
-import { SPANS } from "../text/numbers.js";
+} from "../../text/nearby.js";
+import { SPANS } from "../../text/numbers.js";
 import { isNamed } from "./headCounts.js";
 import { headsOf, personsAfter, personsBefore, personsFrom } from "./persons.js";
 
@@ -60,7 +60,12 @@ export function changeOf(count) {
   const countsPeople =
     isNamed(count) || (kind === "bare" && !is(noun, "unknown", "interest", "event", "spare"));
   const own = until(later, "and");
-  if (anyIs(size < 10 ? later : own, "dropOut") || anyIs(earlier.slice(0, 2), "lose")) return -1;
+  const isAge = (word) => is(word.next, "of") && is(word.next.next, "number");
+  if (
+    (size < 10 ? later : own).some((word) => is(word, "dropOut") && !isAge(word)) ||
+    anyIs(earlier.slice(0, 2), "lose")
+  )
+    return -1;
   const isAdded =
     anyIs(earlier.slice(0, 2), "more", "adds", ...(size < 10 ? ["add"] : [])) &&
     !anyIs(earlier, "plus");
@@ -69,7 +74,7 @@ export function changeOf(count) {
   const saysMore =
     (is(first, "more") || later.slice(0, 3).some(isMore)) && (countsPeople || size > 1);
   // "10 of them are bringing a spouse" adds as many again.
-  const bringOne = is(last.next, "including") && anyIs(own, "bringsOne");
+  const bringOne = anyIs([last.next, first.previous], "including") && anyIs(own, "bringsOne");
   return bringOne || saysMore || (countsPeople && isAdded) || hasJoined || wasLeftOut ? 1 : 0;
 }
 

@@ -1,5 +1,5 @@
 // Counts that multiply: "2 coaches x 27 pax", "three classes of 24", "5 families, four people each".
-import { after, anyIs, before, is } from "../text/nearby.js";
+import { after, anyIs, before, is } from "../../text/nearby.js";
 
 const MOST_SETS = 20;
 

@@ -1,9 +1,10 @@
 // Reconciles a message's dates and lengths with what older messages said.
-import { addDays, nightsBetween } from "../../../core/days.js";
-import { holds, is, quote, tokensWith } from "../text/nearby.js";
+import { addDays, nightsBetween } from "../../../../core/days.js";
+import { holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { dayFrom, isTourLength, placeOnCalendar } from "./calendar.js";
-import { keepsEnd, reviseDates } from "./dateChanges.js";
-import { judgeDates } from "./dateRoles.js";
+import { keepsEnd, reviseDates } from "./changes.js";
+import { withoutDoubts } from "./doubts.js";
+import { judgeDates } from "./roles.js";
 import { readLength } from "./durations.js";
 import { findSpan, lastDay } from "./span.js";
 
@@ -30,8 +31,14 @@ function surroundings({ sentences, mentions, today }) {
     // "Her birthday is on 12 March, so we arrive on the 9th."
     const { from } =
       mentions.find(({ first }) => !first.aside && holds(first.clause, "occasion")) ?? {};
-    const ofOccasion = from?.month && dayFrom({ day: 1, month: from.month }, earliest);
-    return { today, earliest, yearToken, monthStart: ofOccasion || earliest };
+    const occasion = from?.month && dayFrom(from, earliest);
+    return {
+      today,
+      earliest,
+      yearToken,
+      occasion,
+      monthStart: occasion ? addDays(occasion, -20) : earliest,
+    };
   }
   const from = is(monthToken, "month") ? `${earliest.slice(0, 7)}-01` : earliest;
   return {
@@ -52,7 +59,7 @@ function readEitherOrder(mentions, setting, length, known) {
     const placed = placeOnCalendar(mentions, { ...setting, knownStart: known?.start, monthFirst });
     const { opening, closing } = findSpan(placed, length, known);
     const nights = opening && closing ? nightsBetween(opening.start, lastDay(closing)) : Infinity;
-    return { opening, closing, nights, monthFirst };
+    return { opening, closing, placed, nights, monthFirst };
   };
   const usual = read(proven);
   const other = figures.length > 1 && usual.nights >= UNLIKELY_NIGHTS && read(!proven);
@@ -94,15 +101,18 @@ export function readDates(message, known) {
   const counted = (day, sign) => (nights === null ? null : addDays(day, sign * nights));
   const start = opening?.start ?? known?.start ?? counted(lastDay(closing), -1);
   // The group leaves on the morning after its last night.
-  const sleepsOn = closing && !closing.to && holds(closing.first.clause, "endNight");
+  const sleepsOn =
+    closing &&
+    (closing.to ? is(closing.first.previous, "nightsOf") : holds(closing.first.clause, "endNight"));
   const end = closing ? addDays(lastDay(closing), sleepsOn ? 1 : 0) : counted(start, 1);
   const used = [...new Set([opening, closing])].filter(Boolean);
   const quotes = used.map(({ first, last }) => quote(first, last));
   const hasYear = used.some(({ from, to }) => from.year || to?.year);
-  return {
+  const dates = {
     start,
     end: !start || isTourLength(start, end) ? end : null,
     evidence: opening && closing ? quotes : [...quotes, ...(length?.evidence ?? [])],
     guess: (span.monthFirst && "monthFirst") || (!hasYear && "yearAssumed"),
   };
+  return withoutDoubts(dates, span, { sentences, length, setting });
 }

@@ -12,9 +12,9 @@ import {
   isName,
   tokensWith,
   until,
-} from "../text/nearby.js";
-import { isUnticked } from "../text/forms.js";
-import { isAskedAgain, isDoubtful } from "./placeDoubts.js";
+} from "../../text/nearby.js";
+import { isUnticked } from "../../text/forms.js";
+import { isAskedAgain, isDoubtful } from "./doubts.js";
 
 const LIST_LINKS = ["and", "or", "comma", "slash", "plus", "nor", "dayWord", "placeWord", "of"];
 const SMALL_WORDS = [
@@ -127,11 +127,17 @@ function isAddress(list) {
 function isIncidental(token) {
   const lead = firstBut(before(token, 3), "dayWord", "colon");
   const isStreet = isName(token.previous) && is(token.previous.previous, "number");
-  const isPerson = is(token.previous, "title", "greeting") || is(token.next, "company");
+  const isPerson =
+    is(token.previous, "title", "greeting") ||
+    is(isName(token.next) ? token.next.next : token.next, "company") ||
+    (is(token.sentence.tokens[0], "senderLabel") && is(token.sentence.tokens[1], "colon"));
   const isGateway = is(token.next, "airport") || is(firstBut(before(token, 3), "of"), "airport");
   const passesThrough =
-    anyIs(clauseBefore(token, 3), "transit") ||
-    anyIs(until(clauseAfter(token, 5), "place"), "transit");
+    clauseBefore(token, 3).some(
+      (word) =>
+        is(word, "transit") &&
+        (!is(word, "via") || holds(token.clause, "flight", "arrive", "goHome", "depart")),
+    ) || anyIs(until(clauseAfter(token, 5), "place", "via"), "transit");
   const goesStraightOn =
     anyIs(before(token, 4), "arrive", "flight") &&
     anyIs(until(after(token, 8), "place"), "straight");

@@ -1,5 +1,5 @@
 // Finds every count of people: "24 guests", "party of 12", "Adults: 18", "9 couples", "5 twins".
-import { isGivenUp } from "../text/context.js";
+import { isGivenUp } from "../../text/context.js";
 import {
   after,
   anyIs,
@@ -10,8 +10,8 @@ import {
   is,
   tokensWith,
   until,
-} from "../text/nearby.js";
-import { amountAt, SPANS } from "../text/numbers.js";
+} from "../../text/nearby.js";
+import { amountAt, SPANS } from "../../text/numbers.js";
 import { multiplied } from "./products.js";
 
 const KINDS = ["couple", "leader", "child", "people", "member", "room"];
@@ -68,6 +68,8 @@ function labelBefore(first) {
     "slash",
   );
   const isTaken = is(lead?.previous, "number") && !kindOf(lead.previous.previous);
+  if (is(lead, "organisation") && is(earlier[0], "presentTense") && !is(earlier[0], "possesses"))
+    return lead;
   if (kindOf(lead) && (labelled || lead === earlier[0]) && !isTaken) return lead;
   const colon = earlier.findIndex((token) => is(token, "colon"));
   if (colon >= 0 && earlier.slice(0, colon).every((token) => is(token, ...PADDING))) {
@@ -87,6 +89,8 @@ const standsForPeople = (first, last) =>
 /** "24 quilters, so 25 with me". */
 const sumsUp = (first) =>
   (is(first.previous, "leaves") ||
+    (is(first.previous, "everyone") &&
+      is(first.next, "arrive", "depart", "goHome", "verb", "ofUs")) ||
     (is(first.previous, "thatIs") && anyIs(before(first, 12), "number"))) &&
   !holds(first.clause, "money");
 
@@ -168,6 +172,9 @@ function countAt(first) {
   if (kindOf(noun)) return sized(count, noun);
   if (announced) {
     const whole = { ...count, first: label?.sentence === first.sentence ? label : first };
+    // "Eight company visits in all" is a total, but nothing says that it is one of people.
+    if (noun && !label && !is(noun, "likelyPeople") && !count.travels)
+      return { ...figure, kind: "unsure" };
     return noun ? { ...whole, kind: "member" } : sized(whole, label);
   }
   if (is(noun, "likelyPeople")) return { ...count, kind: "member", isGuessed: true };

@@ -1,5 +1,5 @@
 // How long the trip lasts: "7D6N", "ten days", "a week", or nights listed place by place.
-import { isGivenUp } from "../text/context.js";
+import { isGivenUp } from "../../text/context.js";
 import {
   after,
   anyIs,
@@ -13,8 +13,8 @@ import {
   quote,
   tokensWith,
   until,
-} from "../text/nearby.js";
-import { amountAt, SPANS } from "../text/numbers.js";
+} from "../../text/nearby.js";
+import { amountAt, SPANS } from "../../text/numbers.js";
 import { moveOf } from "./moves.js";
 
 const NOT_THE_STAY = ["event", "paperwork", "spare", "dayTrip", "notice"];
@@ -222,7 +222,11 @@ export function readLength(sentences, allDurations, wanted) {
       duration !== each &&
       !duration.isVague &&
       mayBeWhole(duration) &&
-      duration.nights > (touchesDate(duration) ? 0 : 1) &&
+      duration.nights >
+        (touchesDate(duration) ||
+        (durations.length === 1 && anyIs(before(duration.first, 2), "only"))
+          ? 0
+          : 1) &&
       (!duration.place || (placed.length === 1 && isNotALeg(duration))),
   );
   const longest = whole.reduce((a, b) => (b.nights > a.nights ? b : a), whole[0]);

@@ -1,5 +1,5 @@
 // Judges what each date in a message is for: the tour, its first or last day, or something else.
-import { isGivenUp } from "../text/context.js";
+import { isGivenUp } from "../../text/context.js";
 import {
   after,
   anyIs,
@@ -9,9 +9,10 @@ import {
   firstBut,
   holds,
   is,
+  isName,
   until,
-} from "../text/nearby.js";
-import { SPANS } from "../text/numbers.js";
+} from "../../text/nearby.js";
+import { SPANS } from "../../text/numbers.js";
 
 const TRAVELLING = ["goHome", "arrive", "depart"];
 const ROLES = [...TRAVELLING, "paperwork", "occasion", "event", "tripWord"];
@@ -86,6 +87,22 @@ function roleOfDay(mention) {
     holds(first.clause, "from");
   if (isDeadline || isAboutPapers || staysInCountry || isOfFewPeople(first)) return "other";
   // "Until" ends a stay or a wait, and only the rest of the message tells which.
+  if (is(lead, "to") && holds(first.clause, "later", "earlier", "moved") && !travels)
+    return "arrive";
+  // "They don't come until 6 September."
+  if (is(lead, "to") && anyIs(earlier.slice(0, 4), "not") && ["arrive", "tripWord"].includes(cued))
+    return "arrive";
+  // "They finish in Laos on 11 November and fly to Hanoi."
+  const endsElsewhere =
+    cued === "goHome" &&
+    earlier.some(
+      (word) =>
+        is(word, "goHome") &&
+        !is(word, "home") &&
+        is(word.next, "inward") &&
+        isName(word.next.next),
+    );
+  if (endsElsewhere && anyIs(after(mention.last), "place")) return "arrive";
   const runsTo =
     is(lead, "to") && !is(lead, "dash") && cued !== "paperwork" && !anyIs(earlier, "change");
   if (runsTo) return travels || is(first.previous, "colon") ? "goHome" : "until";

@@ -1,6 +1,16 @@
 // Finds days and ranges of days as written, before any year or order of day and month is decided.
-import { after, anyIs, between, firstBut, is, tokensWith, until } from "../text/nearby.js";
-import { SPANS, UNITS } from "../text/numbers.js";
+import {
+  after,
+  anyIs,
+  before,
+  between,
+  clauseBefore,
+  firstBut,
+  is,
+  tokensWith,
+  until,
+} from "../../text/nearby.js";
+import { SPANS, UNITS } from "../../text/numbers.js";
 import { relativeDayAt } from "./relativeDays.js";
 
 const OPENS_DATE = [
@@ -86,9 +96,16 @@ function pointAt(token, { today, thisYear }, earlier) {
   return null;
 }
 
+/** "12-16 Aug. Sorry, 13-17." */
+const amendsDays = ({ first }) =>
+  anyIs(before(first, 3), "correction") &&
+  [...before(first, 5), first.sentence.previous?.tokens.at(-1)].some((token) => token?.inDate);
+
 function areLinked(from, to) {
   const gap = between(from.last, to.first, 7);
-  if (!gap || (!from.month && !to.month && !(isMarkedDay(from) || isMarkedDay(to)))) return false;
+  const isDated =
+    from.month || to.month || isMarkedDay(from) || isMarkedDay(to) || amendsDays(from);
+  if (!gap || !isDated) return false;
   const links = gap.filter((token) => is(token, "to", "and") || !is(token, ...AROUND_LINK));
   if (links.length === 0 || !links.every((token) => is(token, "to", "and", "slash"))) return false;
   const opensBetween = is(
@@ -114,6 +131,13 @@ function areLinked(from, to) {
   );
 }
 
+/** "Moved from 9 July to 16 July" gives an old start and a new one. */
+const isMove = (from, to, third) =>
+  !third &&
+  from.month &&
+  is(firstBut(before(from.first, 3), "dayWord", "weekday"), "from") &&
+  anyIs(until(clauseBefore(from.first, 5), "to", "tripWord"), "later", "earlier", "moved");
+
 /** The 10 in "10, 11 and 12 May". */
 function firstOfRun(points, index) {
   const [earlier, point] = [points[index - 1], points[index]];
@@ -132,6 +156,9 @@ const isMarkedDay = ({ first }) =>
   (is(first.previous, "dayWord", "weekday", "fromDay") &&
     first.shape === "digits" &&
     !is(first.next, "unknown", "someone") &&
+    // English says "the 25th" of a day, so "the 25" needs "on" or "until" before it.
+    (first.previous.key !== "the" ||
+      is(first.previous.previous, "at", "to", "from", "arrive", "depart", "goHome")) &&
     !anyIs(
       until(after(first, 3), "and", "with", "comma", "number", "filler", "dayWord", "at"),
       ...COUNTED,
@@ -153,7 +180,7 @@ export function findDateMentions(sentence, today) {
   for (let index = 0; index < points.length; index += 1) {
     const [from, to, third] = points.slice(index, index + 3);
     const yields = !from.month && third && to.first.next?.glued && areLinked(to, third);
-    if (to && !yields && areLinked(from, to)) {
+    if (to && !yields && areLinked(from, to) && !isMove(from, to, third)) {
       const end = to.month ? to : withYear(to, clock.thisYear);
       const start = firstOfRun(points, index);
       mentions.push({ first: start.first, last: end.last, from: start, to: end });

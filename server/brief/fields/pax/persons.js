@@ -1,5 +1,5 @@
 // People who are named and not counted: "me", "their teacher", "Reverend Holt and his wife".
-import { after, anyIs, before, is, isName } from "../text/nearby.js";
+import { after, anyIs, before, is, isName } from "../../text/nearby.js";
 
 const ROLES = ["leader", "spouse", "relative"];
 const BEFORE_ROLE = ["our", "dayWord", "one", "describing", "organisation", "unknown"];
@@ -7,7 +7,10 @@ const LINKS = ["and", "comma", "plus", "with", "alsoComing"];
 const MOST_PERSONS = 8;
 
 const isPlural = ({ sentence, end }) => /[^s]s$/i.test(sentence.source.slice(end - 2, end));
-const isRole = (token) => is(token, ...ROLES) && !is(token, "hired") && !isPlural(token);
+const isRole = (token) =>
+  is(token, ...ROLES) &&
+  (!is(token, "hired") || anyIs(before(token, 2), "own")) &&
+  !isPlural(token);
 const isTitle = (token) =>
   is(token, "title") &&
   (isName(token.next) || (is(token.next, "and") && is(token.next.next, "title")));
@@ -35,7 +38,7 @@ function personAt(first) {
 
 /** In "30 guests and I am sure of it" the person begins a statement, and is not one more. */
 const beginsStatement = ({ last }) =>
-  !is(last.next, "of") &&
+  !is(last.next, "of", "from") &&
   is(last.next, "linkVerb", "present", "verb", "not", "apostrophe", "unknown", "wish") &&
   !anyIs(after(last, 3), "alsoComing");
 
@@ -101,7 +104,7 @@ export function personsBefore(link) {
   const reaches = (persons) =>
     persons.length > 0 &&
     !persons.every(({ isBareName }) => isBareName) &&
-    !is(persons[0].first.previous, "number") &&
+    !is(persons[0].first.previous, "number", "greeting") &&
     [link.previous, is(link.previous, "comma") && link.previous.previous].includes(
       persons.at(-1).last,
     );

@@ -1,5 +1,5 @@
 // Names that stand where a place would, but that the catalogue does not have.
-import { after, before, holds, is, isName, quote } from "../text/nearby.js";
+import { after, before, holds, is, isName, quote } from "../../text/nearby.js";
 
 const LINKS = ["and", "plus", "slash", "dash", "then"];
 

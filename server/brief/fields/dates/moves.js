@@ -1,5 +1,5 @@
 // What a length does to known dates: "pushed back a week", "an extra night at the start".
-import { anyIs, clauseAfter, clauseBefore, holds, is, until } from "../text/nearby.js";
+import { anyIs, clauseAfter, clauseBefore, holds, is, until } from "../../text/nearby.js";
 
 /** The "back" of "pushed back" is no journey home. */
 const isLeaving = (token, around) =>

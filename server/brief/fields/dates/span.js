@@ -1,7 +1,7 @@
 // Picks, among a message's dates, the one that opens the tour and the one that closes it.
-import { nightsBetween } from "../../../core/days.js";
-import { after, anyIs, before, clauseBefore, holds, is } from "../text/nearby.js";
-import { SPANS } from "../text/numbers.js";
+import { nightsBetween } from "../../../../core/days.js";
+import { after, anyIs, before, clauseBefore, holds, is } from "../../text/nearby.js";
+import { SPANS } from "../../text/numbers.js";
 import { isTourLength } from "./calendar.js";
 
 const DAYS_AROUND = 20;
@@ -16,7 +16,7 @@ const earliestOf = (list) => list.reduce((a, b) => (b.start < a.start ? b : a), 
 const latestOf = (list) => list.reduce((a, b) => (lastDay(b) > lastDay(a) ? b : a), list[0]);
 
 /** How much of what surrounds a date is about a group's trip. */
-const tripWeight = ({ first: { clause, sentence } }) =>
+export const tripWeight = ({ first: { clause, sentence } }) =>
   [
     holds(clause, "place"),
     holds(clause, "tripWord", "arrive") && !holds(clause, "paperwork", "occasion"),
@@ -30,7 +30,8 @@ function mainRange(ranges) {
   const tours = ranges.filter(({ role }) => role === "tour");
   const pool = tours.length > 0 ? tours : ranges;
   const chosen =
-    pool.findLast(isCorrection) ?? pool.find(({ first }) => holds(first.clause, "choose"));
+    pool.findLast(isCorrection) ??
+    pool.find(({ first }) => holds(first.clause, "choose", "leaves"));
   const isOpen = pool.some(
     ({ first }) => holds(first.sentence, "undecided") || holds(first.sentence.next, "undecided"),
   );
@@ -63,13 +64,16 @@ function spanOfRanges(ranges, days) {
     (day) =>
       day.role === "arrive" &&
       daysApart(day.start, opening.start) <= DAYS_AROUND &&
-      (day.start < opening.start || isCorrection(day)),
+      (day.start < opening.start || isCorrection(day) || holds(day.first.sentence, "ourPart")),
   );
   const leaving = days.findLast(
     (day) =>
-      LEAVING.includes(day.role) &&
+      (LEAVING.includes(day.role) || (day.role === "until" && holds(day.first.clause, "place"))) &&
       daysApart(day.start, lastDay(closing)) <= DAYS_AROUND &&
-      day.start > (isCorrection(day) ? opening.start : lastDay(closing)),
+      day.start >
+        (isCorrection(day) || holds(day.first.clause, "ourPart")
+          ? opening.start
+          : lastDay(closing)),
   );
   return { opening: arrival ?? opening, closing: leaving ?? closing };
 }
@@ -85,9 +89,12 @@ function openingDay({ arrive, listed, depart, goHome, plain, event }, length, kn
   const followsPlain = plain.length > 0 && isTourLength(plain[0].start, setsOut?.start);
   if (setsOut && (length || !movesEnd) && !followsPlain) return setsOut;
   const isOfTrip = ({ first }) =>
-    length ||
-    setsOut ||
-    goHome[0] ||
+    ((length || setsOut || goHome[0]) &&
+      (first.sentence.tokens.length < 9 ||
+        [length?.sentence, setsOut?.first.sentence, goHome[0]?.first.sentence].includes(
+          first.sentence,
+        ) ||
+        holds(first.clause, "us", "flight"))) ||
     holds(first.sentence, "place", "people", "tripWord", "change");
   return (
     plain.findLast(isCorrection) ??

@@ -1,6 +1,6 @@
 // A reply with no date of its own may still move, stretch or withdraw the known ones.
-import { addDays, nightsBetween } from "../../../core/days.js";
-import { anyIs, holds, is, quote, tokensWith } from "../text/nearby.js";
+import { addDays, nightsBetween } from "../../../../core/days.js";
+import { anyIs, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { dayFrom, isTourLength, monthsLater } from "./calendar.js";
 import { moveAt, moveOf, statementAround } from "./moves.js";
 
@@ -115,7 +115,7 @@ export function reviseDates(known, message, setting, length) {
   const isWithdrawn =
     sentences.some(({ clauses }) => clauses.some(withdrawsDates)) ||
     tokensWith(sentences, "period").some((token) => !token.aside && namesNewTime(token));
-  if (isWithdrawn) return null;
+  if (isWithdrawn && !keeps(sentences, "datesWord")) return null;
   if (length && !(known.end && length.isSum) && restatesLength(length, known)) {
     const evidence = [...known.evidence.slice(-4), ...length.evidence];
     return { ...known, end: addDays(known.start, length.nights), evidence };
@@ -142,6 +142,13 @@ const restatesLength = ({ sentence }, known) =>
 
 /** "They want to stay a bit longer". */
 const changesLength = ({ clauses }) =>
+  clauses.some(
+    (clause) =>
+      holds(clause, "goHome") &&
+      holds(clause, "flight", "datesWord") &&
+      holds(clause, "change", "later", "earlier") &&
+      !holds(clause, "maybe", "not", "unchanged", "time"),
+  ) ||
   clauses.some(
     (clause) =>
       holds(clause, "extend", "shorten") &&

@@ -1,5 +1,5 @@
 // Days counted from another date: "the day before", "two days after", "on the Tuesday after".
-import { anyIs, clauseBefore, is, tokensWith, until } from "../text/nearby.js";
+import { anyIs, clauseBefore, is, tokensWith, until } from "../../text/nearby.js";
 
 /** `{ first, days }` or `{ first, weekday, days }`, where a weekday is sought in that direction. */
 function offsetAt(cue) {

@@ -1,6 +1,6 @@
 // Places a day as written on the calendar: its year, its month, and the order of the two figures.
-import { addDays, nightsBetween, weekdayOf } from "../../../core/days.js";
-import { MAX_TOUR_DAYS } from "../../../core/limits.js";
+import { addDays, nightsBetween, weekdayOf } from "../../../../core/days.js";
+import { MAX_TOUR_DAYS } from "../../../../core/limits.js";
 
 function toDay(year, month, day) {
   const date = new Date(Date.UTC(year, month - 1, day));
@@ -63,7 +63,10 @@ const hasMonth = ({ from, to }) => from.month || to?.month;
  * Gives each mention a `start`, and a range its `end`. A day with no year is the next to come, and
  * one with no month lies near the dates around it. Past and impossible dates are left out.
  */
-export function placeOnCalendar(mentions, { today, earliest, monthStart, knownStart, monthFirst }) {
+export function placeOnCalendar(
+  mentions,
+  { today, earliest, monthStart, knownStart, monthFirst, occasion },
+) {
   const resolve = (mention, from) =>
     mention.to
       ? rangeFrom(mention, from, monthFirst)
@@ -83,7 +86,8 @@ export function placeOnCalendar(mentions, { today, earliest, monthStart, knownSt
   };
   const inSameMonth = (mention) => {
     const near = anchor ?? knownStart;
-    if (!near && !mention.from.day) return resolve(mention, withMonth ?? today);
+    if (!near && !mention.from.day)
+      return resolve(mention, withMonth ?? (occasion ? addDays(occasion, -7) : today));
     if (!near) return resolve(mention, withMonth ? addDays(withMonth, -27) : monthStart);
     const isLeaving =
       ["goHome", "depart", "until"].includes(mention.role) && !mention.first.corrects;

@@ -9,7 +9,7 @@ import {
   is,
   tokensWith,
   until,
-} from "../text/nearby.js";
+} from "../../text/nearby.js";
 
 const ASKS = ["present", "wish", "add", "instead", "settled", "swap", "mustSee"];
 const PLANS = [
@@ -55,9 +55,13 @@ function hasLooseRefusal(token, all) {
     anyIs(until(clauseBefore(token), "and", "present"), "not", "cannot") ||
     anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
     holds(clause, "drop", "pastTense") ||
-    holds(sentence, "dropped", "droppedIt", "tooMuch", "past")
+    (holds(sentence, "dropped", "droppedIt", "tooMuch", "past") && !holds(clause, "correction"))
   );
 }
+
+/** "We were going to do Nha Trang but it's too busy": one place, a past verb, and then a "but". */
+const isTakenBack = (token, all) =>
+  all.length === 1 && clauseBefore(token).some(isPastVerb) && anyIs(after(token, 4), "but");
 
 const isPastVerb = (token) =>
   is(token, "pastTense", "pastVerb") || (is(token, "unknown") && token.key.endsWith("ed"));
@@ -92,9 +96,11 @@ function isInStory(token) {
 }
 
 const continuesRoute = (sentence) =>
-  [sentence.previous, sentence.previous?.previous].some(
-    (earlier) => earlier?.paragraph === sentence.paragraph && holds(earlier, "place", "month"),
-  ) && !holds(sentence, "pastTense", "pastVerb", "office", "paperwork");
+  (holds(sentence, "us", "groupOf") ||
+    [sentence.next, sentence.previous, sentence.previous?.previous].some(
+      (near) => near?.paragraph === sentence.paragraph && holds(near, "place", "month"),
+    )) &&
+  !holds(sentence, "pastTense", "pastVerb", "office", "paperwork");
 
 /** A client names the trip's places in a list, or beside a request, a date or something to do. */
 const isAboutTrip = (sentence) =>
@@ -107,4 +113,7 @@ const isAboutTrip = (sentence) =>
 /** `all` are the judged places of the token's sentence. */
 export const isDoubtful = (token, all) =>
   !isAskedAgain(token) &&
-  (hasLooseRefusal(token, all) || isInStory(token) || !isAboutTrip(token.sentence));
+  (hasLooseRefusal(token, all) ||
+    isTakenBack(token, all) ||
+    isInStory(token) ||
+    !isAboutTrip(token.sentence));

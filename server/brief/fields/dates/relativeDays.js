@@ -1,7 +1,7 @@
 // "Next Friday", "in two weeks": chrono-node reads these, a few words at a time.
 import { createRequire } from "node:module";
-import { addDays } from "../../../core/days.js";
-import { after, before, firstBut, is, quote } from "../text/nearby.js";
+import { addDays } from "../../../../core/days.js";
+import { after, before, firstBut, is, quote } from "../../text/nearby.js";
 import { dayFrom, monthsLater } from "./calendar.js";
 
 // A locale is loaded when first needed, since most briefs have no such words.

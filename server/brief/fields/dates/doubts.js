@@ -1,0 +1,63 @@
+// The tour's dates are kept only if the message's other dates and lengths agree with them.
+import { nightsBetween } from "../../../../core/days.js";
+import { anyIs, holds, is, tokensWith } from "../../text/nearby.js";
+import { statementAround } from "./moves.js";
+import { lastDay, tripWeight } from "./span.js";
+
+const NEAR_DAYS = 12;
+const ABOUT_ONE_DATE = ["arrive", "depart", "goHome", "event", "paperwork"];
+
+/** "They haven't picked new dates": whatever date the message gives is then not the tour's. */
+const saysDatesOpen = (sentences) =>
+  tokensWith(sentences, "datesWord", "datesOpen").some((token) => {
+    const around = statementAround(token);
+    if (token.aside || token.clause.tokens.some(({ inDate }) => inDate)) return false;
+    if (anyIs(around, ...ABOUT_ONE_DATE, "unchanged", "change", "flexible", "maybe")) return false;
+    return (
+      is(token, "datesOpen") || (anyIs(around, "not", "never") && anyIs(around, "choose", "yet"))
+    );
+  });
+
+/** Other dates, apart from these, that are as much like a tour's. */
+const hasRival = ({ start, end }, chosen, placed, length) =>
+  !holds(chosen.first.clause, "choose", "leaves") &&
+  !holds(chosen.first.sentence, "ourPart") &&
+  placed.some(
+    (other) =>
+      (other.role === "tour" ||
+        (length?.sentence === other.first.sentence && length.sentence !== chosen.first.sentence)) &&
+      (other.start < start || lastDay(other) > (end ?? start)) &&
+      tripWeight(other) >= tripWeight(chosen),
+  );
+
+/** "9-16 March. Sorry, April!" */
+const correctsMonth = ({ start, end }, { monthToken }) =>
+  monthToken?.corrects &&
+  monthToken.sentence.tokens.length < 9 &&
+  !holds(monthToken.sentence, "paperwork") &&
+  ![start, end].some((day) => Number(day?.slice(5, 7)) === monthToken.tags.month);
+
+/** The dates less whichever is in doubt, or null when both are. */
+export function withoutDoubts(dates, { opening, closing, placed }, { sentences, length, setting }) {
+  const chosen = opening ?? closing;
+  if (chosen.first.corrects) return dates;
+  if (
+    saysDatesOpen(sentences) ||
+    hasRival(dates, chosen, placed, length) ||
+    correctsMonth(dates, setting)
+  )
+    return null;
+  const { start, end } = dates;
+  if (!start || !end) return dates;
+  const leavesLater = placed.some((day) => {
+    const days = nightsBetween(end, day.start);
+    return (
+      ["goHome", "depart", "until"].includes(day.role) &&
+      days > 1 &&
+      days < NEAR_DAYS &&
+      !is(day.first.previous, "by")
+    );
+  });
+  const lastsLonger = length?.nights > nightsBetween(start, end) + 2;
+  return (leavesLater && !closing?.first.corrects) || lastsLonger ? { ...dates, end: null } : dates;
+}

@@ -1,0 +1,113 @@
+// A head count is kept only if it accounts for the other figures and people around it.
+import { anyIs, before, between, clauseAfter, holds, is, tokensWith } from "../../text/nearby.js";
+import { revisesPax } from "./changes.js";
+import { isNamed } from "./headCounts.js";
+import { describesBody, describesPart } from "./links.js";
+import { isPartOf } from "./main.js";
+
+const isExplained = (party) =>
+  party.isFormer ||
+  party.kind === "room" ||
+  holds(party.first.sentence, "including", "included") ||
+  holds(party.first.clause, "maybe");
+
+/** A figure that could as well be the group's size. */
+function isRival(party, main) {
+  const { first, last, size, kind, strength } = party;
+  if (size < 10 || size < main.size / 3 || size > main.size * 3) return main.size < 8 && size > 9;
+  if (size > main.size ? describesBody(party) : describesPart(party)) return false;
+  if (holds(first.clause, "pastTense") && !holds(main.first.clause, "pastTense")) return false;
+  // "21 booked, but quote for 24", "at least 20 and at most 26".
+  const leadsUp =
+    size < main.size &&
+    first.start < main.first.start &&
+    anyIs([main.first, ...before(main.first, 3)], "expects", "atMost", "but");
+  if (leadsUp || holds(first.clause, "habit") || is(last.next, "not")) return false;
+  if (strength === 3) return !is(last.next, "of");
+  const isNear = [main.first.sentence, main.first.sentence.next].includes(first.sentence);
+  const isOfThings = holds(
+    first.clause,
+    "money",
+    "thing",
+    "age",
+    "perHead",
+    "occasion",
+    "reference",
+  );
+  return (
+    kind === "bare" &&
+    !isOfThings &&
+    (isNear || is(first.previous, "everyone")) &&
+    !is(last.next, "of")
+  );
+}
+
+/** A few people beside the main count, of whom nothing says whether it has them. */
+function mayBeOnTop(party, main) {
+  const { first, kind } = party;
+  if (first.sentence.paragraph !== main.first.sentence.paragraph || !is(party.figure, "number"))
+    return false;
+  if (!isNamed(party)) {
+    const isListed = is(first.previous, "and", "plus") && between(main.last, first, 2);
+    return kind === "bare" && isListed && is(first.next, "unknown");
+  }
+  const isCompanion = kind === "leader" || kind === "child";
+  return (
+    holds(first.sentence, "alsoComing", "adds", "plus", ...(isCompanion ? ["add", "room"] : [])) &&
+    (isCompanion || !describesPart(party))
+  );
+}
+
+/** Words beside the count that bring more people, when nobody was added for them. */
+function hasUnreadCompanions(main, extras) {
+  if (extras.length > 0 || main.hasPersons || main.counts.length > 1) return false;
+  const { sentence } = main.first;
+  return tokensWith(
+    [sentence, sentence.next ?? sentence],
+    "bringsOne",
+    "plus",
+    "onTop",
+    "theRest",
+  ).some((cue) => {
+    if (cue.aside || holds(cue.sentence, "including", "included", "not", "someone")) return false;
+    if (is(cue, "theRest")) return main.kind === "room" && holds(cue.clause, "room");
+    const named = is(cue, "plus") ? clauseAfter(cue, 3) : cue.clause.tokens;
+    return (
+      is(cue, "bringsOne") ||
+      named.some((word) => is(word, "leader", "member", "child", "spouse") && !is(word, "hired"))
+    );
+  });
+}
+
+/** Whether `value`, made of the `main` party and the `extras`, leaves something unexplained. */
+export function isInDoubt({ value, main, extras, parties, sentences }, known) {
+  const unused = parties.filter(
+    (party) =>
+      party !== main && !extras.includes(party) && party.size !== value && !isExplained(party),
+  );
+  if (!main) {
+    const mayReplace = (party) =>
+      !party.change &&
+      party.size !== known.value &&
+      party.size > known.value * 0.6 &&
+      party.size < known.value * 1.6 &&
+      (party.kind !== "unsure" || party.last === party.first) &&
+      !isPartOf(known, party);
+    const isUnread = (sentence) =>
+      revisesPax(sentence) &&
+      !extras.some(({ first }) => first.sentence.paragraph === sentence.paragraph);
+    return unused.some(mayReplace) || sentences.some(isUnread);
+  }
+  if (main.isFinal || main.first.corrects) return false;
+  const isOnlyCompanions =
+    value < 8 && main.counts.every(({ kind }) => kind === "leader" || kind === "child");
+  if (isOnlyCompanions) return true;
+  return (
+    unused.some(
+      (party) =>
+        !party.change &&
+        party.size !== main.size &&
+        (isRival(party, main) || mayBeOnTop(party, main)),
+    ) || hasUnreadCompanions(main, extras)
+  );
+}

@@ -1,0 +1,116 @@
+// How one head count relates to the one before it.
+import {
+  after,
+  anyIs,
+  before,
+  between,
+  clauseAfter,
+  clauseBefore,
+  holds,
+  is,
+  until,
+} from "../../text/nearby.js";
+import { isNamed } from "./headCounts.js";
+
+export const saysTotal = ({ first, last, isTotal, kind }) =>
+  isTotal ||
+  (kind !== "unsure" &&
+    (anyIs(until(before(first, 4), "number", "comma"), "total") ||
+      anyIs(until(clauseAfter(last, 2), "number"), "total")));
+
+/** "Our club has 300 members", "a firm with 250 staff", "of our 120 members". */
+export function describesBody({ first, announced, kind }) {
+  const [article, lead] = before(first, 2);
+  if (is(article, "our", "dayWord") && is(lead, "of", "outOfWhole", "outOf")) return !lead.previous;
+  return (
+    !announced &&
+    anyIs(before(first, 3), "possesses") &&
+    (kind === "member" || anyIs(before(first, 8), "organisation"))
+  );
+}
+
+/** "12 of them play golf", "5 are vegan", "8 arrive a day early". */
+export const describesPart = ({ last }) =>
+  anyIs(
+    until(clauseAfter(last, 10), "and", "number"),
+    ...["interest", "diet", "mobility", "event", "dayTrip", "room", "roomWord", "sharing"],
+    ...["extend", "earlier", "later", "age", "wish"],
+  );
+
+/** The second count is those of the first who travel: "58 qualified, but only 46 have accepted". */
+export function narrows(left, right) {
+  if (right.size < 10 || right.size >= left.size || describesPart(right)) return false;
+  if (holds(right.first.clause, "maybe") || [left, right].some(({ kind }) => kind === "room"))
+    return false;
+  const lead = until(clauseBefore(right.figure, 5), "number");
+  const isSameSort = !right.noun || right.kind === "people" || right.noun.key === left.noun?.key;
+  if (anyIs(lead, "more", "plus", "alsoComing") || is(right.last.next?.next, "from")) return false;
+  if (right.travels) return isSameSort || anyIs(lead, "including");
+  if (describesBody(left) && anyIs(before(left.first, 8), "organisation")) {
+    return isSameSort && holds(right.first.clause, "tripWord", "ofUs", "only", "present", "place");
+  }
+  const isFromWhole = describesBody(left) && !anyIs(before(left.first, 1), "possesses");
+  return isSameSort && anyIs(lead, "only", "expects", "sold", ...(isFromWhole ? ["ofUs"] : []));
+}
+
+/** A form lists adults and children on lines of their own. */
+function areListed(left, right) {
+  const { sentence } = right.first;
+  const onNextLine =
+    sentence.startsLine &&
+    sentence.previous === left.last.sentence &&
+    before(right.first, 3).length < 3;
+  const addsLeaders = right.kind === "leader" && !saysTotal(left) && !holds(sentence, "including");
+  const differs = left.noun?.key !== right.noun?.key && (left.kind !== "people" || addsLeaders);
+  const alike = (left.kind === "room") === (right.kind === "room");
+  return onNextLine && differs && alike && isNamed(left) && isNamed(right);
+}
+
+/** "8 couples and 4 singles", "10 twins plus a leader". */
+function addsToRooms(left, right, isPlus) {
+  if (left.kind === "room") return isPlus || ["child", "leader"].includes(right.kind);
+  return left.kind === "couple" && right.noun?.tags.room === 1 && !is(right.last.next, "roomWord");
+}
+
+/** A word for everyone, such as "people", already counts most of those named after it. */
+const isCountedIn = (left, right, gap) =>
+  left.kind === "people" &&
+  (right.kind === "unsure" ||
+    (right.kind === "people" && gap.length < 2) ||
+    (anyIs(gap, "with") && (is(gap.at(-1), "dayWord") || right.isGuessed)));
+
+function addsUp(left, right, gap) {
+  const isPlus = anyIs(gap.slice(-3), "plus", "alsoComing");
+  if ((left.kind === "room") !== (right.kind === "room")) return addsToRooms(left, right, isPlus);
+  if (isPlus) return right.kind !== "bare" || gap.length < 3;
+  if (anyIs(until(clauseAfter(right.last, 3), "including"), "alsoComing")) return true;
+  if (is(left.last.next, "from") && is(right.last.next, "from")) return anyIs(gap, "and", "comma");
+  if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return false;
+  if (isCountedIn(left, right, gap) || (left.kind === "unsure" && right.kind === "people"))
+    return false;
+  const endsList = gap.length < 7 && is(gap.at(-1), "and") && !anyIs(gap, "wish", "present");
+  if (right.kind === "unsure" && gap.length > 2 && !endsList) return false;
+  return gap.length === 0 || anyIs(gap, "and", "with", "comma", "slash");
+}
+
+/** "15 winners, each with a guest", "3 classes of 24, each with two teachers". */
+function isForEach(left, right, gap) {
+  if (left.kind === "room" || right.kind === "room") return false;
+  if (left.factor) return anyIs([...gap.slice(1), ...after(right.last, 3)], "each", "per");
+  const around = [...gap, ...after(right.last, 1), ...before(left.first, 3)];
+  return right.size === 1 && anyIs(around, "each");
+}
+
+/** One of "adds", "each" and "within" (a breakdown), or null when the two stand apart. */
+export function linkBetween(left, right) {
+  if (left.isFormer !== right.isFormer || narrows(left, right)) return null;
+  const gap = between(left.last, right.first, 14);
+  if (!gap) return areListed(left, right) ? "adds" : null;
+  if (anyIs(gap, "including") || anyIs(clauseAfter(right.last, 2), "included")) return "within";
+  if (isForEach(left, right, gap)) return "each";
+  const lastIndex = (tag) => gap.findLastIndex((token) => is(token, tag));
+  const explains =
+    lastIndex("open") > lastIndex("close") || is(gap[0], "colon", "dash") || anyIs(gap, "thatIs");
+  if (explains && !anyIs(gap.slice(-3), "plus", "alsoComing")) return "within";
+  return addsUp(left, right, gap) ? "adds" : null;
+}
