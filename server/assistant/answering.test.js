@@ -13,6 +13,7 @@ const KINDS = {
   "a sentence that sets the scene raises no topic": [
     ["My client sells insurance. Sapa rice terraces for 20?", /For 20 pax it is \$10,810\.00/],
     ["I was off sick and the weather was foul. What is the Brightwell deposit?", /\$1,410\.00/],
+    ["Our auditor wants to know which booking is the biggest", /^Ada Brightwell/],
     ["Two guests are vegan. Which restaurants in Hue?", /Bodhi Leaf/],
     ["Brightwell want fireworks. Is that ok?", HANDED_OVER],
   ],
@@ -34,6 +35,11 @@ const KINDS = {
   ],
   "a short question about something else drops the last subject": [
     ["Brightwell total? / who is our manager", /^Your account manager is/],
+  ],
+  "a word is read by its neighbours": [
+    ["Names of your 5 star Halong ships?", /^We work with:\n• Moonlit Isles/],
+    ["Passport no. of the lead traveller on Brightwell", HANDED_OVER],
+    ["20 pax: Sapa rice terraces vs Hanoi and Ha Long Bay", /\$10,810\.00[^]*\$9,400\.00/],
   ],
   "a named year is kept": [
     ["When is Tet in 2029?", /6–20 Feb 2029/],

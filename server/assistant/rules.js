@@ -35,6 +35,7 @@ const FOR_A_PERSON = [
   ["visa|insurance|tips !included|package|program", dontKnow],
   ["foreign price !included|size", dontKnow],
   ["cheapest record !variant", dontKnow],
+  ["why !status|ordering|deposit|price|discount|documents|weather|owing", dontKnow],
   ["markup record|namesOffer", dontKnow],
   ["weather|entry live !record|opening", dontKnow],
   ["guide !included|language|price|package|namesOffer", dontKnow],
@@ -43,7 +44,7 @@ const FOR_A_PERSON = [
 ];
 
 const OWN_RECORDS = [
-  ["abilities", account.introduce],
+  ["abilities !record", account.introduce],
   ["strange !record|place|namesOffer|entry|contact|validity|diet", findTraveller],
   ["period !namesOffer|record|entry|weather", aboutSurcharges],
   [`${DIET}|restaurant place !record|entry|price|${OFFER}`, suppliers.aboutRestaurants],

@@ -72,7 +72,9 @@ export function recordsMeant(question, knowledge) {
   const { records, namesOffer, spellsOffer, pax, has } = question;
   // "A school of 30 on the Sapa package" is a new group, whatever school has booked before.
   const isNewGroup =
-    (namesOffer || spellsOffer || has("package", "newcomer")) && pax && !has("deed");
+    (namesOffer || spellsOffer || has("tourOfPlace", "newcomer")) &&
+    pax &&
+    !has("deed", "correction", "alteration");
   if (isNewGroup && records.every((record) => record.pax !== pax)) return [];
   if (records.length > 0) return narrow(question, knowledge);
   const described = describedRecords(question, knowledge);

@@ -3,6 +3,7 @@ import { isBookingOpen } from "../../../core/bookingStatuses.js";
 import { compareAmounts, sumAmounts } from "../../../core/money.js";
 import { aboutBooking, balanceOf, depositLeft, STATUS_WORDS } from "./booking.js";
 import { describeTraveller, manifestCount, travellersNamed } from "./manifest.js";
+import { termsOn } from "./terms.js";
 import { bullets, datesOf, linkTo, listOf, plural, usd } from "./wording.js";
 
 const MOST_OPENED = 20;
@@ -129,7 +130,11 @@ async function surveyBookings(question, knowledge) {
     return aboutBooking(chosen.toSorted(order)[0], question, knowledge);
   }
   if (has("deposit", "owing", "paid") && !has("manifest", "passport", "documents")) {
-    return aboutMoney(then ? chosen : all, question);
+    const answer = aboutMoney(then ? chosen : all, question);
+    return {
+      ...answer,
+      lines: [...answer.lines, ...(has("when") ? termsOn("owing", knowledge) : [])],
+    };
   }
   if (chosen.length === 0) {
     return { lines: [`None of your bookings is ${state}${then}.`] };

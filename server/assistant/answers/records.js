@@ -1,6 +1,6 @@
 import { aboutBooking } from "./booking.js";
 import { aboutRequest } from "./requests.js";
-import { handOver, joinAnswers, linkTo } from "./wording.js";
+import { bullets, handOver, joinAnswers, linkTo } from "./wording.js";
 
 const MOST_AT_ONCE = 3;
 
@@ -16,7 +16,8 @@ export const dontKnow = refusing("I don't know that.");
 export async function aboutRecords(question, knowledge) {
   const { records } = question;
   if (records.length > MOST_AT_ONCE) {
-    return { lines: ["Several fit. Which do you mean?"], links: linksTo(records) };
+    const links = linksTo(records);
+    return { lines: ["Which do you mean?", ...bullets(links, ({ label }) => label)], links };
   }
   const about = (record) =>
     (record.type === "booking" ? aboutBooking : aboutRequest)(record, question, knowledge);

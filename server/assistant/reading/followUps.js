@@ -60,6 +60,8 @@ export function continueFrom(earlier, question) {
   const isBare =
     topics.every((topic) => ANY_TOPIC.has(topic)) && question.strangeWords.length === 0;
   if (isBare && hasSubject(continued) && tags.has("followUp")) {
+    continued.stars ??= earlier.stars;
+    continued.month ??= earlier.tags.has("weather") ? earlier.month : undefined;
     continued.topics = [...topics, ...earlier.topics];
     continued.tags = new Set([...tags, ...earlier.topics]);
   }

@@ -5,75 +5,15 @@
 //   4. details.js    numbers and dates
 //   5. tags.js       what it asks, from the vocabulary
 //   6. followUps.js  what it takes from the messages before it
-import { AMENITIES, LASTING, MANNER, VAGUE } from "../vocabulary/index.js";
-import { markAsides, splitClauses } from "./clauses.js";
+import { AMENITIES } from "../vocabulary/index.js";
+import { askingPart, markAsides, splitClauses, tagsAsked, topicsOf } from "./clauses.js";
 import { readDetails } from "./details.js";
 import { continueFrom } from "./followUps.js";
-import { findEntries, findReferences, matchName } from "./names.js";
+import { findEntries, findOffers, findOwn, findReferences, isByName } from "./names.js";
 import { isChatter, isKnown, tagsOf } from "./tags.js";
 import { correctTypos, readTokens } from "./words.js";
 
-const matchAll = (tokens, named) => named.map((one) => ({ one, ...matchName(tokens, one.words) }));
-
-/** A match is dropped when a better one explains the same words. */
-function distinctMatches(matches) {
-  const isOutdone = (match) =>
-    matches.some(
-      (other) => other.score > match.score && match.used.every((t) => other.used.includes(t)),
-    );
-  return matches.filter((match) => match.score > 0 && !isOutdone(match));
-}
-
-const isByName = ({ used }) => used.some(({ place }) => !place);
-
-/** The packages that fit best, and any other that is named by a word of its own. */
-function findOffers(tokens, packages) {
-  const matches = distinctMatches(matchAll(tokens, packages)).sort((a, b) => b.score - a.score);
-  const isAnother = ({ rare, used }) =>
-    (rare > 0 || isByName({ used })) &&
-    used.length > 1 &&
-    !used.some((t) => matches[0].used.includes(t));
-  return matches.filter((match) => match.score === matches[0].score || isAnother(match));
-}
-
-function findOwn(tokens, records, [offer], entryWords) {
-  return distinctMatches(matchAll(tokens, records).filter(isByName)).filter(
-    ({ used, score, rare }) =>
-      !used.every(({ word }) => entryWords.has(word)) &&
-      (score > (offer?.score ?? 0) || (rare > 0 && !used.every((t) => offer.used.includes(t)))),
-  );
-}
-
-const topicsOf = (tags) => [...tags].filter((tag) => !MANNER.has(tag));
-
-function tagsOfTokens(tokens) {
-  const masks = tokens.map(({ mask }) => mask);
-  return tagsOf(masks.filter((mask, at) => mask !== "NAME" || masks[at - 1] !== "NAME"));
-}
-
-/** A question that stands alone takes little from the scene: "an insurance firm" is no topic. */
-function tagsAsked(tokens) {
-  const all = tagsOfTokens(tokens);
-  const naming = new Set(tokens.filter(({ mask }) => mask === "NAME").map(({ clause }) => clause));
-  const asked = tagsOfTokens(
-    tokens.filter(({ isAside, clause }) => !isAside || naming.has(clause)),
-  );
-  const hasSubject = naming.size > 0 || tokens.some(({ place, isAside }) => place && !isAside);
-  const standsAlone =
-    tokens.some(({ mask, isAside }) => mask === "NAME" && !isAside) ||
-    topicsOf(asked).some((topic) => hasSubject || !VAGUE.has(topic));
-  return standsAlone ? new Set([...asked, ...[...all].filter((tag) => LASTING.has(tag))]) : all;
-}
-
-/** "They want fireworks. Is that possible?" asks about the scene itself. */
-function askingPart(tokens, quoted) {
-  const asked = tokens.filter(({ isAsked }) => isAsked);
-  const saysWhat =
-    quoted.length > 0 ||
-    asked.some(({ mask }) => mask === "NAME") ||
-    topicsOf(tagsOfTokens(asked)).some((topic) => topic !== "permitted");
-  return saysWhat ? asked : tokens;
-}
+const MOST_SOUGHT = 12;
 
 function readOne(text, knowledge) {
   const { bookings, requests, packages, catalogue, today, nameWords } = knowledge;
@@ -112,15 +52,20 @@ function readOne(text, knowledge) {
     otherWords: masked
       .filter(({ mask, word }) => mask !== "NAME" && !isKnown(word))
       .map(({ word }) => word),
+    // The unfamiliar words in the part that asks.
     strangeWords,
     amenities,
-    sought: [...strangeWords, ...amenities, ...words.filter((word) => entryWords.has(word))],
+    // What to look for in a program's or a supplier's text.
+    sought: [...strangeWords, ...amenities, ...words.filter((word) => entryWords.has(word))].slice(
+      0,
+      MOST_SOUGHT,
+    ),
     spots: spots.map(({ typed }) => typed),
     isStatement: tokens.length > 0 && tokens.every(({ isTold }) => isTold),
     unknownReference,
     records: [...new Set([...quoted, ...own.map(({ one }) => one)])],
     offers: offers.map(({ one }) => one),
-    namesOffer: offers.some((offer) => offer.rare > 0 || isByName(offer)),
+    namesOffer: offers.some(isByName),
     spellsOffer: offers.some(({ isWhole }) => isWhole),
     entries,
     places: [...new Set(tokens.flatMap(({ place }) => place ?? []))],

@@ -20,7 +20,7 @@ export const nameWords = (name, places) =>
  * How far the tokens spell a name. A rare word names it alone; everyday words and places do so
  * only side by side, as in "the food tour", or as in "the food one". `used` are the name's tokens.
  */
-export function matchName(tokens, words) {
+function matchName(tokens, words) {
   const stems = new Set(words.map(stemOf));
   const said = tokens.filter(({ word }) => word === "." || !JOINING.has(word));
   const hits = said.map(({ word }) => stems.has(stemOf(word)));
@@ -78,4 +78,36 @@ export function findEntries(text, { entries, placeWords }, loosely) {
   };
   const matches = entries.map((entry) => ({ entry, ...matchName(tokens, entry.words) }));
   return bestOf(matches.filter(isNamed)).map(({ entry }) => entry);
+}
+
+const matchAll = (tokens, named) => named.map((one) => ({ one, ...matchName(tokens, one.words) }));
+
+/** A match is dropped when a better one explains the same words. */
+function distinctMatches(matches) {
+  const isOutdone = (match) =>
+    matches.some(
+      (other) => other.score > match.score && match.used.every((t) => other.used.includes(t)),
+    );
+  return matches.filter((match) => match.score > 0 && !isOutdone(match));
+}
+
+export const isByName = ({ used }) => used.some(({ place }) => !place);
+
+/** The packages that fit best, and any other that is named apart from them. */
+export function findOffers(tokens, packages) {
+  const matches = distinctMatches(matchAll(tokens, packages)).sort((a, b) => b.score - a.score);
+  const isAnother = ({ isWhole, used }) =>
+    (isWhole || isByName({ used })) &&
+    used.length > 1 &&
+    !used.some((t) => matches[0].used.includes(t));
+  return matches.filter((match) => match.score === matches[0].score || isAnother(match));
+}
+
+/** The partner's records that are named better than the best package, and not as an entry. */
+export function findOwn(tokens, records, [offer], entryWords) {
+  return distinctMatches(matchAll(tokens, records).filter(isByName)).filter(
+    ({ used, score, rare }) =>
+      !used.every(({ word }) => entryWords.has(word)) &&
+      (score > (offer?.score ?? 0) || (rare > 0 && !used.every((t) => offer.used.includes(t)))),
+  );
 }

@@ -4,6 +4,7 @@ const phrasesOf = (list) => list.split(",").map((phrase) => phrase.trim().split(
 
 function slotPattern(slot) {
   if (slot === "_") return "(?:[^ .]+ ){0,3}";
+  if (slot.startsWith("!")) return `(?!${slotPattern(slot.slice(1))})`;
   const choices = slot
     .replace(/\?$/, "")
     .replaceAll(".", "\\.")
@@ -26,13 +27,13 @@ export const KNOWN_WORDS = new Set([...PLAIN_WORDS, ...entries.map((one) => one.
 export const isKnown = (word) =>
   KNOWN_WORDS.has(word) || STEM.test(word) || !/^[a-z]{2}/.test(word);
 
+const IDLE_WORDS = new Set([...CHATTER, ...PLAIN_WORDS]);
+
 /** A word that colours a question, and is not what it asks for. */
 export function isChatter(word) {
   const stem = word.replace(/(?<=\w{3})(?:s|es|ed|ing|er|ers|est)$/, "");
   const forms = [word, stem, `${stem}e`, stem.replace(/(.)\1$/, "$1"), stem.replace(/i$/, "y")];
-  return (
-    /..ly$/.test(word) || forms.some((form) => CHATTER.has(form) || PLAIN_WORDS.includes(form))
-  );
+  return /\w{4}ly$/.test(word) || forms.some((form) => IDLE_WORDS.has(form));
 }
 
 const IDIOM = new RegExp(new Map(PATTERNS).get("idiom"), "g");

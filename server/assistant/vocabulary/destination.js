@@ -1,17 +1,18 @@
 // The catalogue's places and suppliers.
 export default {
-  weather: `weather*|climate|rain*|wet|dry|monsoon*|typhoon*|storm*|flood*|fog*|hot|cold|heat|avoid*|soaked|sunny|humid*,
-    best|good|bad|worst|ok|okay|right time|month|months|season|idea, when not? to go|visit, when should`,
+  weather: `weather*|climate|rain*|wet|wettest|dry|driest|washed|washout|monsoon*|typhoon*|storm*|flood*|fog*|hot|cold|heat|avoid*|soaked|sunny|humid*,
+    best|good|bad|worst|ok|okay|right time|month|months|season|idea, when not? to go|visit,
+    when should`,
   journey: `drive|driving|journey|distance|far|road|fly|flight|flights|transfer|ferry|boat|hours|hrs,
-    travel time, by coach|bus|car|air, get from|to|between, how long`,
+    travel time|duration, by coach|bus|car|air, get from|to|between, how long`,
   airport: "airport*, fly in|into|to, from PLACE to the? hotel|town|city",
-  sights: `sight*|attraction*|highlight*|excursion*|activities|see, to do|visit, must do, worth visiting|seeing,
-    known|good|famous for`,
+  sights: `sight*|attraction*|highlight*|excursion*|activities|see, to do|visit, must do,
+    worth visiting|seeing, known|good|famous for`,
   opening: "open|opens|opening|closed|closes|shut|run|runs|operate*, which|what day|days",
   stayLength:
-    "how many nights|days, how long _ stay|spend|need|allow|in, night|nights|day|days _ recommend*|suggest*|enough, usual stay",
+    "how many nights|days, how long _ stay|spend|need|allow|in, night|nights|day|days _ recommend*|suggest*|enough, usual|of|minimum|min stay",
   ships:
-    "cruise*|ship|ships|cabin*|junk|junks, overnight|PLACE|star boat|boats, which|what|the boat|boats",
+    "cruise*|ship|ships|cabin*|junk|junks|vessel*, overnight|PLACE|star boat|boats, which|what|the boat|boats",
   restaurant: "restaurant*|eat|dine",
   dayTrip: "day trip|trips|excursion, in a|one day, and back",
   effort: "strenuous|elderly|fitness|steep|steps|demanding|tough|tiring, much|of walking, how hard",
@@ -28,7 +29,8 @@ export default {
   glutenFree: "gluten|coeliac*|celiac*|gf",
   allergy: "allerg*",
   guide: "guide|guides|guiding",
-  language: `language*|speaks|speaking, guide|guides _ speak, english|french|german|spanish|italian|russian|chinese|mandarin|japanese|korean|vietnamese`,
+  language: `language*|speaks|speaking, guide|guides _ speak,
+    english|french|german|spanish|italian|russian|chinese|mandarin|japanese|korean|vietnamese`,
   coach: "coach|coaches|bus|buses|autobus*|autocar*|vehicle*|seater*|minibus*",
   surcharge:
     "surcharge*|peak|blackout*|holiday|holidays|uplift, high|low season, public|bank holiday*, lunar|chinese new year, new year|years",

@@ -1,6 +1,7 @@
 // Each tag lists the phrases that signal it, separated by commas. In a phrase, `a|b` is either
-// word, `pay*` any ending, `the?` an optional word, `_` up to three words, `#` a number and `.` the
-// edge of a sentence. PLACE is a place, NAME a record or package, and OTHER a word not known here.
+// word, `pay*` any ending, `the?` an optional word, `_` up to three words, `!of` not this word
+// next, `#` a number and `.` the edge of a sentence. PLACE is a place, NAME a record, package or
+// catalogue entry, and OTHER a word not known here.
 import { DIETS } from "../../../core/schemas/wishes.js";
 import destination from "./destination.js";
 import records from "./records.js";
@@ -22,7 +23,8 @@ export const VAGUE = setOf(`when counting price status dates pax booking browsin
 /** Topics that say what is wanted, whatever words surround them. */
 export const DEFINITE =
   setOf(`deposit owing paid manifest passport documents validity cancelling tier
-  discount supplement weather request turnaround groupLimits stayLength package ${DIETS.join(" ")}`);
+  discount supplement weather request turnaround groupLimits stayLength package cheapest dearest longest
+  biggest visa insurance tips ${DIETS.join(" ")}`);
 
 /** Topics about which far more can be asked than is recorded. */
 export const OPEN_ENDED = setOf(`hotel ships guide coach gala venue airport restaurant meals drinks

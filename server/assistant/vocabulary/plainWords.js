@@ -39,7 +39,7 @@ truly trying um understand unless wish worried worry advise inform clarify colle
 necessary needful exist exists fall falls gets entered enter asks tells gives knows makes puts says sees
 seems thinks uses keeps lets means lot lots loads called calls calling heading headed off spending th pm
 free indoor indoors outdoor outdoors outside internal domestic international local swimming third fourth
-fifth sixth seventh museum museums couples view seat seats bay coast style`.split(/\s+/);
+fifth sixth seventh museum museums couples view seat seats bay coast style grand`.split(/\s+/);
 
 /** Features that are seldom recorded. An answer that does not mention the one asked for is no answer. */
 export const AMENITIES =
