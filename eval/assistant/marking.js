@@ -6,9 +6,9 @@ import { amountsIn, untrueAmounts } from "./figures.js";
 const PASSPORT = /ZZ\d{7}/;
 
 /** Fills each `{record.field}` from the world, for facts that follow the rates or are random. */
-export const resolve = (text, { records }) =>
+export const resolve = (text, { records, standing }) =>
   text.replace(/\{(\w+(?:\.\w+)+)\}/g, (whole, path) => {
-    const value = path.split(".").reduce((part, key) => part?.[key], records);
+    const value = path.split(".").reduce((part, key) => part?.[key], { ...standing, ...records });
     if (value === undefined) throw new Error(`The world has no ${whole}.`);
     return /^\d+\.\d\d$/.test(value) ? formatAmount(value) : value;
   });
