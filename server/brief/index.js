@@ -14,7 +14,7 @@ import { findPlaces, readPlaces } from "./fields/places/index.js";
 import { readFreePlaces, readSingles } from "./fields/rooming.js";
 import { findUnknownPlaces } from "./fields/places/unknown.js";
 import { collectWishes } from "./fields/wishes.js";
-import { markContext } from "./text/context.js";
+import { markContext, sinceNewRequest } from "./text/context.js";
 import { holds, is, quote } from "./text/nearby.js";
 import { placeIndex } from "./text/placeNames.js";
 import { readSentences } from "./text/sentences.js";
@@ -24,15 +24,12 @@ const LETTER_SENTENCES = 6;
 const CANDIDATES = ["sentences", "mentions", "durations", "places", "tiers"];
 
 function findCandidates({ text, today, places }) {
-  const messages = splitThread(text.normalize("NFC")).map((message) => ({
-    ...message,
-    sentences: readSentences(message, placeIndex(places)),
-  }));
-  markContext(
-    messages.map(({ sentences }) => sentences),
-    today,
+  const thread = splitThread(text.normalize("NFC"));
+  const messages = sinceNewRequest(
+    thread.map((message) => readSentences(message, placeIndex(places))),
   );
-  return messages.map(({ sentences }) => ({
+  markContext(messages, today);
+  return messages.map((sentences) => ({
     sentences,
     // Dates come first: they claim their figures, which the others then leave alone.
     mentions: withAnchoredDays(

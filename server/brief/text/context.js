@@ -28,6 +28,7 @@ function asideOf(token, thisYear) {
   const reason =
     isPast || stillPast || wasDone || isEarlierOne ? "past" : ASIDES.find((tag) => is(token, tag));
   // "The same hotels as last year" brings the past into this trip.
+
   if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
   return reason === "past" && anyIs(clauseBefore(token, 3), "never") ? null : reason;
 }
@@ -134,10 +135,31 @@ function recallRepeatedFacts(sentences) {
   }
 }
 
+/** "I have another group for you" is the request itself, when the message makes no other. */
+function recallOnlyRequest(sentences) {
+  const places = tokensWith(sentences, "place");
+  if (places.some(({ aside }) => !aside) || tokensWith(sentences, "anotherGroup").length === 0)
+    return;
+  for (const token of sentences.flatMap(({ tokens }) => tokens)) {
+    if (token.aside === "side") token.aside = undefined;
+  }
+}
+
+/** An agent may start a new request by replying to an old one, which then counts for nothing. */
+export function sinceNewRequest(messages) {
+  const startsAfresh = (sentences) =>
+    sentences[0]?.isReply &&
+    tokensWith(sentences, "anotherGroup").some(({ clause }) => !holds(clause, "joined", "not")) &&
+    sentences.some((sentence) => holds(sentence, "place")) &&
+    !sentences.some((sentence) => holds(sentence, "same", "unchanged"));
+  return messages.slice(Math.max(messages.findLastIndex(startsAfresh), 0));
+}
+
 /** Takes each message's sentences, oldest message first. */
 export function markContext(messages, today) {
   const thisYear = Number(today.slice(0, 4));
   messages.flat().forEach((sentence) => markSentence(sentence, thisYear));
+  messages.forEach(recallOnlyRequest);
   recallRepeatedFacts(messages.flat());
   markOptionsNotChosen(messages);
 }
@@ -145,6 +167,14 @@ export function markContext(messages, today) {
 /** "22 instead of 26", "not 5 star", "up from 30": the value at this token is the one given up. */
 export function isGivenUp(first) {
   const lead = before(first, 6).find((token) => !is(token, "filler", "dayWord", "weekday"));
+  // "Not 20 nights and 14 people" gives up both.
+  const partner = is(lead, "and") && before(lead, 2)[1];
+  if (
+    is(partner, "number") &&
+    is(partner.previous, "not", "insteadOf") &&
+    is(partner.previous.previous, "comma")
+  )
+    return !first.next?.next;
   const fromOld = is(lead, "from") && anyIs(clauseBefore(lead, 8), "change");
   const isOld =
     is(lead, "wasOnce") && (is(lead.previous, "open") || holds(lead.sentence, "correction"));

@@ -111,6 +111,7 @@ function ageGroupLength(tokens, first) {
   let index = first + 1;
   while (index < first + 5 && is(tokens[index], "number", "pair", "dash", "and")) index += 1;
   if (is(tokens[first], "ageGroup")) {
+    if (tokens[index]?.key === "s" && tokens[index].glued) return index - first + 1;
     const hasFigure = is(tokens[index - 1], "number", "pair");
     return hasFigure &&
       is(tokens[index], ...UNITS, "likelyPeople", "unknown") &&
@@ -157,7 +158,7 @@ function attach(tokens, language) {
     const ageLength = is(token, "ageGroup", "number") ? ageGroupLength(tokens, index) : 0;
     if (ageLength > 0) {
       index += ageLength - 1;
-      const isNoun = is(tokens[index], "yearOlds");
+      const isNoun = is(tokens[index], "yearOlds") || tokens[index].key === "s";
       read.push(reread(token, isNoun ? { member: true } : { describing: true }, tokens[index]));
       continue;
     }

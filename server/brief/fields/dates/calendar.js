@@ -91,7 +91,7 @@ export function placeOnCalendar(
     if (!near) return resolve(mention, withMonth ? addDays(withMonth, -27) : monthStart);
     const isLeaving =
       ["goHome", "depart", "until"].includes(mention.role) && !mention.first.corrects;
-    return resolve(mention, isLeaving || !mention.from.day ? near : addDays(near, -10));
+    return resolve(mention, mention.from.day ? addDays(near, isLeaving ? -2 : -10) : near);
   };
 
   const placed = mentions.map((mention) => {

@@ -126,7 +126,9 @@ const touchesDate = ({ first, last }) =>
 const toLength = (durations, nights) => ({
   nights,
   evidence: durations.slice(0, 6).map(({ first, last }) => quote(first, last)),
-  endsOnDate: anyIs(after(durations[0].last, 2), "beforeThat"),
+  endsOnDate:
+    anyIs(after(durations[0].last, 2), "beforeThat") ||
+    (is(durations[0].first.previous, "afterThat") && touchesDate(durations[0])),
   sentence: durations[0].first.sentence,
 });
 

@@ -6,6 +6,7 @@ import {
   between,
   clauseBefore,
   firstBut,
+  holds,
   is,
   tokensWith,
   until,
@@ -153,7 +154,9 @@ const isMarkedDay = ({ first }) =>
   (is(first, "ordinal") &&
     (first.shape === "digits" || first.tags.ordinal > 9) &&
     !is(first.next, "unknown", "occasion", "thing", ...SPANS)) ||
-  (is(first.previous, "dayWord", "weekday", "fromDay") &&
+  ((is(first.previous, "dayWord", "weekday", "fromDay") ||
+    (is(first.previous, "toDay") &&
+      holds(first.clause, "arrive", "depart", "goHome", "tripWord", "extend"))) &&
     first.shape === "digits" &&
     !is(first.next, "unknown", "someone") &&
     // English says "the 25th" of a day, so "the 25" needs "on" or "until" before it.

@@ -13,6 +13,7 @@ import {
 } from "../../text/nearby.js";
 import { SPANS } from "../../text/numbers.js";
 import { isNamed } from "./headCounts.js";
+import { describesPart } from "./links.js";
 import { headsOf, personsAfter, personsBefore, personsFrom } from "./persons.js";
 
 const PEOPLE = ["people", "member", "child", "leader", "couple", "relative", "spouse", "someone"];
@@ -69,7 +70,9 @@ export function changeOf(count) {
   const isAdded =
     anyIs(earlier.slice(0, 2), "more", "adds", ...(size < 10 ? ["add"] : [])) &&
     !anyIs(earlier, "plus");
-  const hasJoined = anyIs([...own, ...earlier], "joined") && size < 10;
+  const hasJoined =
+    anyIs([...own, ...earlier], "joined") &&
+    (size < 10 || (first.sentence.isReply && !first.corrects));
   const wasLeftOut = holds(first.clause, "uncounted") && isNamed(count) && size < 10;
   const saysMore =
     (is(first, "more") || later.slice(0, 3).some(isMore)) && (countsPeople || size > 1);
@@ -123,6 +126,33 @@ export function personsChanging(sentences, isReply) {
     });
   const writer = changes.find(({ isWriter }) => isWriter);
   return changes.filter((change) => !change.isWriter || change === writer);
+}
+
+/** Where the group is "28 students and 3 staff", a reply may recount one sort, or leave it at home. */
+export function recounts(known, parties, sentences) {
+  const parts = known.counts?.length > 1 ? known.counts : [];
+  const partFor = (noun) =>
+    parts.find((part) => part.noun && part.kind !== "people" && part.noun.key === noun?.key);
+  const recounted = parties.flatMap((party) => {
+    const part =
+      !party.change && !party.isFinal && party.counts.length === 1 && partFor(party.noun);
+    const isNew =
+      part &&
+      (holds(party.first.sentence, "correction", "change", "insteadOf") ||
+        party.size > part.size * 0.7);
+    return isNew && !describesPart(party)
+      ? [{ ...party, size: party.size - part.size, change: 1 }]
+      : [];
+  });
+  const leftAtHome = tokensWith(sentences, "member", "child", "leader").flatMap((noun) => {
+    const isDropped =
+      anyIs(clauseAfter(noun, 3), "dropped", "dropOut") &&
+      !holds(noun.clause, "number", "someone", "one");
+    return isDropped && partFor(noun)
+      ? [{ first: noun, last: noun.clause.tokens.at(-1), size: partFor(noun).size, change: -1 }]
+      : [];
+  });
+  return [...recounted, ...leftAtHome];
 }
 
 const isAboutGroup = (clause) =>

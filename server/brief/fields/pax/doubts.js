@@ -1,4 +1,5 @@
 // A head count is kept only if it accounts for the other figures and people around it.
+import { MIN_PAX } from "../../../../core/limits.js";
 import { anyIs, before, between, clauseAfter, holds, is, tokensWith } from "../../text/nearby.js";
 import { revisesPax } from "./changes.js";
 import { isNamed } from "./headCounts.js";
@@ -14,7 +15,15 @@ const isExplained = (party) =>
 /** A figure that could as well be the group's size. */
 function isRival(party, main) {
   const { first, last, size, kind, strength } = party;
-  if (size < 10 || size < main.size / 3 || size > main.size * 3) return main.size < 8 && size > 9;
+  // "10 of them" is never the whole group when a larger figure came before it.
+  if (
+    is(main.last.next, "including") &&
+    is(main.last.next, "ofUs") &&
+    size > main.size &&
+    !describesBody(party)
+  )
+    return true;
+  if (size < 10 || size < main.size / 3 || size > main.size * 4) return false;
   if (size > main.size ? describesBody(party) : describesPart(party)) return false;
   if (holds(first.clause, "pastTense") && !holds(main.first.clause, "pastTense")) return false;
   // "21 booked, but quote for 24", "at least 20 and at most 26".
@@ -23,7 +32,7 @@ function isRival(party, main) {
     first.start < main.first.start &&
     anyIs([main.first, ...before(main.first, 3)], "expects", "atMost", "but");
   if (leadsUp || holds(first.clause, "habit") || is(last.next, "not")) return false;
-  if (strength === 3) return !is(last.next, "of");
+  if (strength > 1 && kind !== "unsure") return !is(last.next, "of");
   const isNear = [main.first.sentence, main.first.sentence.next].includes(first.sentence);
   const isOfThings = holds(
     first.clause,
@@ -52,6 +61,8 @@ function mayBeOnTop(party, main) {
     return kind === "bare" && isListed && is(first.next, "unknown");
   }
   const isCompanion = kind === "leader" || kind === "child";
+  const followsMain = first.sentence === main.first.sentence && first.start > main.first.start;
+  if (isCompanion && followsMain && !is(first.previous, "dayWord")) return true;
   return (
     holds(first.sentence, "alsoComing", "adds", "plus", ...(isCompanion ? ["add", "room"] : [])) &&
     (isCompanion || !describesPart(party))
@@ -79,6 +90,15 @@ function hasUnreadCompanions(main, extras) {
   });
 }
 
+/** A count too small for a group is more likely a piece of one, if there is any sign of the rest. */
+const isFragment = (main, parties) =>
+  main.counts.every(({ kind }) => ["leader", "child", "room"].includes(kind)) ||
+  parties.some(
+    (party) =>
+      party !== main &&
+      (party.size >= MIN_PAX || (party.size > 2 && party.first.sentence === main.first.sentence)),
+  );
+
 /** Whether `value`, made of the `main` party and the `extras`, leaves something unexplained. */
 export function isInDoubt({ value, main, extras, parties, sentences }, known) {
   const unused = parties.filter(
@@ -98,15 +118,16 @@ export function isInDoubt({ value, main, extras, parties, sentences }, known) {
       !extras.some(({ first }) => first.sentence.paragraph === sentence.paragraph);
     return unused.some(mayReplace) || sentences.some(isUnread);
   }
-  if (main.isFinal || main.first.corrects) return false;
-  const isOnlyCompanions =
-    value < 8 && main.counts.every(({ kind }) => kind === "leader" || kind === "child");
-  if (isOnlyCompanions) return true;
+  if (main.isFinal) return false;
+  if (value < MIN_PAX && isFragment(main, parties)) return true;
+  const isCorrected = (party) =>
+    main.first.corrects && parties.indexOf(party) < parties.indexOf(main);
   return (
     unused.some(
       (party) =>
         !party.change &&
         party.size !== main.size &&
+        !isCorrected(party) &&
         (isRival(party, main) || mayBeOnTop(party, main)),
     ) || hasUnreadCompanions(main, extras)
   );

@@ -34,6 +34,7 @@ function nounAfter(last) {
   for (const token of after(last, 5)) {
     if (kindOf(token)) noun = token;
     else if (noun) break;
+    else if (is(token, "roomWord") && is(token.next, "room")) continue;
     else if (is(token, ...NOT_PEOPLE)) return guess ? { noun: guess } : { isThing: true };
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
@@ -155,6 +156,7 @@ function countAt(first) {
     "correction",
     "firmly",
     "orSo",
+    "wish",
   );
   const verb = is(trailer, "including") ? firstBut(after(trailer, 2), "linkVerb") : trailer;
   const isTotal = !noun && high > 9 && sumsUp(first);

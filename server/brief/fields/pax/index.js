@@ -1,6 +1,6 @@
 // Picks the party that is the group, and applies the changes that come after it.
 import { after, anyIs, holds, is, quote } from "../../text/nearby.js";
-import { findScaling, personsChanging } from "./changes.js";
+import { findScaling, personsChanging, recounts } from "./changes.js";
 import { isInDoubt } from "./doubts.js";
 import { isNamed } from "./headCounts.js";
 import { pickMain, withNarrowing } from "./main.js";
@@ -64,7 +64,12 @@ const applied = (size, extras) =>
 
 /** The group's size after this message, given what older messages said. Null when in doubt. */
 export function readPax(sentences, known) {
-  const parties = withNarrowing(findParties(sentences));
+  const all = withNarrowing(findParties(sentences));
+  const recounted = known ? recounts(known, all, sentences) : [];
+  const parties = [
+    ...all.filter((party) => !recounted.some(({ first }) => first === party.first)),
+    ...recounted,
+  ];
   const main = pickMain(parties, known);
   if (!main && !known) return null;
   const scaling = !main && findScaling(sentences);

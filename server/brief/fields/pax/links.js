@@ -34,7 +34,7 @@ export const describesPart = ({ last }) =>
   anyIs(
     until(clauseAfter(last, 10), "and", "number"),
     ...["interest", "diet", "mobility", "event", "dayTrip", "room", "roomWord", "sharing"],
-    ...["extend", "earlier", "later", "age", "wish"],
+    ...["extend", "earlier", "later", "age", "wish", "then"],
   );
 
 /** The second count is those of the first who travel: "58 qualified, but only 46 have accepted". */
@@ -49,6 +49,13 @@ export function narrows(left, right) {
   if (describesBody(left) && anyIs(before(left.first, 8), "organisation")) {
     return isSameSort && holds(right.first.clause, "tripWord", "ofUs", "only", "present", "place");
   }
+  if (
+    describesBody(left) &&
+    !left.first.previous.previous?.previous &&
+    !right.noun &&
+    holds(right.first.clause, "tripWord")
+  )
+    return true;
   const isFromWhole = describesBody(left) && !anyIs(before(left.first, 1), "possesses");
   return isSameSort && anyIs(lead, "only", "expects", "sold", ...(isFromWhole ? ["ofUs"] : []));
 }
@@ -98,7 +105,7 @@ function isForEach(left, right, gap) {
   if (left.kind === "room" || right.kind === "room") return false;
   if (left.factor) return anyIs([...gap.slice(1), ...after(right.last, 3)], "each", "per");
   const around = [...gap, ...after(right.last, 1), ...before(left.first, 3)];
-  return right.size === 1 && anyIs(around, "each");
+  return right.size === 1 && anyIs(around, "each") && !anyIs(around, "maybe");
 }
 
 /** One of "adds", "each" and "within" (a breakdown), or null when the two stand apart. */

@@ -46,7 +46,10 @@ export function isPartOf(known, { size, isFinal, first, last, travels }) {
 
 function couldBeGroup({ strength, size, first, kind }, isReply) {
   if (strength > 1 && kind !== "unsure") return !is(first, "one") || size > 5;
-  const isAnswer = first.sentence.tokens.length < 5 && size > 9;
+  const isAnswer =
+    (first.sentence.tokens.length < 5 ||
+      (first.clause.tokens.length < 4 && is(first.previous, "us"))) &&
+    size > 9;
   const restated = isReply && (isAnswer || anyIs(clauseBefore(first, 6), "correction", "change"));
   return size > 5 && (strength > 0 || restated || first.corrects);
 }

@@ -1,7 +1,7 @@
 // People who are named and not counted: "me", "their teacher", "Reverend Holt and his wife".
 import { after, anyIs, before, is, isName } from "../../text/nearby.js";
 
-const ROLES = ["leader", "spouse", "relative"];
+const ROLES = ["leader", "spouse", "relative", "someoneElse"];
 const BEFORE_ROLE = ["our", "dayWord", "one", "describing", "organisation", "unknown"];
 const LINKS = ["and", "comma", "plus", "with", "alsoComing"];
 const MOST_PERSONS = 8;

@@ -63,6 +63,28 @@ function hasLooseRefusal(token, all) {
 const isTakenBack = (token, all) =>
   all.length === 1 && clauseBefore(token).some(isPastVerb) && anyIs(after(token, 4), "but");
 
+/** "Con Dao, because Nha Trang's reefs are poor", "our fixer in Hanoi will see to it". */
+function isRemark(token, all) {
+  const [at, role, owner] = before(token, 3);
+  if (
+    is(at, "because") &&
+    !is(at, "maybe", "question") &&
+    is(token.next, "linkVerb") &&
+    !holds(token.clause, ...ASKS)
+  )
+    return true;
+  const isSomebodys =
+    is(at, "inward") &&
+    is(role, "unknown", "likelyPerson", "relative") &&
+    is(owner, "our") &&
+    !owner.previous &&
+    is(token.next, "verb");
+  return (
+    all.length === 1 &&
+    (isSomebodys || (holds(token.sentence, "transit") && holds(token.sentence, "only")))
+  );
+}
+
 const isPastVerb = (token) =>
   is(token, "pastTense", "pastVerb") || (is(token, "unknown") && token.key.endsWith("ed"));
 
@@ -115,5 +137,6 @@ export const isDoubtful = (token, all) =>
   !isAskedAgain(token) &&
   (hasLooseRefusal(token, all) ||
     isTakenBack(token, all) ||
+    isRemark(token, all) ||
     isInStory(token) ||
     !isAboutTrip(token.sentence));

@@ -141,8 +141,14 @@ function isIncidental(token) {
   const goesStraightOn =
     anyIs(before(token, 4), "arrive", "flight") &&
     anyIs(until(after(token, 8), "place"), "straight");
+  // "Hà Nội đi Hạ Long" sets out from the first.
+  const setsOut =
+    is(token.next, "goesTo") &&
+    is(token.next.next, "place") &&
+    !anyIs(before(token), "place", "then", "arrive", "dayNumber");
   const isFile = is(token.next, "oldFile") || is(token.previous, "namesake");
   return (
+    setsOut ||
     isFile ||
     isPerson ||
     isStreet ||

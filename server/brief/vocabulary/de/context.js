@@ -88,4 +88,5 @@ export default {
   habit: "normalerweise, sonst, üblicherweise, gewohnt",
   but: "aber, jedoch",
   compared: "schwankten zwischen, zur wahl",
+  anotherGroup: "andere gruppe, neue anfrage, neue gruppe, weitere gruppe, separate anfrage",
 };

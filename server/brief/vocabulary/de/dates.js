@@ -36,7 +36,7 @@ export default {
   paperwork: `angebot*, antwort, rückmeldung, frist, *frist, anzahlung, zahlung, rechnung, *sitzung,
     *versammlung, sitzung, entscheid*, vorstand, tagt, katalog*, *schluss, fällig, telefonat,
     kalkulation, preise, elternabend, mail, option bis`,
-  occasion: "geburtstag, jubiläum, hochzeit",
+  occasion: "geburtstag, jubiläum, hochzeit, *ferien, ferien",
   tripWord: `reise, *reise, termin, *termin, zeitraum, *zeitraum, reisezeit, reisedatum, gruppe,
     bleiben`,
   spare: "frei, freie, freien, freizeit",

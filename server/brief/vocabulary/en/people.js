@@ -147,9 +147,9 @@ export default {
     accepted, have paid, have accepted, have registered, committed, have committed,
     will be travelling, will be traveling, will be going, will be coming, making the trip,
     on board, said yes, put their names down, enrolled, qualify, taking part, will take part,
-    make the trip, want to come, want to go, will sign up, sign up, have put their hands up,
-    put their hands up, will be riding, will join, are in, are keen, will be there,
-    will be attending, deposited, names down`,
+    make the trip, will sign up, sign up, have put their hands up, put their hands up,
+    will be riding, will join, are in, are keen, will be there, will be attending, deposited,
+    names down, to go, on the tour, on this trip, on this tour, on this one, entered`,
   countLabel: `headcount, head count, numbers, group size, party size, size, how many, count,
     attendance, no of pax, no. of pax, strength, number, guest list, list, attendee count,
     guest count, pax count, party, group, turnout, enrolment, enrollment, roster, manifest,
@@ -229,4 +229,5 @@ export default {
   senderLabel: `name, company, agency, organisation, organization, address, contact, full name,
     your name, company name, contact name, agent`,
   atMost: "at most, no more than, not more than, up to",
+  someoneElse: "she, he",
 };

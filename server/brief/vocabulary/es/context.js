@@ -60,7 +60,7 @@ export default {
     yo les acompañaré`,
   bringsOne: "con acompañante, con pareja, con su pareja, con sus parejas, con sus acompañantes",
   datesWord: "fechas, fecha, nuevas fechas",
-  postponed: "aplazado, pospuesto",
+  postponed: "aplazado, pospuesto, se pospone, se aplaza, sin fecha, posponer, aplazar",
   settled: "elegido, eligieron, elegimos, nos quedamos con, decidido por",
   smallTalk: "todo bien por, todo bien en",
   sizeWord: "número, cantidad",
@@ -81,4 +81,6 @@ export default {
   habit: "normalmente, suelen, solemos, acostumbrados, habitualmente",
   but: "pero",
   compared: "dudaban entre, dudábamos entre, dudaba entre",
+  anotherGroup: `otro grupo, otro viaje, nuevo grupo, nueva solicitud, nueva petición,
+    otra solicitud`,
 };

@@ -33,7 +33,7 @@ export default {
   deadline: "antes del, antes de, para el, a más tardar, hasta",
   paperwork: `presupuesto, cotización, respuesta, propuesta, oferta, pago, depósito, factura, señal,
     decisión, reúne, reunión, junta, asamblea, plazo, fecha límite, vence, llamada, precios, correo`,
-  occasion: "cumpleaños, aniversario, boda, cumple",
+  occasion: "cumpleaños, aniversario, boda, cumple, vacaciones escolares",
   tripWord: "viaje, viaj*, fechas, fecha, circuito, estancia, grupo, programa, qued*",
   spare: "libre, libres, descanso",
   notice: "hace, antelación, plazo",
@@ -51,4 +51,5 @@ export default {
   validity: "válid*, vigencia, validez",
   ourPart: "en destino, en el país, con ustedes, con vosotros",
   journey: "viaje, viajar, circuito, viajeros, pax, hoteles, hotel, grupo de, fechas, destino",
+  toDay: "al",
 };

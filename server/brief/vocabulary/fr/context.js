@@ -68,7 +68,7 @@ export default {
   bringsOne: `avec conjoint, avec conjoints, avec leur conjoint, avec leurs conjoints,
     accompagnés de leur conjoint`,
   datesWord: "dates, date, nouvelles dates",
-  postponed: "reporté, reportée",
+  postponed: "reporté, reportée, sine die",
   settled: "choisi, retenu, opté pour, ce sera",
   smallTalk: "tout va bien",
   sizeWord: "effectif, nombre",
@@ -89,4 +89,6 @@ export default {
   habit: "d'habitude, habituellement, habitués, d'ordinaire",
   but: "mais",
   compared: "hésitait entre, hésitaient entre, hésité entre, hésitions entre",
+  anotherGroup: `autre groupe, autre dossier, nouvelle demande, nouveau groupe, nouveau dossier,
+    autre demande`,
 };

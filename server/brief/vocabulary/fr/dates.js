@@ -34,7 +34,7 @@ export default {
   paperwork: `devis, réponse, répondre, proposition, offre, cotation, acompte, solde, paiement,
     facture, décision, réunit, réunion, assemblée, ag, conseil, comité, bureau, date limite,
     votre retour, rendez-vous, rdv, appel, échéance, présenter, tarif, tarifs, mail, vote`,
-  occasion: "anniversaire, mariage, fête",
+  occasion: "anniversaire, mariage, fête, vacances scolaires",
   tripWord: `voyage, séjour, circuit, dates, date, période, groupe, programme, restent, restons,
     resterons, resteront, rester`,
   spare: "libre, libres, repos",
@@ -54,4 +54,5 @@ export default {
   ourPart: "sur place, chez vous, avec vous",
   journey: `voyage, séjour, circuit, voyageurs, pax, séminaire, groupe de, hôtels, hôtel,
     destination, dates, partir`,
+  toDay: "au, jusqu'au",
 };

@@ -131,4 +131,5 @@ export default {
   own: "leur, notre, propre",
   senderLabel: "nom, société, agence, adresse",
   atMost: "au plus, au maximum, jusqu'à",
+  someoneElse: "elle, lui",
 };

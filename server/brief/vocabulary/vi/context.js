@@ -46,4 +46,5 @@ export default {
   thereAgain: "quay lại, đi lại",
   habit: "thường, mọi năm, mọi khi",
   but: "nhưng",
+  anotherGroup: "đoàn khác, đoàn mới, yêu cầu mới",
 };

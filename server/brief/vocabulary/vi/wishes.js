@@ -49,4 +49,5 @@ export default {
     community: "từ thiện",
   },
   guideLanguage: { en: "tiếng anh", vi: "tiếng việt" },
+  goesTo: "đi",
 };
