@@ -35,5 +35,5 @@ export function centsToAmount(cents) {
 export function formatAmount(amount) {
   const fixed = toAmount(amount);
   const grouped = fixed.replace("-", "").replace(/\B(?=(\d{3})+\.)/g, ",");
-  return `${fixed.startsWith("-") ? "-" : ""}$${grouped}`;
+  return `${fixed.startsWith("-") ? "−" : ""}$${grouped}`;
 }

@@ -1,24 +1,11 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
-import { sampleBooking, sampleTraveller } from "../server/testing/bookingSteps.js";
+import { sampleTraveller } from "../server/testing/bookingSteps.js";
 import { eventually, formWith } from "../server/testing/client.js";
 import { TINY_PNG } from "../server/testing/sampleFiles.js";
-import { assertAccessible, screenshot, startApp } from "./harness.js";
-
-async function startWithTour(t, overrides) {
-  const app = await startApp(t);
-  const [gold, ops] = [await app.server.as("gold"), await app.server.as("ops")];
-  const { id } = await sampleBooking(app.server, gold, overrides);
-  return { app, gold, ops, path: `/bookings/${id}` };
-}
-
-async function openTour(page, pane) {
-  await page.openTab("Bookings");
-  await page.tapOn(/Ada Brightwell/);
-  await page.tapOn(pane, "tab");
-  return page;
-}
+import { assertAccessible, screenshot } from "./harness.js";
+import { openTour, startWithTour } from "./tourSteps.js";
 
 async function chooseFile(page, name, contents) {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), page.tapOn(/^File:/)]);

@@ -33,6 +33,9 @@ export const useUnreadThreads = () =>
     queryFn: () => listThreads({ unread: true, limit: MAX_PAGE_SIZE }),
   }).data?.items ?? [];
 
+export const useUnreadInBooking = (bookingId) =>
+  useUnreadThreads().find((thread) => thread.bookingId === bookingId)?.unread ?? 0;
+
 /** A thread's messages, newest first. What arrives while it is on screen is marked as read. */
 export function useMessages(threadId) {
   const query = usePagedList({

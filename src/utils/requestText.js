@@ -21,7 +21,7 @@ export function describeTimeLeft(dueAt, now) {
   return i18next.t(Date.parse(dueAt) < now ? "requests.overdue" : "requests.left", { span });
 }
 
-/** "+$120.00", "-$80.00" or "$0.00". */
+/** "+$120.00", "−$80.00" or "$0.00". */
 export const formatDifference = (amount) =>
   `${compareAmounts(amount, 0) > 0 ? "+" : ""}${formatAmount(amount)}`;
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatAmount } from "@core/money";
+import { formatAmount, subtractAmount } from "@core/money";
 import { DEPOSIT_PCT } from "@core/prices";
 import useViewer from "@hooks/useViewer";
 import PriceLedger from "./PriceLedger";
@@ -21,7 +21,7 @@ const PackagePrice = ({ quote }) => {
         pct > 0
           ? {
               label: t("packages.tierDiscount", { tier: t(`common.tier.${tier}`), pct }),
-              text: `−${formatAmount(quote.discount)}`,
+              amount: subtractAmount(0, quote.discount),
               tone: "good",
             }
           : { label: t("packages.noDiscount"), amount: quote.discount },

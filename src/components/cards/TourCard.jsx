@@ -2,12 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import Building2 from "lucide-react-native/icons/building-2";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Radio from "lucide-react-native/icons/radio";
 import Users from "lucide-react-native/icons/users";
 import colors from "@assets/colors";
 import { radii } from "@assets/metrics";
 import { formatDayRange } from "@core/days";
 import { formatAmount } from "@core/money";
+import { useUnreadInBooking } from "@hooks/useThreads";
 import { depositLeft } from "@utils/bookingFigures";
 import AppText from "../AppText";
 import Card from "../Card";
@@ -27,6 +29,7 @@ function nextStep(booking, t) {
 
 const TourCard = ({ item, onPress }) => {
   const { t } = useTranslation();
+  const unread = useUnreadInBooking(item.id);
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -50,6 +53,13 @@ const TourCard = ({ item, onPress }) => {
       {item.status === "live" && item.liveNote ? (
         <IconLine icon={Radio} tone="note" text={item.liveNote} numberOfLines={2} />
       ) : null}
+      {unread > 0 && (
+        <IconLine
+          icon={MessageCircle}
+          tone="note"
+          text={t("chat.newMessages", { count: unread })}
+        />
+      )}
       <View style={styles.foot}>
         <View>
           <BookingStatusChip booking={item} />

@@ -12,15 +12,9 @@ const ThreadRow = ({ thread: { partnerName, title, unread, lastMessage }, onPres
   const preview = lastMessage
     ? `${lastMessage.senderName ?? t("chat.speaker.ai")}: ${lastMessage.body}`
     : t("chat.empty");
-  const label = [
-    partnerName,
-    title,
-    unread > 0 && t("chat.unreadCount", { count: unread }),
-    preview,
-  ];
 
   return (
-    <Tap label={label.filter(Boolean).join(", ")} style={styles.row} onPress={onPress}>
+    <Tap style={styles.row} onPress={onPress}>
       <Avatar name={partnerName} size={44} fill={unread > 0 ? "sky" : "stone"} />
       <View style={styles.words}>
         <View style={styles.line}>
@@ -40,7 +34,11 @@ const ThreadRow = ({ thread: { partnerName, title, unread, lastMessage }, onPres
           <AppText tone={unread > 0 ? "ink" : "slate"} numberOfLines={1} style={styles.words}>
             {preview}
           </AppText>
-          <CountDot count={unread} />
+          {unread > 0 && (
+            <View role="img" aria-label={t("chat.newMessages", { count: unread })}>
+              <CountDot count={unread} />
+            </View>
+          )}
         </View>
       </View>
     </Tap>

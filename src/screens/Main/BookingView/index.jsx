@@ -3,7 +3,7 @@ import PageFrame from "@components/frames/PageFrame";
 import QueryView from "@components/QueryView";
 import SegmentBar from "@components/SegmentBar";
 import { useBooking } from "@hooks/useBookings";
-import { useUnreadThreads } from "@hooks/useThreads";
+import { useUnreadInBooking } from "@hooks/useThreads";
 import ChatPane from "./ChatPane";
 import DocumentsPane from "./DocumentsPane";
 import LivePane from "./LivePane";
@@ -26,7 +26,7 @@ const BookingView = ({ route, navigation }) => {
   const query = useBooking(bookingId);
   const booking = query.error?.status === 404 ? undefined : query.data;
   const Pane = PANES[pane];
-  const unread = useUnreadThreads().find((thread) => thread.bookingId === bookingId)?.unread;
+  const unread = useUnreadInBooking(bookingId);
 
   const showPane = (chosen) => navigation.setParams({ pane: chosen });
   const options = Object.keys(PANES).map((value) => ({

@@ -8,8 +8,6 @@ import Tap from "@components/Tap";
 /** One of the two ways to book. The `main` one is drawn in ink. */
 const StartTile = ({ icon, title, text, main = false, onPress }) => (
   <Tap
-    label={title}
-    accessibilityHint={text}
     onPress={onPress}
     style={[styles.tile, main && styles.main]}
   >

@@ -83,6 +83,6 @@ export default KeyFacts;
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   split: { alignItems: "center", justifyContent: "space-between" },
-  cell: { flexGrow: 1, flexBasis: "40%" },
+  cell: { flexGrow: 1, minWidth: "48%" },
   lines: { gap: 4 },
 });
