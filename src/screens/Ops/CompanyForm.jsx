@@ -7,7 +7,7 @@ import Section from "@components/Section";
 import SubmitBar from "@components/SubmitBar";
 import { operatorSchema } from "@core/schemas/accounts";
 import { linesOf } from "@core/text";
-import useSchemaForm from "@hooks/useSchemaForm";
+import useRecordForm from "@hooks/useRecordForm";
 import { useChangeOperator } from "@hooks/useSetup";
 import useViewer from "@hooks/useViewer";
 import { announce } from "@utils/announce";
@@ -20,13 +20,13 @@ const CompanyForm = ({ navigation }) => {
   const { t } = useTranslation();
   const { operator } = useViewer();
   const change = useChangeOperator();
-  const form = useSchemaForm(formSchema, {
+  const form = useRecordForm(formSchema, {
     ...operator,
     otherNames: operator.otherNames.join("\n"),
   });
   const field = (name) => ({ form, name, label: t(`setup.company.field.${name}`) });
 
-  const submit = form.submit(change, {
+  const submit = form.submitChanges(change, {
     onSuccess: () => {
       announce(t("setup.company.saved"));
       navigation.goBack();

@@ -6,22 +6,19 @@ import QueryView from "@components/QueryView";
 import Section from "@components/Section";
 import SubmitBar from "@components/SubmitBar";
 import { partnerSchema } from "@core/schemas/accounts";
-import useSchemaForm from "@hooks/useSchemaForm";
+import useRecordForm from "@hooks/useRecordForm";
 import { useChangePartner, usePartner } from "@hooks/useSetup";
 import { announce } from "@utils/announce";
 import Roster from "../../People/Roster";
 import AgencyFields from "./AgencyFields";
 
-// The cached partner is shown first; the fresh one then replaces the fields not yet touched.
-const keepEdits = { keepDirtyValues: true };
-
 const DetailsForm = ({ partner }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const change = useChangePartner(partner.id);
-  const form = useSchemaForm(partnerSchema, partner, { values: partner, resetOptions: keepEdits });
+  const form = useRecordForm(partnerSchema, partner);
 
-  const submit = form.submit(change, {
+  const submit = form.submitChanges(change, {
     onSuccess: ({ companyName }) => {
       announce(t("setup.partner.saved", { companyName }));
       navigation.goBack();
