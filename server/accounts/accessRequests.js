@@ -1,27 +1,38 @@
 import { EVENTS } from "../../core/events.js";
 import { spendAllowance } from "../platform/allowances.js";
-import { newId } from "../platform/database.js";
 import { conflict, notFound } from "../platform/errors.js";
 import { readPage } from "../platform/paging.js";
-import { transact } from "../platform/transact.js";
+import { createOnce, sha256, transact } from "../platform/transact.js";
 import { addPartner } from "./partners.js";
 import { emailInvitation } from "./users.js";
 
 const FROM_ONE_NETWORK = { max: 30, minutes: 60, what: "requests came from this network" };
 
-/** Asking again while one waits adds nothing, and the answer does not reveal the first. */
-export async function requestAccess(ctx, details, address) {
-  if (!ctx.config.demo) await spendAllowance(ctx, `access:${address}`, FROM_ONE_NETWORK);
-  const asked = { ...details, id: newId(), status: "new", createdAt: ctx.now().toISOString() };
-  await transact(ctx, async (ctx) => {
-    await ctx.db
+const findRequest = (ctx, id) =>
+  ctx.db.selectFrom("accessRequests").selectAll().where("id", "=", id).executeTakeFirst();
+
+/** One request waits for each email address. Any further one is kept as `merged`. */
+async function storeRequest(ctx, asked) {
+  const insertAs = (status) =>
+    ctx.db
       .insertInto("accessRequests")
-      .values(asked)
+      .values({ ...asked, status, createdAt: ctx.now().toISOString() })
       .onConflict((clash) => clash.doNothing())
-      .execute();
-    ctx.announce(EVENTS.accountUpdate, {}, { allOps: true });
+      .returning("id")
+      .executeTakeFirst();
+  if (!(await insertAs("new"))) await insertAs("merged");
+  ctx.announce(EVENTS.accountUpdate, {}, { allOps: true });
+}
+
+/** The answer always says `new`, so that it does not reveal who has already asked. */
+export async function requestAccess(ctx, details, { address, key }) {
+  // With no account to own the key, the details do: two strangers' keys then never meet.
+  const asker = { id: `asker:${sha256(JSON.stringify(details))}` };
+  const id = await createOnce(ctx, asker, { key, action: "access" }, async (ctx, id) => {
+    if (!ctx.config.demo) await spendAllowance(ctx, `access:${address}`, FROM_ONE_NETWORK);
+    await storeRequest(ctx, { ...details, id });
   });
-  return asked;
+  return { ...(await findRequest(ctx, id)), status: "new" };
 }
 
 export function listAccessRequests(ctx, { status = "new", ...page }) {
@@ -41,8 +52,7 @@ async function decide(ctx, id, status) {
     ctx.announce(EVENTS.accountUpdate, {}, { allOps: true });
     return decided;
   }
-  const known = ctx.db.selectFrom("accessRequests").select("status").where("id", "=", id);
-  const earlier = await known.executeTakeFirst();
+  const earlier = await findRequest(ctx, id);
   if (!earlier) throw notFound("access request");
   throw conflict("already_decided", `This request was already ${earlier.status}.`);
 }

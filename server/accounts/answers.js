@@ -75,7 +75,7 @@ export const profileAnswer = z.object({
   demo: z.boolean(),
 });
 
-export const accessStatus = z.enum(["new", "approved", "rejected"]);
+export const accessStatus = z.enum(["new", "approved", "rejected", "merged"]);
 
 export const accessRequestAnswer = z.object({
   id: text,

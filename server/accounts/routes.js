@@ -54,7 +54,7 @@ export const accountRoutes = [
     body: accessRequestSchema,
     answer: accessRequestAnswer,
     status: 201,
-    handle: (ctx, { body, address }) => requestAccess(ctx, body, address),
+    handle: (ctx, { body, address, key }) => requestAccess(ctx, body, { address, key }),
   },
   {
     route: "GET /me",
