@@ -23,14 +23,29 @@ Settings, from the environment:
   SMTP_URL      your mail server, for sign-in codes and invitations
   MAIL_FROM     sender address (the company's email address)
   LLM_URL       an OpenAI-compatible model that you host (none); LLM_MODEL names it
-  TRUST_PROXY   addresses of your reverse proxies (loopback)
+  TRUST_PROXY   addresses or ranges of your reverse proxies, with commas (loopback)
   RATE_LIMIT    requests a minute for each user (1200)
   LOG_LEVEL     silent, error, warn or info (info)`;
 
 const print = (line) => process.stdout.write(`${line}\n`);
 
+const FOLDER_FAULTS = [
+  [/^(EEXIST|ENOTDIR)$/, "It must be a folder, but a file is in the way."],
+  [/^(EACCES|EPERM|EROFS|SQLITE_CANTOPEN|SQLITE_READONLY)/, "This user cannot write there."],
+  [/^SQLITE_(NOTADB|CORRUPT)/, "Its database is damaged. Restore a backup."],
+];
+
+function explainOpenFailure({ code = "", message }, { databaseUrl, dataDir }) {
+  if (databaseUrl) return `Cannot use DATABASE_URL. ${message}`;
+  const [, cause = message] = FOLDER_FAULTS.find(([codes]) => codes.test(code)) ?? [];
+  return `Cannot use ${dataDir} as DATA_DIR. ${cause}`;
+}
+
 async function open(options, seed) {
-  const ctx = await openContext(readConfig(process.env, options));
+  const config = readConfig(process.env, options);
+  const ctx = await openContext(config).catch((error) => {
+    throw new Error(explainOpenFailure(error, config));
+  });
   await prepareDatabase(ctx, seed);
   return ctx;
 }

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
-import { copyFileSync } from "node:fs";
+import { once } from "node:events";
+import { copyFileSync, writeFileSync } from "node:fs";
+import { createServer } from "node:net";
 import { join } from "node:path";
 import { test } from "node:test";
 import { sqliteFile } from "./platform/database.js";
@@ -28,6 +30,22 @@ test("a bad setting or a taken port gets one line", async (t) => {
   await assertOneLine(runCli(["serve"], { DATA_DIR, SMTP_URL: "mail" }), /SMTP_URL must be/);
   await assertOneLine(runCli(["serve"], { DATA_DIR, PORT }), /Port \d+ is taken/);
   await assertOneLine(runCli(["demo"], { DATA_DIR, HOST: "0.0.0.0" }), /HOST must be 127/);
+});
+
+test("a database that cannot be opened gets one line that names its setting", async (t) => {
+  const DATA_DIR = scratchFolder();
+  const file = sqliteFile(DATA_DIR);
+  writeFileSync(file, "Not a database");
+  await assertOneLine(runCli(["serve"], { DATA_DIR }), /DATA_DIR.*damaged/);
+  for (const DATA_DIR of [file, join(file, "below")]) {
+    await assertOneLine(runCli(["serve"], { DATA_DIR }), /DATA_DIR.*must be a folder/);
+  }
+
+  const hangingUp = createServer((socket) => socket.destroy()).listen(0, "127.0.0.1");
+  t.after(() => hangingUp.close());
+  await once(hangingUp, "listening");
+  const DATABASE_URL = `postgres://mai@127.0.0.1:${hangingUp.address().port}/tours`;
+  await assertOneLine(runCli(["serve"], { DATABASE_URL }), /DATABASE_URL.*cannot be opened/);
 });
 
 test("the demo and a real operator refuse each other's database", async (t) => {

@@ -11,6 +11,13 @@ export const prepareDatabase = (ctx, seed) =>
     if (await claimDatabase(ctx)) await seed?.(ctx);
   });
 
+function explainListenFailure({ code, message }, { host, port }) {
+  if (code === "EADDRINUSE")
+    return `Port ${port} is taken. Stop what uses it, or choose another PORT.`;
+  if (code === "EACCES") return `This user may not listen on port ${port}. Choose another PORT.`;
+  return `Cannot listen on ${host}. HOST must be an address of this machine (${message}).`;
+}
+
 /** Listens and starts the background work. `stop` lets running work finish, then closes all. */
 export async function launch(ctx) {
   const app = await buildApp(ctx);
@@ -30,8 +37,7 @@ export async function launch(ctx) {
   const { host, port } = ctx.config;
   await app.listen({ host, port }).catch(async (error) => {
     await stop();
-    if (error.code !== "EADDRINUSE") throw new Error(`Cannot listen on ${host}: ${error.message}`);
-    throw new Error(`Port ${port} is taken. Stop what uses it, or choose another PORT.`);
+    throw new Error(explainListenFailure(error, ctx.config));
   });
   const shownHost = host.includes(":") ? `[${host}]` : host;
   return { app, socket, stop, url: `http://${shownHost}:${app.server.address().port}` };
