@@ -51,12 +51,18 @@ const viewerByToken = compiled((db, { tokenHash }) =>
     .where("active", "=", 1),
 );
 
-/** The viewer: `{ id, role, name, email, partnerId, sessionId, signedInAt, expiresAt }`. */
-export async function authenticate(ctx, token) {
-  if (typeof token !== "string") throw signedOut();
+/** `{ id, role, name, email, partnerId, sessionId, signedInAt, expiresAt }`, or null. */
+export async function findViewer(ctx, token) {
+  if (typeof token !== "string") return null;
   const [viewer] = await viewerByToken(ctx, { tokenHash: sha256(token) });
-  if (!viewer || Date.parse(viewer.expiresAt) <= ctx.now()) throw signedOut();
+  if (!viewer || Date.parse(viewer.expiresAt) <= ctx.now()) return null;
   await extendSession(ctx, viewer);
+  return viewer;
+}
+
+export async function authenticate(ctx, token) {
+  const viewer = await findViewer(ctx, token);
+  if (!viewer) throw signedOut();
   return viewer;
 }
 

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { refundAllowance, requireAllowance, spendAllowance } from "../platform/allowances.js";
+import { refundAllowance, spendAllowance } from "../platform/allowances.js";
 import { forbidden, Refusal } from "../platform/errors.js";
 import { sha256, transact } from "../platform/transact.js";
 import { getOperator } from "./operator.js";
@@ -9,7 +9,7 @@ const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
 const CODES_AT_ONCE = { max: 5, minutes: 15, what: "codes were sent to this address" };
 const CODES_A_DAY = { max: 20, minutes: 24 * 60, what: "codes were sent to this address" };
-// Only refusals count, so an office that shares an address is never shut out by signing in.
+// Holds back uninvited addresses only, so one person's guesses never shut out their office.
 const REFUSALS = { max: 300, minutes: 15, what: "sign-ins were refused from this network" };
 
 const newCode = () => String(randomInt(1_000_000)).padStart(6, "0");
@@ -100,7 +100,6 @@ export async function signIn(ctx, { email, code }, address) {
     if (!user) throw notInvited();
     return { token: await openSession(ctx, user.id), role: user.role };
   }
-  await requireAllowance(ctx, `refusals:${address}`, REFUSALS);
   if (!user) {
     await spendAllowance(ctx, `refusals:${address}`, REFUSALS);
     throw notInvited();

@@ -63,14 +63,14 @@ test("resends are limited for each address, for a while", async (t) => {
   assert.equal((await login({ email })).status, 202);
 });
 
-test("guessing at addresses shuts out that network alone, behind a proxy too", async (t) => {
-  const { login } = await startWithMail(t);
-  const from = (address) => ({ "x-forwarded-for": address });
-  for (let guess = 0; guess < 300; guess += 1) {
-    await login({ email: `guess${guess}@elsewhere.example` }, from("203.0.113.7"));
-  }
-  assert.equal((await login({ email }, from("203.0.113.7"))).status, 429);
-  assert.equal((await login({ email }, from("203.0.113.8"))).status, 202);
+test("guesses are limited for each network, behind a proxy too, and spare the invited", async (t) => {
+  const { mailbox, login } = await startWithMail(t);
+  const [office, other] = ["203.0.113.7", "203.0.113.8"].map((ip) => ({ "x-forwarded-for": ip }));
+  const guess = async (from) => (await login({ email: "guess@elsewhere.example" }, from)).status;
+  for (let tries = 0; tries < 300; tries += 1) assert.equal(await guess(office), 403);
+  assert.deepEqual([await guess(office), await guess(other)], [429, 403]);
+  assert.equal((await login({ email }, office)).status, 202);
+  assert.equal((await login({ email, code: mailbox.lastCode() }, office)).status, 200);
 });
 
 test("a dead mail server is named, spares a printed code, and recovers", async (t) => {
@@ -124,4 +124,18 @@ test("one user's rate limit leaves a colleague at the same address alone", async
   const { status, body } = await gold.send("GET", "/me");
   assert.deepEqual([status, body.code], [429, "too_many"]);
   assert.equal((await member.send("GET", "/me")).status, 200);
+});
+
+test("refused calls are limited too, and leave the rest of the office alone", async (t) => {
+  const server = await startTestServer(t, { demo: false, env: { RATE_LIMIT: "2" } });
+  const statusOf = async (client) => (await client.send("GET", "/staff")).status;
+  for (let tries = 0; tries < 12; tries += 1) {
+    assert.equal(await statusOf(createClient(server.url, `bad${tries}`)), tries < 10 ? 401 : 429);
+  }
+  assert.equal(await statusOf(server.anonymous), 429);
+
+  const member = await server.as("member");
+  for (const status of [403, 403, 429]) assert.equal(await statusOf(member), status);
+  assert.equal(await statusOf(await server.as("ops")), 200);
+  assert.equal((await server.anonymous.send("POST", "/auth/login", { email })).status, 202);
 });

@@ -6,18 +6,6 @@ function refuse(ctx, resetAt, what) {
   return tooMany(`Too many ${what}. Try again in ${minutes} minute${minutes === 1 ? "" : "s"}.`);
 }
 
-/** Refuses when the allowance is used up, without spending any. */
-export async function requireAllowance(ctx, key, { max, what }) {
-  const spent = await ctx.db
-    .selectFrom("allowances")
-    .select("resetAt")
-    .where("key", "=", key)
-    .where("used", ">=", max)
-    .where("resetAt", ">", ctx.now().toISOString())
-    .executeTakeFirst();
-  if (spent) throw refuse(ctx, spent.resetAt, what);
-}
-
 export async function spendAllowance(ctx, key, { max, minutes, what }) {
   await ctx.db.deleteFrom("allowances").where("resetAt", "<=", ctx.now().toISOString()).execute();
   const { used, resetAt } = await ctx.db

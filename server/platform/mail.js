@@ -2,16 +2,20 @@ import { unavailable } from "./errors.js";
 
 const TIMEOUT_MS = 8000;
 
-/** Plain-text mail through the operator's own server, or null when they have set none. */
-export async function createMailer({ smtpUrl, mailFrom }, log) {
-  if (!smtpUrl) return null;
+async function openTransport(url) {
   const { createTransport } = await import("nodemailer");
-  const transport = createTransport({
-    url: smtpUrl,
+  return createTransport({
+    url,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
+}
+
+/** Plain-text mail through the operator's own server, or null when they have set none. */
+export async function createMailer({ smtpUrl, mailFrom }, log) {
+  if (!smtpUrl) return null;
+  let transport;
   const { hostname, username } = new URL(smtpUrl);
   const login = decodeURIComponent(username);
   const fallbackAddress = login.includes("@") ? login : `no-reply@${hostname}`;
@@ -19,7 +23,8 @@ export async function createMailer({ smtpUrl, mailFrom }, log) {
   return async ({ operator, to, subject, text }) => {
     const from = { name: operator.name, address: mailFrom ?? (operator.email || fallbackAddress) };
     try {
-      await transport.sendMail({ from, to, subject, text });
+      transport ??= openTransport(smtpUrl);
+      await (await transport).sendMail({ from, to, subject, text });
     } catch (error) {
       // The server's reply can quote the mail, so only its codes are logged.
       log.error({ code: error.code, responseCode: error.responseCode }, "Mail was not sent");

@@ -1,8 +1,18 @@
 import { z } from "zod";
 import { idField } from "../../core/schemas/fields.js";
-import { forbidden, invalid, invalidField, invalidIssues, parseOrRefuse } from "./errors.js";
+import {
+  forbidden,
+  invalid,
+  invalidField,
+  invalidIssues,
+  parseOrRefuse,
+  signedOut,
+} from "./errors.js";
 
-const ACCESS = {
+/** For a JSON body, and for a packet on the socket. */
+export const MAX_BODY_BYTES = 1024 * 1024;
+
+export const ACCESS = {
   any: { roles: ["member", "admin", "ops"] },
   partner: { roles: ["member", "admin"], refusal: "Only a partner can do this." },
   admin: { roles: ["admin"], refusal: "Only your agency's admin can do this." },
@@ -13,6 +23,7 @@ const ACCESS = {
 export const keyField = z.string().regex(/^[ -~]{1,200}$/, "A key has 1 to 200 plain characters.");
 
 export function requireAccess(viewer, access) {
+  if (!viewer) throw signedOut();
   const { roles, refusal } = ACCESS[access];
   if (!roles.includes(viewer.role)) throw forbidden(refusal);
 }
@@ -23,7 +34,7 @@ function compiledLater(schema) {
   return () => (fast ??= z.compile(schema));
 }
 
-export function validatorCompiler({ schema }) {
+function validatorCompiler({ schema }) {
   const rules = compiledLater(schema);
   return (value) => {
     const { data, error } = rules().safeParse(value ?? {});
@@ -32,10 +43,18 @@ export function validatorCompiler({ schema }) {
 }
 
 /** Parsing drops every key that the answer's schema does not name. */
-export function serializerCompiler({ schema }) {
+function serializerCompiler({ schema }) {
   const shape = compiledLater(schema);
   return (value) => JSON.stringify(shape().parse(value));
 }
+
+/** Given as Fastify's option, so that it does not load its own JSON Schema compilers. */
+export const schemaController = {
+  compilersFactory: {
+    buildValidator: () => validatorCompiler,
+    buildSerializer: () => serializerCompiler,
+  },
+};
 
 async function readUpload(request, fieldsSchema) {
   if (!request.isMultipart()) throw invalidField("file", "Send the file as a multipart form.");
@@ -60,17 +79,14 @@ const sendDownload = (reply, { name, mimeType, bytes }) =>
     .header("content-disposition", `attachment; filename="${name.replace(/[^\w.-]+/g, "-")}"`)
     .send(bytes);
 
-function schemaOf({ summary, query, body, answer, upload, download, status }, url) {
-  const names = url.match(/(?<=:)\w+/g);
-  const answers = Array.isArray(status) ? status : [status ?? 200];
+/** What Fastify checks. An upload's fields are checked as they are read. */
+export function schemaOf({ route, query, body, answer, upload, status = 200 }) {
+  const names = route.match(/(?<=:)\w+/g);
+  const answers = [status].flat();
   return {
-    summary,
-    tags: [url.split("/")[1]],
     ...(names && { params: z.object(Object.fromEntries(names.map((name) => [name, idField]))) }),
     ...(query && { querystring: query }),
     ...(body && !upload && { body }),
-    ...(upload && { description: "Takes a multipart form with one `file`." }),
-    ...(download && { description: "Answers with a file." }),
     ...(answer && { response: Object.fromEntries(answers.map((code) => [code, answer])) }),
   };
 }
@@ -89,7 +105,7 @@ export function addRoute(app, ctx, definition) {
     method,
     url,
     config: { access },
-    schema: { ...schemaOf(definition, url), ...(access === "public" && { security: [] }) },
+    schema: schemaOf(definition),
     async handler(request, reply) {
       const key = request.headers["idempotency-key"];
       const result = await handle(ctx, {
