@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MAX_UPLOAD_BYTES } from "../core/limits.js";
-import { routes } from "./features.js";
+import { routes, socketEvents } from "./features.js";
+import { MAX_BODY_BYTES } from "./platform/routing.js";
 import { accessTable, makeCall, sendCall } from "./testing/accessTable.js";
-import { formWith } from "./testing/client.js";
+import { createClient, formWith } from "./testing/client.js";
 import { startTestServer } from "./testing/testServer.js";
 
 const UNFIT_VALUES = [
@@ -100,5 +101,69 @@ test("malformed and oversized input is refused, and never causes a 500", async (
         assert.ok(status < 500, `${JSON.stringify(change).slice(0, 300)} gave ${status}`);
       }
     });
+  }
+});
+
+const ask = (socket, ...sent) => socket.timeout(10_000).emitWithAck(...sent);
+
+/** Resolves with the WebSocket's close code. */
+const closing = (socket) =>
+  new Promise((resolve) => socket.once("disconnect", (_, cause) => resolve(cause?.context?.code)));
+
+for (const { event, body: schema } of socketEvents) {
+  test(`malformed and oversized ${event} events harm nothing`, { timeout: 60_000 }, async (t) => {
+    const server = await startTestServer(t);
+    const client = await server.as("gold");
+    const bystander = await client.connect();
+    const { body } = await makeCall(server, `SOCKET ${event}`);
+
+    await t.test("an unfit payload is refused in the acknowledgement", async () => {
+      const socket = await client.connect();
+      const bytes = Buffer.from("bytes");
+      const nearlyTooLarge = "x".repeat(MAX_BODY_BYTES - 1000);
+      const fields = Object.keys(schema.shape).flatMap((name) =>
+        [0.5, "\0", [], { toString: 1 }, bytes, nearlyTooLarge].map((it) => ({
+          ...body,
+          [name]: it,
+        })),
+      );
+      for (const payload of [...UNFIT_VALUES, bytes, ...fields]) {
+        socket.emit(event, payload);
+        const { error } = await ask(socket, event, payload);
+        assert.equal(error?.code, "invalid", JSON.stringify(payload).slice(0, 300));
+        assert.ok(error.message);
+      }
+      for (const unknown of ["unknown", "error", "constructor"]) socket.emit(unknown, body);
+      socket.io.engine.write(`2["${event}",${"[".repeat(200_000)}${"]".repeat(200_000)}]`);
+      assert.equal((await ask(socket, event)).error.code, "invalid");
+    });
+
+    await t.test("a packet over the limit closes its connection as too big", async () => {
+      const socket = await client.connect();
+      socket.emit(event, { ...body, padding: "x".repeat(MAX_BODY_BYTES) });
+      assert.equal(await closing(socket), 1009);
+    });
+
+    await t.test("an unreadable packet closes its connection", async () => {
+      for (const packet of ["9", "2{", "2[]", '2[{"toString":1}]', "5x-[]", "0"]) {
+        const socket = await client.connect();
+        socket.io.engine.write(packet);
+        await closing(socket);
+        assert.ok(bystander.connected, packet);
+      }
+    });
+
+    assert.deepEqual([bystander.heard, server.logged], [[], []]);
+    assert.equal((await ask(bystander, event, body)).error, undefined);
+  });
+}
+
+test("a socket with an unfit token is turned away", async (t) => {
+  const { url } = await startTestServer(t, { empty: true });
+  for (const token of UNFIT_VALUES) {
+    await assert.rejects(
+      createClient(url, token).connect(),
+      ({ data }) => data.code === "signed_out",
+    );
   }
 });

@@ -5,6 +5,7 @@ import { ACCESS_ENDED, authenticate, findEndedSessions } from "./accounts/sessio
 import { socketEvents } from "./features.js";
 import { parseOrRefuse, tooMany } from "./platform/errors.js";
 import { asRefusal, refusalBody } from "./platform/failures.js";
+import { MAX_BODY_BYTES } from "./platform/routing.js";
 import { EVERY_MINUTE, repeat } from "./platform/schedule.js";
 
 const MAX_EVENTS_A_MINUTE = 300;
@@ -70,7 +71,7 @@ async function admit(ctx, socket) {
 
 /** Adds Socket.IO to the HTTP server, and returns the function that closes its connections. */
 export async function attachSocket(httpServer, ctx) {
-  const io = new Server(httpServer, { serveClient: false });
+  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: MAX_BODY_BYTES });
   if (ctx.pool) {
     const { createAdapter } = await import("@socket.io/postgres-adapter");
     const errorHandler = (err) => ctx.log.warn({ err }, "An event did not reach other processes");
