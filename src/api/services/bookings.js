@@ -1,4 +1,5 @@
 import http from "../http";
+import keepingKey from "../keepingKey";
 import PATHS from "../paths";
 import upload from "../upload";
 
@@ -10,8 +11,10 @@ export const getBooking = (id) => http.get(bookingPath(id));
 
 export const cancelBooking = (id) => http.post(bookingPath(id, "cancel"), {});
 
-export const recordDeposit = (id, payment, once) =>
-  http.post(bookingPath(id, "deposits"), payment, once);
+export function recordDeposit(id, payment, fresh) {
+  const send = (_, once) => http.post(bookingPath(id, "deposits"), payment, once);
+  return keepingKey(`deposit:${id}`, send)(payment, fresh);
+}
 
 export const reverseDeposit = (id, depositId) =>
   http.post(bookingPath(id, "deposits", depositId, "reverse"), {});
@@ -20,8 +23,12 @@ export const setLiveStatus = (id, update) => http.post(bookingPath(id, "live"), 
 
 export const changePax = (id, change) => http.post(bookingPath(id, "pax"), change);
 
-export const addDocument = (id, document, once) =>
-  upload(bookingPath(id, "documents"), document, once);
+export function addDocument(id, document, fresh) {
+  const send = (_, once) => upload(bookingPath(id, "documents"), document, once);
+  // A file that is picked again has a new address, so it is known by its name and size.
+  const { name, size } = document.file;
+  return keepingKey(`document:${id}`, send)({ ...document, file: { name, size } }, fresh);
+}
 
 export const removeDocument = (id, documentId) =>
   http.delete(bookingPath(id, "documents", documentId));

@@ -12,6 +12,7 @@ export async function getManifest(bookingId, cursor) {
   return nextCursor ? [...items, ...(await getManifest(bookingId, nextCursor))] : items;
 }
 
+/** A kept key would store the passport number, and the server refuses the same person twice anyway. */
 export const addTraveller = (bookingId, traveller, once) =>
   http.post(manifestPath(bookingId), traveller, once);
 
