@@ -4,6 +4,7 @@ import { transact } from "../../platform/transact.js";
 import { announceChange, logAction } from "../changes.js";
 import { findBookingRow } from "../records.js";
 import { readUploadedManifest } from "./reading/file.js";
+import { mentionsOneOf } from "./reading/names.js";
 import { askAbout } from "./reading/questions.js";
 import { matchRepeats } from "./repeats.js";
 import {
@@ -14,24 +15,32 @@ import {
   requireCountry,
 } from "./travellers.js";
 
-const MATCH_FAULTS = { clash: "passport_clash", contradiction: "listed_twice" };
+const MATCH_FAULTS = {
+  clash: "passport_clash",
+  contradiction: "listed_twice",
+  tied: "several_namesakes",
+  unsure: "namesakes",
+};
 
 const NEEDED = [
   { field: "nationality", missing: "missing_nationality", unread: "unknown_nationality" },
   { field: "roomType", missing: "missing_room", unread: "unknown_room" },
 ];
 
-async function readFile(ctx, { bytes, dateOrder, roomType, nationality }) {
+async function readFile(ctx, { bytes, dateOrder, namesakes, roomType, nationality }) {
   const fillers = { roomType, nationality: nationality && requireCountry(nationality) };
   const today = await getToday(ctx);
-  return { ...(await readUploadedManifest(ctx, bytes, { today, dateOrder })), fillers };
+  return { ...(await readUploadedManifest(ctx, bytes, { today, dateOrder })), fillers, namesakes };
 }
 
 /** What importing would do to this manifest, and the questions that hold it back. */
-async function planImport(ctx, booking, { entries, fillers, dateQuestion, ...file }) {
-  const read = entries.map(({ traveller }) => traveller);
-  const matches = matchRepeats(await loadManifest(ctx, booking), read);
-  const faults = [...file.faults];
+async function planImport(ctx, booking, { entries, fillers, namesakes, dateQuestion, ...file }) {
+  const manifest = await loadManifest(ctx, booking);
+  const matches = matchRepeats(manifest, entries, namesakes);
+  const isListed = mentionsOneOf(manifest.map(({ fullName }) => fullName));
+  const faults = file.faults.filter(
+    ({ code, text }) => code !== "unlisted_companion" || !isListed(text),
+  );
   const rows = entries.map(({ row, traveller }, index) => {
     const { verdict, listed, changes } = matches[index];
     if (MATCH_FAULTS[verdict])
@@ -69,6 +78,7 @@ export async function previewImport(ctx, viewer, bookingId, upload) {
       changed: Object.keys(changes),
     })),
     skippedRows: file.skippedRows,
+    skippedSheets: file.skippedSheets,
     questions,
   };
 }

@@ -149,3 +149,24 @@ test("a file that is no traveller list says what it lacks", async () => {
   const long = [HEADER, ...Array(1001).fill("Ada Brightwell,,GB,,Twin")];
   assert.match((await manifest.send(long)).body.message, /at most 1000/);
 });
+
+test("a passport number is replaced only once the user says that it is the same person", async () => {
+  const manifest = await newManifest();
+  const listWith = (passportNo) => [HEADER, `Nguyen Thi Thuy,${passportNo},VN,2001-05-20,Twin`];
+  const endings = async () => (await manifest.list()).map(({ passportNo }) => passportNo.slice(-3));
+  await manifest.send(listWith("C1111111"));
+  assert.equal((await manifest.preview(listWith("C2222222"))).questions[0].answer, "namesakes");
+  assert.equal((await manifest.send(listWith("C2222222"))).status, 400);
+  await manifest.send(listWith("C2222222"), { namesakes: "same" });
+  assert.deepEqual(await endings(), ["222"]);
+  await manifest.send(listWith("C3333333"), { namesakes: "different" });
+  assert.deepEqual(await endings(), ["222", "333"]);
+});
+
+test("a late addition may share with someone who is on the manifest", async () => {
+  const manifest = await newManifest();
+  const late = [`${HEADER},Sharing with`, "Ben Okafor,,GB,,Twin,Ada Brightwell"];
+  assert.deepEqual(codesOf(await manifest.preview(late)), ["unlisted_companion"]);
+  await manifest.send([HEADER, "Ada Brightwell,,GB,,Twin"]);
+  assert.deepEqual(codesOf(await manifest.preview(late)), []);
+});

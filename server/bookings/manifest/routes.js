@@ -32,6 +32,7 @@ const previewAnswer = z.object({
   travellers: z.array(person),
   outcomes: z.array(z.object({ row: z.number(), verdict: text, changed: z.array(text) })),
   skippedRows: numbers,
+  skippedSheets: z.array(text),
   questions: z.array(
     z.object({ code: text, message: text, rows: numbers, answer: text.optional() }),
   ),

@@ -69,14 +69,16 @@ export function requireCountry(text) {
 }
 
 /** The traveller as it will be stored, unless a field is wrong or they are listed already. */
-async function vet(ctx, booking, entered) {
+async function vet(ctx, booking, entered, stored) {
   const traveller = { ...entered, nationality: requireCountry(entered.nationality) };
   const problem = birthProblem(traveller.dob, await getToday(ctx));
   if (problem) throw invalidField("dob", problem);
   const others = (await loadManifest(ctx, booking)).filter(({ id }) => id !== traveller.id);
   const holder = others.find(({ passportNo }) => passportNo && passportNo === traveller.passportNo);
   if (holder) throw invalidField("passportNo", `${holder.fullName} already has this number.`);
-  if (others.some((other) => isSamePerson(other, traveller))) {
+  // Namesakes whom an import was told to keep apart can still be edited.
+  const wasNamesake = (other) => stored && isSamePerson(other, stored);
+  if (others.some((other) => isSamePerson(other, traveller) && !wasNamesake(other))) {
     throw invalidField(
       "fullName",
       "This name is on the manifest already. For a namesake, give both a date of birth or a passport number.",
@@ -106,7 +108,8 @@ export const editTraveller = (ctx, viewer, bookingId, id, { version, ...changes 
     if (stored.version !== version) {
       throw conflict("stale_version", "Someone else has just changed this traveller.");
     }
-    const traveller = await vet(ctx, booking, { ...stored, ...changes, version: version + 1 });
+    const edited = { ...stored, ...changes, version: version + 1 };
+    const traveller = await vet(ctx, booking, edited, stored);
     await ctx.db.updateTable("travellers").set(traveller).where("id", "=", id).execute();
     announceChange(ctx, booking, "manifest");
     return masked(traveller);

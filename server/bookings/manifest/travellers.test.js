@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { writeTableFile } from "../../platform/tableFiles/index.js";
 import { sampleTraveller, startWithBooking } from "../../testing/bookingSteps.js";
 
 test("two parallel adds at 9 of 10 give 10, and the other is sent to the manager", async (t) => {
@@ -51,7 +52,8 @@ test("bad details and repeats are refused beside their field", async (t) => {
   await gold.post(`${path}/manifest`, sampleTraveller(1));
   const cases = [
     ["fullName", ""],
-    ["fullName", "TRAVELLER NUMBER 1"],
+    ["fullName", "Ada\u0007Marsh"],
+    ["passportNo", "applied for"],
     ["passportNo", "ZX0000001"],
     ["nationality", "Atlantis"],
     ["dob", "2027-01-07"],
@@ -77,4 +79,30 @@ test("a cancelled booking's manifest stays readable and cannot change", async (t
     (await gold.get(`${path}/manifest`)).items.map(({ nationality }) => nationality),
     ["VN"],
   );
+});
+
+test("twins can both be added, but nobody twice, even after a lost answer", async (t) => {
+  const { gold, path } = await startWithBooking(t);
+  const add = async (number, details) =>
+    (await gold.send("POST", `${path}/manifest`, sampleTraveller(number, details))).status;
+  const people = [
+    { fullName: "Nguyễn Thị Thúy" },
+    { fullName: "Nguyễn Thị Thùy" },
+    { fullName: "NGUYEN THI THUY" },
+    { fullName: "Mr J Brown", passportNo: null, dob: null },
+    { fullName: "Mrs J Brown", passportNo: null, dob: null },
+    { fullName: "Zoë Marsh", passportNo: null },
+  ];
+  for (const [number, details] of people.entries())
+    assert.deepEqual([await add(number, details), await add(number, details)], [201, 400]);
+  assert.equal(await add(9, { fullName: "MARSH, ZOE" }), 400);
+});
+
+test("a line break in a name becomes a space, and no export holds a formula", async (t) => {
+  const { gold, path } = await startWithBooking(t);
+  const added = await gold.post(`${path}/manifest`, sampleTraveller(1, { fullName: "=1+1\nx" }));
+  assert.equal(added.fullName, "=1+1 x");
+  assert.match(String(await gold.get(`${path}/manifest/export`)), /1,"'=1\+1 x",/);
+  const csv = await writeTableFile("csv", [{ header: ["Name"], rows: [["=1+1\nx"]] }]);
+  assert.match(String(csv), /"'=1\+1\nx"/);
 });

@@ -3,7 +3,7 @@ import AskManagerLink from "@components/cards/AskManagerLink";
 import ChoiceField from "@components/ChoiceField";
 import Notice from "@components/Notice";
 import SelectField from "@components/SelectField";
-import { DATE_ORDERS } from "@core/schemas/traveller";
+import { DATE_ORDERS, NAMESAKE_ANSWERS } from "@core/schemas/traveller";
 import { translateMessage } from "@locales/setup";
 import { COUNTRY_OPTIONS, roomOptions } from "@utils/travellerText";
 
@@ -14,8 +14,13 @@ const Questions = ({ questions, answers, onAnswer, threadId }) => {
     value,
     label: t(`bookings.import.order.${value}`),
   }));
+  const namesakes = NAMESAKE_ANSWERS.map((value) => ({
+    value,
+    label: t(`bookings.import.namesakes.${value}`),
+  }));
   const fields = [
     ["dateOrder", ChoiceField, orders],
+    ["namesakes", ChoiceField, namesakes],
     ["nationality", SelectField, COUNTRY_OPTIONS],
     ["roomType", ChoiceField, roomOptions()],
   ];

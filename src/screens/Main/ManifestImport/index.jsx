@@ -46,10 +46,16 @@ const ManifestImport = ({ route, navigation }) => {
   const importing = useImportManifest(bookingId);
   usePickedFileCleanup(file);
 
-  const { travellers = [], outcomes = [], questions = [], skippedRows = [] } = query.data ?? {};
+  const {
+    travellers = [],
+    outcomes = [],
+    questions = [],
+    skippedRows = [],
+    skippedSheets = [],
+  } = query.data ?? {};
   const rows = outcomes.map((outcome, index) => ({
     ...outcome,
-    id: String(outcome.row),
+    id: String(index),
     traveller: travellers[index],
   }));
   const countOf = (verdict) => outcomes.filter((outcome) => outcome.verdict === verdict).length;
@@ -94,6 +100,15 @@ const ManifestImport = ({ route, navigation }) => {
             rows: skippedRows.join(", "),
           })}
         </AppText>
+      )}
+      {skippedSheets.length > 0 && (
+        <Notice
+          kind="warn"
+          text={t("bookings.import.skippedSheets", {
+            count: skippedSheets.length,
+            sheets: skippedSheets.join(", "),
+          })}
+        />
       )}
     </>
   );
