@@ -7,8 +7,11 @@ import { readTokens, splitWords } from "./words.js";
 const JOINING = new Set(["and", "the", "of", "a", "in", "on", "to", "from", "with", "."]);
 const REFERENCE = /\b[br]-(?=[a-z]*\d)[a-z0-9]{6}\b/i;
 
-const stemOf = (word) =>
-  GROUP_SYNONYMS.find((group) => group.includes(word))?.[0] ?? word.replace(/(?<=\w{3})s$/, "");
+const SYNONYM_OF = new Map(
+  GROUP_SYNONYMS.flatMap((group) => group.map((word) => [word, group[0]])),
+);
+
+const stemOf = (word) => SYNONYM_OF.get(word) ?? word.replace(/(?<=\w{3})s$/, "");
 
 /** A name's words, without those that only join the others. */
 export const nameWords = (name, places) =>
@@ -76,7 +79,10 @@ export function findEntries(text, { entries, placeWords }, loosely) {
       isEnough && rare > 0 && used.some(({ word }) => !placeWords.has(word) && !isChatter(word))
     );
   };
-  const matches = entries.map((entry) => ({ entry, ...matchName(tokens, entry.words) }));
+  const said = new Set(tokens.map(({ word }) => stemOf(word)));
+  const matches = entries
+    .filter(({ words }) => words.some((word) => said.has(stemOf(word))))
+    .map((entry) => ({ entry, ...matchName(tokens, entry.words) }));
   return bestOf(matches.filter(isNamed)).map(({ entry }) => entry);
 }
 
