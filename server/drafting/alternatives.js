@@ -11,6 +11,7 @@ import { totalOf } from "../costing/sheet.js";
 import { range, sortBy } from "../planner/lists.js";
 import { refit } from "../planner/plan.js";
 import { tripFor } from "../planner/trip.js";
+import { keepRemovals } from "./removals.js";
 
 const SIZES_SHOWN = 4;
 const SAME_TOUR = ["startDate", "endDate", "destinations"];
@@ -49,10 +50,11 @@ export function varied(trip, next, { plan, hand }) {
 }
 
 /** Empty if any part is on request, since a total without it would mislead. */
-function quote(trip, changes, { plan, hand }) {
+function quote(trip, changes, { plan, hand, priced }) {
   const next = tripFor({ ...trip.brief, ...changes }, trip.atlas);
   const days = plan ? varied(trip, next, { plan, hand })?.days : [];
-  const lines = days ? priceLines(partyOf(next), days, hand).lines : [];
+  if (!days) return [];
+  const { lines } = priceLines(partyOf(next), days, keepRemovals(priced, next, days, hand));
   if (lines.length === 0 || lines.some((line) => line.unit === null)) return [];
   const totalNet = totalOf(lines);
   return [{ totalNet, pricePerGuest: divideAmount(totalNet, next.group.payingPax) }];
@@ -66,9 +68,10 @@ export function indicativePrices(trip, draft) {
     const payingPax = pax - group.freePlaces;
     return quote(trip, { pax, singles }, draft).map((price) => ({ pax, payingPax, ...price }));
   });
-  const hotels = (draft.plan?.days ?? []).flatMap(
-    (day) => atlas.place(day.overnight)?.hotels ?? [],
-  );
+  const hotels = draft.priced.lines
+    .filter(({ kind }) => kind === "hotel")
+    .flatMap(({ days }) => days)
+    .flatMap((day) => atlas.place(draft.plan.days[day - 1].overnight)?.hotels ?? []);
   const hotelTiers = HOTEL_TIERS.filter(
     (tier) => tier !== brief.hotelTier && hotels.some((hotel) => hotel.tier === tier),
   ).flatMap((hotelTier) =>

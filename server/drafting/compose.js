@@ -158,10 +158,11 @@ export function describe(trip, plan, hand) {
 
 export function compose(trip, plan, hand) {
   const own = costPlan(trip, plan?.days ?? [], hand);
-  const others = indicativePrices(trip, { plan, hand: { ...hand, changes: own.changes } });
+  const matched = { ...hand, changes: own.changes };
+  const others = indicativePrices(trip, { plan, hand: matched, priced: own });
   const priced = { ...own, costing: { ...own.costing, ...others } };
   const { lines, totalNet, costing, margin, inclusions, exclusions } = priced;
-  const draft = describe(trip, plan, { ...hand, changes: priced.changes });
+  const draft = describe(trip, plan, matched);
   const { findings, wishes } = checkPlan({ trip, plan, priced });
   return {
     ...draft,

@@ -1,31 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { subtractAmount } from "../../core/money.js";
-import { draftEditSchema } from "../../core/schemas/draftEdits.js";
+import { edited, lineAt, said, startingDraft as start, water } from "../testing/draftSteps.js";
 import { smallBrief, smallCatalogue as catalogue } from "../testing/smallDestination.js";
-import { blankDraft, draftChoices, editDraft, planDraft, priceDraft } from "./index.js";
+import { blankDraft, draftChoices, editDraft } from "./index.js";
 
-const brief = smallBrief({ endDate: "2031-05-12" });
-const start = priceDraft({ draft: planDraft({ brief, catalogue }), catalogue });
+const { brief } = start;
 
-const edited = (from, ...edits) =>
-  edits.reduce(
-    (draft, edit) => editDraft({ draft, catalogue, edit: draftEditSchema.parse(edit) }),
-    from,
-  );
-const lineAt = (draft, name) => draft.lines.find(({ label }) => label.includes(name));
 const dayAt = (draft, place) => draft.days.find(({ overnight }) => overnight === place).day;
 const stayAt = (draft, place) => draft.route.findIndex((stay) => stay.place === place);
 const rise = (draft) => subtractAmount(draft.totalNet, start.totalNet);
-const said = (draft, pattern) => draft.findings.some(({ message }) => pattern.test(message));
-const water = {
-  type: "addLine",
-  label: "Water",
-  kind: "other",
-  basis: "person",
-  times: 7,
-  unit: "0.50",
-};
 
 test("an added line follows its basis at every group size", () => {
   const draft = edited(start, water);

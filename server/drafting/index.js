@@ -1,5 +1,6 @@
 // From a brief and a catalogue to a priced, checked draft, and every later change to it.
 // Pure, with JSON in and out, so that it can run in a worker.
+import { isDeepStrictEqual } from "node:util";
 import { subtractAmount } from "../../core/money.js";
 import { withinBudget } from "../costing/budget.js";
 import { partyOf } from "../costing/index.js";
@@ -10,8 +11,11 @@ import { tripOf } from "../planner/trip.js";
 import { handFor, isVariation, varied } from "./alternatives.js";
 import { compose, describe, NO_CHANGES } from "./compose.js";
 import { EDITS, optionsAt } from "./edits.js";
+import { keepRemovals } from "./removals.js";
 
 export { DraftRefusal } from "../planner/refusal.js";
+
+const SIZE_AND_DATES = ["pax", "freePlaces", "singles", "startDate", "endDate"];
 
 const planWithinBudget = (trip, hand) => withinBudget(trip, planTrip(trip, hand.lodgings), hand);
 
@@ -26,11 +30,20 @@ export const priceDraft = ({ draft, catalogue }) =>
 export const blankDraft = ({ brief, catalogue }) =>
   compose(tripOf(brief, catalogue), null, NO_CHANGES);
 
+/** A draft built by hand takes new numbers and dates as it is. Other places go to the planner. */
+const staysHandmade = ({ plan, brief }, next) =>
+  !plan &&
+  isDeepStrictEqual(brief.destinations, next.destinations) &&
+  SIZE_AND_DATES.some((field) => (brief[field] ?? 0) !== (next[field] ?? 0));
+
 function replan(draft, brief, catalogue) {
   const [trip, next] = [tripOf(draft.brief, catalogue), tripOf(brief, catalogue)];
   const hand = handFor(trip, next, draft.hand);
+  if (staysHandmade(draft, brief)) return compose(next, null, hand);
   const sameRoute = draft.plan && isVariation(trip, next) && varied(trip, next, draft);
-  return compose(next, sameRoute || planWithinBudget(next, hand), hand);
+  const plan = sameRoute || planWithinBudget(next, hand);
+  const before = priceLines(partyOf(trip), draft.plan?.days ?? [], draft.hand);
+  return compose(next, plan, keepRemovals(before, next, plan.days, hand));
 }
 
 export function editDraft({ draft, catalogue, edit: { type, ...fields } }) {

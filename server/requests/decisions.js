@@ -1,27 +1,14 @@
-// What a partner does with a request: accept it, ask for changes or cancel it.
-import { isDeepStrictEqual } from "node:util";
+// How a partner closes a request: by accepting its proposal, or by cancelling it.
 import { formatDay } from "../../core/days.js";
-import { canMove } from "../../core/requestStages.js";
-import { briefFields, withBriefRules } from "../../core/schemas/request.js";
-import { slaDueAt } from "../../core/tiers.js";
 import { getToday } from "../accounts/operator.js";
-import { getPartner } from "../accounts/partners.js";
 import { createBooking } from "../bookings/creation.js";
 import { getBooking } from "../bookings/records.js";
-import { conflict, parseOrRefuse } from "../platform/errors.js";
+import { conflict } from "../platform/errors.js";
 import { createOnce, transact } from "../platform/transact.js";
-import { adoptBrief } from "./brief.js";
-import { postAboutRequest } from "./conversation.js";
 import { getRequest } from "./detail.js";
-import { isDraftRefusal, runDrafting } from "./drafter.js";
-import { findRequest, moveRequest, wrongStage } from "./moves.js";
+import { findRequest, moveRequest } from "./moves.js";
 import { getApprovedProposal, priceProposal } from "./proposals.js";
-import { addVersion, loadVersion, staleVersion } from "./versions.js";
-
-function requireNewest(request, version) {
-  if (request.version === version) return;
-  throw staleVersion(`The current proposal is version ${request.version}. Open that one first.`);
-}
+import { requireNewest } from "./versions.js";
 
 async function requireStillOpen(ctx, { startDate, expired, validUntil }) {
   if (startDate <= (await getToday(ctx))) {
@@ -61,40 +48,6 @@ export async function acceptProposal(ctx, viewer, id, { version, leadName }, key
     });
   });
   return getBooking(ctx, viewer, bookingId);
-}
-
-/** A partner's message is never lost to a drafting failure: ops then start from the last version. */
-async function redraft(ctx, draft, brief) {
-  try {
-    return await (isDeepStrictEqual(brief, draft.brief)
-      ? runDrafting(ctx, "priceDraft", { draft })
-      : runDrafting(ctx, "editDraft", { draft, edit: { type: "replan", brief } }));
-  } catch (err) {
-    if (!isDraftRefusal(err)) ctx.log.error({ err }, "A change request could not be drafted");
-    const message = `The changes could not be drafted, so this is still the last version. ${err.message}`;
-    const finding = { rule: "redraft", severity: "hard", message, day: null, blocks: false };
-    return { ...draft, findings: [finding, ...draft.findings] };
-  }
-}
-
-export async function askForChanges(ctx, viewer, id, { version, message, brief: wanted }) {
-  const seen = await findRequest(ctx, viewer, id);
-  if (!canMove("askForChanges", seen.stage)) throw wrongStage(seen.stage);
-  requireNewest(seen, version);
-  const approved = await loadVersion(ctx, id, version);
-  const brief = { ...approved.draft.brief, ...wanted };
-  if (wanted) parseOrRefuse(withBriefRules(briefFields, await getToday(ctx)), brief);
-  const draft = await redraft(ctx, approved.draft, brief);
-
-  return transact(ctx, async (ctx) => {
-    const request = await moveRequest(ctx, id, "askForChanges", { actor: viewer, note: message });
-    requireNewest(request, version);
-    const { tier } = await getPartner(ctx, request.partnerId);
-    await adoptBrief(ctx, request, brief, { dueAt: slaDueAt(ctx.now(), tier) });
-    await addVersion(ctx, id, { version: version + 1, draft, asked: message });
-    await postAboutRequest(ctx, request, viewer, message);
-    return getRequest(ctx, viewer, id);
-  });
 }
 
 export function cancelRequest(ctx, viewer, id) {

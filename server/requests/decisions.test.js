@@ -86,10 +86,30 @@ test("changes that cannot be drafted still reach ops, and bad dates are refused"
     silver.send("POST", `${path}/changes`, { version: 1, message: "Hi", brief });
   assert.ok((await ask({ endDate: await server.dayFromNow(5) })).body.fields.endDate);
 
-  assert.equal((await ask({ destinations: ["Atlantis"] })).body.stage, "review");
+  assert.equal((await ask({ pax: 50, destinations: ["Atlantis"] })).body.stage, "review");
   const [finding] = (await ops.get(`${path}/proposal`)).findings;
-  assert.match(finding.message, /could not be drafted.*Atlantis/);
-  assert.equal((await ops.send("POST", `${path}/approve`, { version: 2 })).status, 400);
+  assert.match(finding.message, /could not be drafted.*Atlantis.*Travellers asked for: 50/);
+
+  const edit = { type: "editProgram", title: "Another title" };
+  await ops.post(`${path}/edits`, { version: 2, edit });
+  const approval = await ops.send("POST", `${path}/approve`, { version: 2, editCount: 1 });
+  assert.match(approval.body.fields.overrideReason, /could not be drafted/);
+});
+
+test("an ask that is sent again with its key starts one revision", async (t) => {
+  const { silver, ops, path } = await startReady(t);
+  const ask = (key) =>
+    silver.send(
+      "POST",
+      `${path}/changes`,
+      { version: 1, message: "A later start" },
+      { "idempotency-key": key },
+    );
+  assert.deepEqual(
+    [await ask("first"), await ask("first"), await ask("second")].map(({ status }) => status),
+    [200, 200, 409],
+  );
+  assert.equal((await ops.get(`${path}/proposal`)).version, 2);
 });
 
 test("a supplier cost and a draft line appear in no partner answer or event", async (t) => {

@@ -7,6 +7,7 @@ import { getOperator, getToday } from "../accounts/operator.js";
 import { conflict, invalidField, parseOrRefuse } from "../platform/errors.js";
 import { transact } from "../platform/transact.js";
 import { adoptBrief } from "./brief.js";
+import { isUnmetAsk } from "./changeRequests.js";
 import { getRequest } from "./detail.js";
 import { runDrafting } from "./drafter.js";
 import { describeEdit } from "./editNotes.js";
@@ -25,6 +26,7 @@ export async function editProposal(ctx, viewer, id, { edit, ...seen }) {
   if (edit.brief) parseOrRefuse(withBriefRules(briefFields, await getToday(ctx)), edit.brief);
   const { draft } = await loadSeenDraft(ctx, id, seen);
   const edited = await runDrafting(ctx, "editDraft", { draft, edit });
+  if (edit.type !== "replan") edited.findings.unshift(...draft.findings.filter(isUnmetAsk));
   return transact(ctx, async (ctx) => {
     // Drafting held no lock, so both checks are made again under one.
     const request = await updateRequest(ctx, id, { stages: ["review"] });

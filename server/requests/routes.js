@@ -6,7 +6,8 @@ import { bookingAnswer } from "../bookings/answers.js";
 import { pageOf, pageQuery } from "../platform/paging.js";
 import { searchField } from "../platform/search.js";
 import { requestAnswer, requestCardAnswer } from "./answers.js";
-import { acceptProposal, askForChanges, cancelRequest } from "./decisions.js";
+import { askForChanges } from "./changeRequests.js";
+import { acceptProposal, cancelRequest } from "./decisions.js";
 import { deskRoutes } from "./deskRoutes.js";
 import { getRequest } from "./detail.js";
 import { listRequests } from "./listing.js";
@@ -71,7 +72,8 @@ export const requestRoutes = [
     summary: "Ask for changes, which posts to the manager and starts a new version",
     body: changeRequestSchema,
     answer: requestAnswer,
-    handle: (ctx, { viewer, params, body }) => askForChanges(ctx, viewer, params.id, body),
+    handle: (ctx, { viewer, params, body, key }) =>
+      askForChanges(ctx, viewer, params.id, body, key),
   },
   {
     route: "POST /rfqs/:id/cancel",

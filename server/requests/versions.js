@@ -20,6 +20,11 @@ export async function loadVersion(ctx, rfqId, version) {
 
 export const staleVersion = (message) => conflict("stale_version", message);
 
+export function requireNewest(request, version) {
+  if (request.version === version) return;
+  throw staleVersion(`The current proposal is version ${request.version}. Open that one first.`);
+}
+
 /** The draft under review, if it is exactly the one that the sender saw. */
 export async function loadSeenDraft(ctx, rfqId, { version, editCount }) {
   const newest = await loadVersion(ctx, rfqId);

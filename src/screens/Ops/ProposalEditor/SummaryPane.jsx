@@ -65,8 +65,8 @@ const SummaryPane = (desk) => {
       <KeyFacts request={request} proposal={proposal} />
       {proposal && (
         <>
-          <Checks {...desk} />
           <VersionChanges changes={proposal.changes} />
+          <Checks {...desk} />
           {proposal.wishes.length + proposal.omitted.length > 0 && (
             <Section title={t("desk.wishes")}>
               <WishList wishes={proposal.wishes} omitted={proposal.omitted} />
