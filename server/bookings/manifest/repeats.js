@@ -27,8 +27,8 @@ const areAlike = (one, other) =>
 function pairUp(rows, listed, weakest) {
   const links = rows.map((row) =>
     listed
-      .map((person) => ({ person, likeness: likenessOf(row.identity, person.identity) }))
-      .filter(({ likeness }) => likeness > LIKENESS.none),
+      .filter((person) => likenessOf(row.identity, person.identity))
+      .map((person) => ({ person, likeness: likenessOf(row.identity, person.identity) })),
   );
   const pairs = new Map();
   const taken = new Set();

@@ -26,6 +26,7 @@ const PERHAPS_ONE = [
   ["Nguyễn Văn Thanh||2001-05-20", "Nguyễn Văn Thành||2001-05-20"],
   ["Li Wei", "Wei Li"],
   ["Mrs Brown", "Miss Brown"],
+  ["J Brown|A1234567", "Mrs J Brown"],
 ];
 
 test("people who differ by an accent, a title or a birthday are both added", () => {

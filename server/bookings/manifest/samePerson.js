@@ -25,7 +25,8 @@ export function identityOf({ fullName, dob, passportNo }, title) {
     dob,
     passportNo,
     bearer: bearer === "anyone" ? undefined : bearer,
-    title: split.title?.toLowerCase().replace(".", ""),
+    title: (split.title ?? title)?.toLowerCase().replace(".", ""),
+    keepsTitle: Boolean(split.title),
     words,
     written: words.join(" "),
     key: plainWords.toSorted().join(" "),
@@ -54,6 +55,11 @@ const isWithin = (shorter, longer) =>
     longer.roughWords.some((other) => other === word || (other[0] === word && isInitial(word))),
   );
 
+const mayBeRenamed = (left, right) =>
+  !differ(left.passportNo, right.passportNo) &&
+  !differ(left.dob, right.dob) &&
+  (isWithin(left, right) || isWithin(right, left));
+
 /** The same words in any order, with the same accents or, on one side, none. */
 const isRespelling = (left, right) =>
   left.key === right.key &&
@@ -66,19 +72,14 @@ export const LIKENESS = { none: 0, possible: 1, sameName: 2, sameBirth: 3, sameP
  * passport number may be a renewal or a twin's, and "Wei Li" may or may not be "Li Wei".
  */
 export function likenessOf(left, right) {
-  if (left.key !== right.key && !isWithin(left, right) && !isWithin(right, left))
-    return LIKENESS.none;
+  if (left.key !== right.key && !mayBeRenamed(left, right)) return LIKENESS.none;
   if (differ(left.bearer, right.bearer) || accentsDiffer(left, right)) return LIKENESS.none;
-  if (agree(left.passportNo, right.passportNo))
-    return left.key === right.key || !differ(left.dob, right.dob)
-      ? LIKENESS.samePassport
-      : LIKENESS.none;
+  if (agree(left.passportNo, right.passportNo)) return LIKENESS.samePassport;
   if (differ(left.dob, right.dob)) return LIKENESS.none;
-  if (differ(left.passportNo, right.passportNo))
-    return left.key === right.key ? LIKENESS.possible : LIKENESS.none;
+  if (differ(left.passportNo, right.passportNo)) return LIKENESS.possible;
   if (agree(left.dob, right.dob) && isRespelling(left, right)) return LIKENESS.sameBirth;
-  const readsAlike = left.written === right.written && !differ(left.title, right.title);
-  return readsAlike ? LIKENESS.sameName : LIKENESS.possible;
+  const titlesFit = left.title === right.title || !(left.keepsTitle || right.keepsTitle);
+  return left.written === right.written && titlesFit ? LIKENESS.sameName : LIKENESS.possible;
 }
 
 /** For the form, where someone who types in another passport number or title means another person. */

@@ -143,6 +143,7 @@ test("columns that cannot be told apart are named, and not chosen between", () =
     ["Name|Second name", "Ada Marsh|Bea Cole", /"Name" and "Second name"/],
     ["Surname|First name 1|First name 2", "Marsh|Ada|Ben", /"First name 1" and "First name 2"/],
     ["First name|Sirname", "Ada|Marsh", /"First name" holds only part/],
+    ["Pax|Room", "2|Twin", /"Pax" holds no names/],
     ["Agent name|Room", "Sue Ek|Twin", /No column of names/],
   ];
   for (const [header, line, message] of lists)

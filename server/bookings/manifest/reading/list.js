@@ -136,7 +136,8 @@ export function findList(sheets) {
     );
   }
   const guests = findGuests(list.columns);
-  if (guests[0].names[0].length === 0) throw invalidField("file", NO_NAMES);
+  if (guests[0].names[0].length === 0)
+    throw invalidField("file", `The column "${nameColumnsOf(list)[0].heading}" holds no names.`);
   const skipped = sheets.filter(({ name, rows }) => name !== list.sheet && rows.length > 0);
   return { ...list, guests, skippedSheets: skipped.map(({ name }) => name) };
 }
