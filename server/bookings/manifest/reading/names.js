@@ -15,9 +15,9 @@ const CLOSING_TITLE = /^(mr|mrs|ms|miss|mstr|dr|chd|inf)\.?$/i;
 // Elsewhere these mean "not available".
 const NAME_LIKE_A_BLANK = /^([NK][Aa]|Nil|Null)$/;
 const LIST_NUMBER = /^\d{1,3}[.)] ?(?=\p{L})/u;
-const REMARK = /\([^()]*\)|\[[^[\]]*\]|\*+$/g;
+const REMARK = /\([^()]*\)|\[[^[\]]*\]|^\*+(?=.*\*$)|\*+$/g;
 // "s/o" and "a/l" ("son of") are part of many Singaporean and Malaysian names.
-const SLASH = /(?<!\s[sdaw])\//i;
+const SLASH = /(?<!\s[sdaw]|<)\//i;
 
 const STAND_IN = new RegExp(
   anyOf(`tba, tbc, tbd, name, yes, no, y, n, x, true, false, ja, nein, oui, guest*, pax, adult*, adt,
@@ -86,7 +86,8 @@ export const lacksPart = (cells) =>
 export function readName(cells, options) {
   const parts = cells
     .filter((text) => NAME_LIKE_A_BLANK.test(text) || !isPlaceholder(text))
-    .flatMap((text) => text.replace(LIST_NUMBER, "").replace(REMARK, " ").split(SLASH).reverse())
+    .map((text) => text.normalize("NFKC").replace(LIST_NUMBER, "").replace(REMARK, " "))
+    .flatMap((text) => text.split(SLASH).reverse())
     .map((text) => splitTitle(text, options));
   return {
     name: parts

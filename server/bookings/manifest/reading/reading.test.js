@@ -163,7 +163,7 @@ test("two people in one cell are asked about", () => {
 });
 
 test("numbering and remarks are no part of a name, and a name is not taken for a title or total", () => {
-  const written = ["1. Ada Marsh", "Ben Cole*", "Cy Stone (tour leader)", "Mr.Dan Ek"];
+  const written = ["1. Ada Marsh", "**Ben Cole**", "Ｃｙ Stone （tour leader）", "Mr.Dan Ek"];
   assert.deepEqual(namesIn("Name", ...written), ["Ada Marsh", "Ben Cole", "Cy Stone", "Dan Ek"]);
   const kept = ["Sig Hansen", "M. Ali Khan", "John Total", "Ada Guest", "Minnie Driver"];
   assert.deepEqual(namesIn("Name|Nationality", ...kept.map((name) => `${name}|GB`)), kept);
