@@ -110,3 +110,9 @@ test("a place where the group only sleeps is not passed off as seen", () => {
   assert.equal(wishOf(draft, "Highmoor").status, "changed");
   assert.match(findingsOf(draft), /shows nothing of Highmoor/);
 });
+
+test("half-day events get a day each when there is time", () => {
+  const events = [{ kind: "conference", days: 0.5 }, { kind: "teamBuilding" }];
+  const draft = draftFor({ days: 9, wishes: { events } });
+  assert.equal(draft.days.filter(({ heading }) => /Conference|Team/.test(heading)).length, 2);
+});

@@ -17,6 +17,7 @@ function chooseOuting({ trip, day, outline, pace, earlyTomorrow, lateYesterday }
   return day
     .sightsAt(place)
     .filter((option) => option.evening)
+    .filter(({ sight, rank }) => rank === 1 || (sight.capacity ?? Infinity) >= trip.group.pax)
     .map((option) => {
       const dines = option.sight.meal === "dinner";
       const start = Math.max(option.opens, day.now + (dines ? 0 : LUNCH.minutes + 15));

@@ -62,6 +62,9 @@ function placeSessions(trip, route, days) {
     days.filter((d) => d.stay === day.stay && isFullDay(trip, d) && hoursTaken(d) === 0).length <=
       (route.stays[day.stay]?.trips.length ?? 0);
 
+  const keptForLanding = (day) =>
+    trip.atlas.place(day.to).cruises.length > 0 && days[day.index - 1]?.from !== day.to;
+
   for (const { event, length, offset } of inOrder) {
     const hostedAt = (day) => event.hosts.some((place) => place.name === day.to);
     const open = days.filter(
@@ -74,6 +77,7 @@ function placeSessions(trip, route, days) {
       (option) => !isFullDay(trip, option),
       (option) => !route.stays[option.stay]?.events.includes(event.index),
       hoursTaken,
+      keptForLanding,
       (option) => option.index === 0,
     );
     day?.events.push({ index: event.index, kind: event.kind, length });

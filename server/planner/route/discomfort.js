@@ -14,6 +14,7 @@ export const POINTS = {
   againstDirection: 250,
   earlyGala: 200,
   hurriedPlace: 350,
+  missedCruise: 450,
   /** To sleep in a place and see nothing of it is worse than to say that it does not fit. */
   unseenPlace: 11_000,
 };
@@ -23,7 +24,6 @@ const NIGHT_AGAINST_WISH = 1500;
 const SPARE_NIGHT = 60;
 const EMPTY_DAY = 100;
 const GRUELLING_DAY = 350;
-const MISSED_CRUISE = 450;
 const FIRST_NIGHT_AWAY = 280;
 const FIRST_DAY_FLIGHT = 100;
 const LAST_NIGHT_AWAY = 260;
@@ -78,7 +78,7 @@ export function visitPoints(trip, place, { dayTrip }) {
     NIGHT_BELOW_MINIMUM * place.minNights +
     SPARE_NIGHT * Math.min(trip.spareNights, 4) +
     NIGHT_AGAINST_WISH * (wished ?? 0) +
-    (place.cruises.length > 0 ? MISSED_CRUISE : 0)
+    (place.cruises.length > 0 ? POINTS.missedCruise : 0)
   );
 }
 
@@ -112,14 +112,14 @@ export function stayPoints(trip, { place, nights, busy, late, first, again }) {
   const usual = place.usualNights + PACE_NIGHTS[trip.wishes.pace ?? "standard"];
   const felt = own - (late ? 0.5 : 0) - (first ? 0.4 : 0);
   const short = over(usual, felt);
-  const noBoarding = place.cruises.length > 0 && own === 1 && (late || first);
+  const noBoarding = place.cruises.length > 0 && own === 1 && (late || first || busy > 0);
   return (
     moving +
     NIGHT_SHORT * (place.hub ? 1.2 : 1) * short * (1 + 0.35 * short) +
     NIGHT_BELOW_MINIMUM * over(place.minNights, nights) +
     sparePoints(over(felt, usual)) +
     EMPTY_DAY * over(felt, nightsFilledBy(place)) +
-    (noBoarding ? MISSED_CRUISE : 0)
+    (noBoarding ? POINTS.missedCruise : 0)
   );
 }
 

@@ -7,7 +7,9 @@ const sharedHosts = (events) =>
   events[0].hosts.filter((place) => events.every((event) => event.hosts.includes(place)));
 
 function toBlock(trip, events, position) {
-  const days = Math.ceil(sum(events, (event) => event.days));
+  // Two half days share a day only when the tour has no nights to spare.
+  const apart = sum(events, (event) => Math.ceil(event.days));
+  const days = apart <= trip.spareNights ? apart : Math.ceil(sum(events, (event) => event.days));
   const spareDays = Math.max(0, trip.nights - 1);
   // With too few full days, the first and last must serve, which only a gateway allows.
   const hosts = sharedHosts(events).filter((place) => days <= spareDays || place.gateway);
@@ -29,6 +31,12 @@ export function eventNeeds(trip) {
   if (overflow > 1) stillDays.add(0);
   const finale = undated.find((event) => event.kind === "gala" && !event.place);
 
+  /** The gala takes the last night, which then cannot be spent aboard. */
+  function finalePoints(lastPlace, nights) {
+    if (!finale.hosts.includes(lastPlace)) return POINTS.earlyGala;
+    return lastPlace.cruises.length > 0 && nights === 1 ? POINTS.missedCruise : 0;
+  }
+
   return {
     blocks,
     days: sum(blocks, (block) => block.days) + stillDays.size,
@@ -46,8 +54,8 @@ export function eventNeeds(trip) {
         points: misplaced.length * POINTS.movedEvent,
       };
     },
-    endPoints: (hosted, lastPlace) =>
+    endPoints: ({ hosted, at, nights }) =>
       sum(blocks, (block) => (hosted & block.bit ? 0 : block.events.length * POINTS.missedEvent)) +
-      (finale && !finale.hosts.includes(lastPlace) ? POINTS.earlyGala : 0),
+      (finale ? finalePoints(at, nights) : 0),
   };
 }

@@ -139,7 +139,7 @@ function searchSteps(trip) {
     if (!keepsPace(end, day)) return null;
     const left = ahead(end.done);
     end.omitted += left.places;
-    end.points += left.ifOmitted + needs.endPoints(end.hosted, state.at);
+    end.points += left.ifOmitted + needs.endPoints(state);
     return end;
   }
 
@@ -245,7 +245,7 @@ export function searchRoute(trip) {
 
 /** The fewest days in which every wanted place and event fits, or null if none was found. */
 export function fewestDays(trip) {
-  const undated = { ...trip, nights: MAX_TOUR_DAYS - 1 };
+  const undated = { ...trip, nights: MAX_TOUR_DAYS - 1, spareNights: 0 };
   undated.events = trip.events.map((event) => ({ ...event, day: null }));
   const search = finishedRoutes(undated, {
     nights: Math.min(undated.nights, 2 * trip.wanted.length + eventNeeds(undated).days + 2),

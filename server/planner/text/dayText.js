@@ -25,13 +25,18 @@ function travelText({ trip, day, say }, slot, index) {
   if (slot.mode === "transfer") {
     return before?.kind === "arrive" && !day.via && day.overnight ? [say("toHotel", facts)] : [];
   }
-  if (slot.mode === "flight") {
-    const flight = say(before?.mode === "transfer" ? "transferAndFlight" : "flight", facts);
+  if (slot.mode !== "road") {
+    const flight = before?.mode === "transfer" ? "transferAndFlight" : "flight";
     const fed = day.slots.some((other) => other.lunchStop || other.meals.includes("lunch"));
-    const overLunch = slot.start <= at("13:00") && slot.end > at("13:00");
-    return [flight, !fed && overLunch && day.index > 0 && say("lunchInTransit", facts)];
+    return [
+      say(slot.mode === "flight" ? flight : "carrier", facts),
+      !fed &&
+        day.overnight &&
+        after?.mode !== "flight" &&
+        day.index > 0 &&
+        say("lunchInTransit", facts),
+    ];
   }
-  if (slot.mode !== "road") return [say("carrier", facts)];
   const dayTrip =
     trip.isExcursion || (day.via && day.from === day.to && day.index > 0 && day.overnight);
   const toAirport = after?.mode === "flight" || (after?.kind === "depart" && !trip.isExcursion);
@@ -178,9 +183,11 @@ function earlyStartText({ day, book }) {
   return early && book.fresh("earlyStart", { place: day.from, time: formatTime(start) });
 }
 
-function lateArrivalText({ day, book }) {
+function ownDinnerText({ day, book }) {
   const dines = day.slots.some((slot) => slot.meals.includes("dinner"));
-  return day.overnight && !dines && !isAtLeisure(day) && book.fresh("lateArrival", day);
+  if (!day.overnight || dines || isAtLeisure(day)) return null;
+  const topic = day.slots.at(-1).kind === "travel" ? "lateArrival" : "ownMeal";
+  return book.fresh(topic, { meal: "dinner", place: day.to });
 }
 
 /** `{ heading, items }` for each day. */
@@ -193,7 +200,7 @@ export function writeDays(trip, days) {
     const context = { trip, days, day, yesterday: days[day.index - 1], book, say, ideasUsed };
     const paragraphs = day.slots.map((slot, index) => slotText(context, slot, index));
     if (day.beds) paragraphs.splice(checkInPosition(day), 0, checkInText(context));
-    const items = [earlyStartText(context), ...paragraphs.flat(), lateArrivalText(context)]
+    const items = [earlyStartText(context), ...paragraphs.flat(), ownDinnerText(context)]
       .filter(Boolean)
       .map((sentence) => withArticles(trip.atlas, sentence));
     return { heading: withArticles(trip.atlas, headingOf(trip, day)), items };

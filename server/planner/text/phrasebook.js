@@ -15,7 +15,7 @@ const PHRASES = {
     ({ time }) => `Be ready in the lobby at ${time}.`,
     ({ place, time }) => `An early start in ${place}: the coach leaves at ${time}.`,
   ],
-  lateArrival: [({ to }) => `The group arrives late in ${to}, so dinner is on own account.`],
+  lateArrival: [({ place }) => `The group arrives late in ${place}, so dinner is on own account.`],
   toHotel: [({ time }) => `Transfer to the hotel, about ${time} away.`],
   road: [
     ({ to, how, time }) => `Travel by road to ${to}${how} (about ${time}).`,
@@ -23,7 +23,7 @@ const PHRASES = {
     ({ from, to, how, time }) => `Leave ${from} for ${to}${how} (about ${time} by coach).`,
   ],
   roadOut: [
-    ({ to, how, time }) => `Set out for ${to}, about ${time} away${how}.`,
+    ({ to, how, time }) => `Set out for ${to}, a drive of about ${time}${how}.`,
     ({ to, how, time }) => `Spend the day in ${to}, about ${time} each way${how}.`,
   ],
   roadBack: [
@@ -87,7 +87,7 @@ const PHRASES = {
     ({ name, about, hours }) => `The conference runs from ${hours} at ${name}${about}.`,
     ({ name, hours }) => `Sessions continue at ${name}, from ${hours}.`,
   ],
-  teamBuilding: [({ name, about }) => `Split into teams for ${name}${about}.`],
+  teamBuilding: [({ name, about }) => `The team challenge is ${name}${about}.`],
   board: [({ name, about }) => `Board ${name}${about}, and sail as lunch is served.`],
   sail: [
     ({ place }) => `Wake on the water and sail deeper into ${place}, with every meal on board.`,
@@ -102,7 +102,7 @@ const PHRASES = {
   free: [
     ({ part, idea }) => `The ${part} is free to ${idea}.`,
     ({ part, idea }) => `Keep the ${part} for yourself, perhaps to ${idea}.`,
-    ({ part, idea }) => `A free ${part} leaves time to ${idea}.`,
+    ({ part, idea }) => `There is free time in the ${part} to ${idea}.`,
   ],
   freeDay: [
     ({ idea }) => `The whole day is free, with time to ${idea}.`,

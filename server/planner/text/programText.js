@@ -79,7 +79,7 @@ function eventsSentence(days) {
     const kinds = unique(held.map((slot) => `the ${EVENT_NAMES[slot.eventKind]}`));
     return `${listOf(kinds)} in ${place}`;
   });
-  return named.length > 0 ? `The days are built around ${named.join(", and ")}.` : null;
+  return named.length > 0 ? `The program is built around ${named.join(", and ")}.` : null;
 }
 
 export function writeProgram(trip, plan) {
