@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   label: { maxWidth: "55%" },
-  value: { flex: 1, textAlign: "right" },
+  value: { flex: 1, minWidth: 0, textAlign: "right" },
 });

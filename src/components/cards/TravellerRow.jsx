@@ -43,5 +43,5 @@ export default TravellerRow;
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
   top: { flexDirection: "row", alignItems: "baseline", gap: 8 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });
