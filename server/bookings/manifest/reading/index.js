@@ -7,7 +7,7 @@ import { findList } from "./list.js";
 import { bearerOf } from "./names.js";
 import { readPassport } from "./passports.js";
 import { findPeople } from "./people.js";
-import { isPlaceholder, textIn } from "./phrases.js";
+import { isPlaceholder, remembering, textIn } from "./phrases.js";
 import { readRoom } from "./rooms.js";
 
 // Lost letters, a failed formula, and markup or an email address pasted along with the name.
@@ -23,7 +23,7 @@ function needsTitle({ name, title }, people) {
   return lacksGivenName || people.some(isNamesake);
 }
 
-function readTraveller(person, { dob, people, fault }) {
+function readTraveller(person, { dob, people, readers, fault }) {
   const { cells, guest, name, title, room } = person;
   const readKnown = (text, read, code) =>
     isPlaceholder(text) ? null : (read(text) ?? fault(code, text));
@@ -39,9 +39,9 @@ function readTraveller(person, { dob, people, fault }) {
   return {
     fullName: !passportNo && !dob && needsTitle(person, people) ? `${title} ${name}` : name,
     passportNo,
-    nationality: readKnown(nationality, readCountry, "unknown_nationality"),
+    nationality: readKnown(nationality, readers.country, "unknown_nationality"),
     dob,
-    roomType: readKnown(room, readRoom, "unknown_room"),
+    roomType: readKnown(room, readers.room, "unknown_room"),
   };
 }
 
@@ -57,6 +57,7 @@ export function readManifest(sheets, { today, dateOrder }) {
   const births = people.map(({ cells, guest }) => textIn(cells, guest.dob) || null);
   const dates = readDayColumn(births, { order: dateOrder, latestYear: Number(today.slice(0, 4)) });
 
+  const readers = { country: remembering(readCountry), room: remembering(readRoom) };
   const entries = people.map((person, index) => {
     const { row, cells, title } = person;
     const fault = (code, text) => {
@@ -67,7 +68,7 @@ export function readManifest(sheets, { today, dateOrder }) {
     if (cells.slice(list.width).some(Boolean)) fault("shifted_cells");
     if (dates.unreadable.includes(index) || birthProblem(dob, today))
       fault("bad_date", births[index]);
-    return { row, title, traveller: readTraveller(person, { dob, people, fault }) };
+    return { row, title, traveller: readTraveller(person, { dob, people, readers, fault }) };
   });
 
   const rowsRead = new Set(people.map(({ row }) => row));

@@ -2,6 +2,7 @@ import { foldText } from "../../../../core/text.js";
 
 /** "D.O.B." gives "dob", "roomType" gives "room type" and "Reisepass-Nr." gives "reisepass nr". */
 export const wordsOf = (text) =>
+  text &&
   foldText(text.normalize("NFKC").replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " "))
     .replace(/(?<=(?:^|[^\p{L}])\p{L})\.(?=\p{L}(?!\p{L}))/gu, "")
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
@@ -44,6 +45,12 @@ const NOT_KNOWN_YET = new RegExp(
 export function isPlaceholder(text) {
   const words = wordsOf(text);
   return NOTHING.test(words) || NOT_KNOWN_YET.test(words);
+}
+
+/** A list repeats a few rooms and countries many times, so each is read once. */
+export function remembering(read) {
+  const known = new Map();
+  return (text) => (known.has(text) ? known : known.set(text, read(text))).get(text);
 }
 
 /** The text in the first of these columns that has any. */

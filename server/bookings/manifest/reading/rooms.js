@@ -1,4 +1,4 @@
-import { anyOf, TICK, wordsOf } from "./phrases.js";
+import { anyOf, remembering, TICK, wordsOf } from "./phrases.js";
 
 const TYPES = Object.entries({
   single: anyOf(`single*, sgl, sngl, sng, sgle, solo, ez, einzel*, individu*, simple, singola,
@@ -80,7 +80,7 @@ function describesRoom(text) {
 /** The column that describes the most rooms has their `types`. Others may have `beds` or `numbers`. */
 function sortRoomTexts(rows, columns) {
   const [best, ...others] = roomTexts(rows, columns)
-    .map((texts) => ({ texts, described: texts.filter(describesRoom).length }))
+    .map((texts) => ({ texts, described: texts.filter(remembering(describesRoom)).length }))
     .sort((one, other) => other.described - one.described);
   const isNumbered = ({ texts, described }) => !described && texts.some((text) => /\d/.test(text));
   return {
@@ -96,15 +96,16 @@ function sortRoomTexts(rows, columns) {
  */
 export function roomCells(rows, columns, { isRoomPerRow }) {
   const { types, beds, numbers } = sortRoomTexts(rows, columns);
+  const isForTwo = remembering(sleepsTwo);
   let halfFull;
   return types.map((type, row) => {
-    const [bed = "", number] = [beds[row], numbers[row]];
+    const [bed, number] = [beds[row], numbers[row]];
     // A second column may say that a room for two has two beds, or one guest.
-    const text = sleepsTwo(type) && describesRoom(bed) ? `${type} / ${bed}` : type;
+    const text = bed && isForTwo(type) && describesRoom(bed) ? `${type} / ${bed}` : type;
     const joins =
       halfFull && (!number || number === halfFull.number) && (!type || type === halfFull.type);
     const written = joins && !type ? halfFull.text : text;
-    const isShared = !isRoomPerRow && sleepsTwo(text);
+    const isShared = !isRoomPerRow && isForTwo(text);
     halfFull = !joins && isShared ? { type, text, number } : undefined;
     return written;
   });
