@@ -26,3 +26,9 @@ test("another order, or one that was refused, gets a key of its own", async () =
   const refusal = new ApiError(409, { code: "key_reused" });
   expect(await keysUsed([["A", unreachable()], ["B", refusal], ["B"]])).toEqual([0, 1, 2]);
 });
+
+test("the same order two days later is a new one", async () => {
+  const clock = jest.spyOn(Date, "now").mockReturnValueOnce(Date.now() - 2 * 86_400_000);
+  expect(await keysUsed([["A", unreachable()], ["A"]])).toEqual([0, 1]);
+  clock.mockRestore();
+});
