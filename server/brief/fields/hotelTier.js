@@ -53,6 +53,10 @@ function starsAt(first) {
     "filler",
     "pause",
     "present",
+    "choose",
+    "thatIs",
+    "choose",
+    "thatIs",
   );
   const trails =
     !last.next ||

@@ -27,6 +27,7 @@ function asideOf(token, thisYear) {
     is(token, "earlierOne") && anyIs([token.previous, token.next], "tripWord", "month", "period");
   const reason =
     isPast || stillPast || wasDone || isEarlierOne ? "past" : ASIDES.find((tag) => is(token, tag));
+  if (is(token, "rated") && holds(clause, "hotel")) return null;
   // "The same hotels as last year" brings the past into this trip.
 
   if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
@@ -35,9 +36,11 @@ function asideOf(token, thisYear) {
 
 /** "The list went round last month and has 34 names" comes back to the present at "has". */
 const isResumed = (token) =>
-  is(token, "present", "correction", "ourPart") ||
+  is(token, "present", "correction", "ourPart", "settled") ||
   (is(token, "only") && is(token.previous, "number")) ||
-  (is(token, "presentTense") && anyIs(before(token, 2), "and", "contrast"));
+  (is(token, "presentTense", "tripWord") &&
+    !is(token.next, "pastTense", "pastVerb", "unknown") &&
+    anyIs(before(token, 2), "and", "contrast"));
 
 /** A cue covers its clause, and runs on while the sentence keeps to the same subject. */
 function markAside(cue, reason) {
@@ -65,7 +68,10 @@ function markAside(cue, reason) {
   for (const token of after(cue, 60)) {
     if (
       isResumed(token) &&
-      (reason === "past" || reason === "formerly" || token.clause !== cue.clause)
+      (reason === "past" ||
+        reason === "formerly" ||
+        token.clause !== cue.clause ||
+        (anyIs(before(token, 2), "and") && reason !== "side"))
     )
       return;
     if (token.clause !== cue.clause) {
@@ -145,6 +151,16 @@ function recallOnlyRequest(sentences) {
   }
 }
 
+/** What a writer says of a running tour before "So, the new request: …" is not part of it. */
+function markOldBusiness(sentences) {
+  const cue = tokensWith(sentences, "anotherGroup").find((token) => !is(token, "side"));
+  const start = sentences.indexOf(cue?.sentence);
+  if (start < 1 || tokensWith(sentences.slice(start), "place").length === 0) return;
+  for (const sentence of sentences.slice(0, start).filter((one) => holds(one, "place"))) {
+    sentence.tokens.forEach((token) => (token.aside ??= "past"));
+  }
+}
+
 /** An agent may start a new request by replying to an old one, which then counts for nothing. */
 export function sinceNewRequest(messages) {
   const startsAfresh = (sentences) =>
@@ -160,6 +176,7 @@ export function markContext(messages, today) {
   const thisYear = Number(today.slice(0, 4));
   messages.flat().forEach((sentence) => markSentence(sentence, thisYear));
   messages.forEach(recallOnlyRequest);
+  messages.forEach(markOldBusiness);
   recallRepeatedFacts(messages.flat());
   markOptionsNotChosen(messages);
 }

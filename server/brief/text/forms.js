@@ -64,8 +64,31 @@ const isLabel = (words) =>
 export const isUnticked = ({ previous }) =>
   is(previous, "emptyBox") || (is(previous, "close") && is(previous.previous, "open"));
 
+/** A table's row, "| In | 4 Sep |", is a label and its answer. */
+function readTables(lines) {
+  for (const line of lines.filter(({ words }) => words[0]?.key === "|")) {
+    const bars = line.words.filter(({ key }) => key === "|");
+    if (bars.length !== 3 || bars[2] !== line.words.at(-1)) continue;
+    line.words = line.words.slice(1, -1);
+    toColon(bars[1]);
+  }
+}
+
+/** Lines that start "2.1", "2.2" are numbered, and not dated. */
+function dropSectionNumbers(lines) {
+  const numbered = lines.filter(({ words }) => is(words[0], "pair") && words[0].raw.includes("."));
+  const figures = numbered.map(({ words }) => words[0].raw.split(".").map(Number));
+  const follows = (a, b) => a && b && a[0] === b[0] && b[1] === a[1] + 1;
+  numbered.forEach(({ words }, index) => {
+    if (follows(figures[index - 1], figures[index]) || follows(figures[index], figures[index + 1]))
+      words.shift();
+  });
+}
+
 export function joinAnswers(tokens) {
   const lines = splitLines(tokens);
+  readTables(lines);
+  dropSectionNumbers(lines);
   const isInterview = lines.some(({ words }) => words[0]?.raw === "Q");
   const tidied = lines.map(({ words }) => withoutHint(withoutDecoration(words, isInterview)));
   const joined = [];

@@ -63,7 +63,8 @@ const isLongFigure = (token) =>
 /** A part of a phone number, or the figure of a flight such as "VN 54". */
 function isInCode(token, previous, next, later) {
   if (is(next, ...UNITS, ...SPANS, "month", "plus", "likelyPeople")) return false;
-  if (is(previous, "unknown") && /^[A-Z]{2}$/.test(previous.raw)) return true;
+  if (is(previous, "numbered") || (is(previous, "unknown") && /^[A-Z]{2}$/.test(previous.raw)))
+    return true;
   const follows = is(previous, "code") && previous.shape === "digits" && !is(next, "dash", "to");
   const leads =
     (next?.shape === "digits" && /^0|^\d{3}/.test(token.raw)) ||
@@ -95,7 +96,10 @@ function readFigures(tokens) {
     if (words && !(is(token, "month") && is(previous, "number", "ordinal"))) {
       const alone = words.last === index ? token.tags : {};
       read.push(reread(token, { ...alone, number: words.value }, tokens[words.last]));
-      index = words.last;
+      // Formal writers say it twice: "five (5) star".
+      const [open, again, close] = tokens.slice(words.last + 1, words.last + 4);
+      const isEchoed = open?.key === "(" && close?.key === ")" && Number(again.raw) === words.value;
+      index = words.last + (isEchoed ? 3 : 0);
     } else if (["digits", "pair", "amount"].includes(token.shape)) {
       const tags = figure(token, [read.at(-2), previous], tokens.slice(index + 1, index + 3));
       read.push(reread(token, tags));
@@ -201,7 +205,7 @@ function attach(tokens, language) {
     } else if (is(token, "pair") && isSlashRange(token, next)) {
       const [low, high] = token.raw.split("/").map(Number);
       read.push(reread(token, { number: high, low }));
-    } else if (token.tags.numeral >= 20 && is(next, "ordinal")) {
+    } else if (token.tags.numeral >= 20 && number + next?.tags.ordinal <= 31) {
       read.push(reread(token, { ordinal: number + next.tags.ordinal }, next));
       index += 1;
     } else read.push(token);

@@ -30,7 +30,11 @@ function tagPieces(pieces, lexicon, places) {
   const tokens = [];
   for (let index = 0; index < pieces.length; index += 1) {
     const token = pieces[index];
-    const found = meaningAt(pieces, index, lexicon, places);
+    // Two phrases may share a word, as in "thank you for" and "for looking after".
+    const shared =
+      index > 0 && pieces[index - 1] !== tokens.at(-1) && lookUp(lexicon, pieces, index - 1);
+    const overlaps = shared?.last > index && !is(tokens.at(-1), "place", "neutral");
+    const found = overlaps ? shared : meaningAt(pieces, index, lexicon, places);
     const { tags, bits } = found?.meaning ?? (token.shape === "word" ? UNKNOWN_WORD : NO_MEANING);
     index = found?.last ?? index;
     token.tags = tags;

@@ -1,6 +1,6 @@
 // Sets of tags as bits. Every stage asks of every token which tags it has, so this must be quick.
 
-const WORDS = 10;
+const WORDS = 12;
 const numbers = new Map();
 
 function numberOf(tag) {
@@ -13,7 +13,7 @@ function numberOf(tag) {
   return number;
 }
 
-export const emptySet = () => [0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
+export const emptySet = () => [0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
 
 /** A token's meaning: `tags` maps each tag to its value, and `bits` is the set of those tags. */
 export function meaningOf(tags) {

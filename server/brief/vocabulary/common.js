@@ -58,4 +58,6 @@ export default {
   dropped: "cxl, cxld, cnx, xld",
   insteadOf: "iso, i/o",
   atMost: "max, maximum",
+  atLeast: "min, minimum",
+  monthFirst: "mm/dd",
 };

@@ -99,7 +99,15 @@ export function placeOnCalendar(
     if (hasMonth(mention) || mention.role === "listed" || !anchor) anchor = days.start ?? anchor;
     return { ...mention, ...days };
   });
-  return placed.filter(
-    ({ start, end, to }) => (end ?? start) >= today && (to ? isTourLength(start, end) : start),
-  );
+  // Today's date, written out, is the letter's own.
+  const isLetterDate = ({ from, to, start }) =>
+    !to &&
+    !from.isRelative &&
+    start?.slice(5) === today.slice(5) &&
+    !(from.year > Number(today.slice(0, 4)));
+  return placed
+    .filter((mention) => mention.role !== "plain" || !isLetterDate(mention))
+    .filter(
+      ({ start, end, to }) => (end ?? start) >= today && (to ? isTourLength(start, end) : start),
+    );
 }

@@ -3,6 +3,7 @@ import { addDays, nightsBetween } from "../../../../core/days.js";
 import { anyIs, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { dayFrom, isTourLength, monthsLater } from "./calendar.js";
 import { moveAt, moveOf, statementAround } from "./moves.js";
+import { isOfFewPeople, isOfOnePerson } from "./roles.js";
 
 const REVISING = [
   "change",
@@ -58,7 +59,13 @@ function findMoves({ sentences, durations }, known) {
     },
   );
   return [...counted, ...named]
-    .filter(([move]) => move)
+    .filter(
+      ([move, first]) =>
+        move &&
+        !isOfFewPeople(first) &&
+        !isOfOnePerson({ first }) &&
+        !(move.start && is(first.previous, "place")),
+    )
     .map(([move, first, last]) => ({ ...move, words: quote(first, last) }));
 }
 
@@ -79,8 +86,11 @@ const withdrawsDates = (clause) =>
   !holds(clause, "same", "unchanged", "place", "maybe", "people", "star") &&
   !clause.tokens.at(-1).aside &&
   (holds(clause, "postponed", "datesOpen") ||
+    (holds(clause, "journey") &&
+      holds(clause, "later", "earlier", "moved") &&
+      !holds(clause, "hotel", "not", "paperwork", "arrive")) ||
     (holds(clause, "datesWord", "month") &&
-      (holds(clause, "drop", "dropped", "cannot") ||
+      (holds(clause, "drop", "dropped", "cannot", "dropOut") ||
         (holds(clause, ...REVISING) && !holds(clause, "not", "paperwork")))));
 
 /** "They now want to travel in October", "it will be the autumn instead". */
@@ -102,7 +112,11 @@ function startAgain(known, { monthToken, monthStart, earliest }) {
 export function reviseDates(known, message, setting, length) {
   const { sentences } = message;
   const moves = findMoves(message, known);
-  if (moves.length > 0) return moved(known, moves, sentences);
+  const fitsWithin =
+    moves.every(({ start }) => start === 0) &&
+    keeps(sentences, "datesWord") &&
+    !keeps(sentences, "arrive");
+  if (moves.length > 0 && !fitsWithin) return moved(known, moves, sentences);
 
   const named = setting.monthToken ?? setting.yearToken;
   const start = named && startAgain(known, setting);

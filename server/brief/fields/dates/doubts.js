@@ -1,6 +1,6 @@
 // The tour's dates are kept only if the message's other dates and lengths agree with them.
 import { nightsBetween } from "../../../../core/days.js";
-import { anyIs, holds, is, tokensWith } from "../../text/nearby.js";
+import { after, anyIs, before, holds, is, tokensWith } from "../../text/nearby.js";
 import { statementAround } from "./moves.js";
 import { lastDay, tripWeight } from "./span.js";
 
@@ -37,6 +37,26 @@ const correctsMonth = ({ start, end }, { monthToken }) =>
   !holds(monthToken.sentence, "paperwork") &&
   ![start, end].some((day) => Number(day?.slice(5, 7)) === monthToken.tags.month);
 
+/** "Sales start on 1 February. The tour is in October." */
+const isInOtherMonth = ({ start, end }, { opening, closing }, sentences, length) =>
+  !(opening && closing) &&
+  length?.sentence !== (opening ?? closing).first.sentence &&
+  tokensWith(sentences, "month", "period").some((token) => {
+    const { sentence, clause, tags } = token;
+    if (token.inDate || token.aside || sentence === (opening ?? closing).first.sentence)
+      return false;
+    if (!holds(sentence, "journey", "tripWord") || holds(clause, "paperwork", "not", "pastTense"))
+      return false;
+    const months = [start, end].map((day) => Number(day?.slice(5, 7)));
+    return tags.month ? !months.includes(tags.month) : tripWeight(opening ?? closing) === 0;
+  });
+
+/** "On 3 April or 10 April", "no earlier than 3 April". */
+const isOnlyPossible = ({ first, last, to }) =>
+  !to &&
+  (anyIs(before(first, 3), "noSooner") ||
+    (is(last.next, "or") && after(last, 4).some(({ inDate }) => inDate)));
+
 /** The dates less whichever is in doubt, or null when both are. */
 export function withoutDoubts(dates, { opening, closing, placed }, { sentences, length, setting }) {
   const chosen = opening ?? closing;
@@ -46,6 +66,8 @@ export function withoutDoubts(dates, { opening, closing, placed }, { sentences, 
     hasRival(dates, chosen, placed, length) ||
     correctsMonth(dates, setting)
   )
+    return null;
+  if (isOnlyPossible(chosen) || isInOtherMonth(dates, { opening, closing }, sentences, length))
     return null;
   const { start, end } = dates;
   if (!start || !end) return dates;

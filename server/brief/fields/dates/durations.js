@@ -37,7 +37,7 @@ function unitOf(first, figure) {
   const isLeg = is(next, "at")
     ? anyIs(after(next, 3), "place", "boat", "placeWord") &&
       is(
-        firstBut(earlier, "more", "one", "lastOne", "dayWord"),
+        firstBut(earlier, "more", "one", "lastOne", "dayWord", "theRest"),
         "and",
         "comma",
         "then",
@@ -54,6 +54,10 @@ function unitOf(first, figure) {
 }
 
 function durationAt(first, placeComesFirst) {
+  if (is(first, "daysLong")) {
+    const count = first.tags.daysLong;
+    return { first, last: first, nights: count - 1, count, inDays: true };
+  }
   const isCounted = is(first, "number");
   const {
     low,
@@ -94,7 +98,7 @@ function durationAt(first, placeComesFirst) {
 /** Each is `{ first, last, nights, place? }`, where `place` is the token that it is spent in. */
 export function findDurations(sentence) {
   const durations = [];
-  for (const token of tokensWith(sentence, "number", "one")) {
+  for (const token of tokensWith(sentence, "number", "one", "daysLong")) {
     if (token.aside || token.inDate) continue;
     if (token.start < durations.at(-1)?.last.end) continue;
     const previous = durations.at(-1);
@@ -132,6 +136,15 @@ const toLength = (durations, nights) => ({
   sentence: durations[0].first.sentence,
 });
 
+/** "At least two nights in Hue", "it should include a three-day trek", "the first two nights". */
+const isOnlyPart = ({ first }) =>
+  before(first, 2).some(
+    (word) =>
+      !word.inDate &&
+      (is(word, "atLeast", "ordinal", "lastOne") ||
+        (is(word, "including") && is(word, "add", "filler"))),
+  );
+
 /** Nights place by place are the whole trip only when no overnight place is left without any. */
 function sumOfLegs(durations, wanted) {
   const placed = durations.filter(({ place }) => place);
@@ -142,10 +155,11 @@ function sumOfLegs(durations, wanted) {
       (sentences.has(first.sentence) &&
         (anyIs(until(after(last, 4), "number"), "boat", "at", "then") ||
           (first.start > placed[0].first.start &&
-            /^\p{Lu}/u.test(first.previous.raw) &&
-            is(first.previous, "unknown")))),
+            is(first.previous, "unknown") &&
+            /^\p{Lu}/u.test(first.previous.raw)))),
   );
   if (placed.length === 0 || legs.some(({ isVague }) => isVague)) return null;
+  if (legs.length === 1 && isOnlyPart(legs[0])) return null;
   const stays = wanted.filter(({ isDayTrip }) => !isDayTrip).length;
   const hasList = placed.some(({ place }) =>
     is(place.next, "and", "comma", "slash", "dash", "plus"),
@@ -167,7 +181,7 @@ function mayBeWhole(duration) {
   const { first, last, isWhole } = duration;
   if (is(first.previous, "afterThat") && !first.sentence.tokens.some(({ inDate }) => inDate))
     return false;
-  if (is(first.previous, "ordinal", "lastOne") && !first.previous.inDate) return false;
+  if (isOnlyPart(duration)) return false;
   if (
     isWhole ||
     is(last, "night") ||
@@ -225,7 +239,8 @@ export function readLength(sentences, allDurations, wanted) {
       !duration.isVague &&
       mayBeWhole(duration) &&
       duration.nights >
-        (touchesDate(duration) ||
+        (duration.isWhole ||
+        touchesDate(duration) ||
         (durations.length === 1 && anyIs(before(duration.first, 2), "only"))
           ? 0
           : 1) &&
@@ -235,6 +250,7 @@ export function readLength(sentences, allDurations, wanted) {
   const stated =
     whole.findLast(({ first }) => first.corrects) ??
     whole.find(({ isWhole }) => isWhole) ??
+    whole.find(({ first, last }) => is(last, "night") && holds(first.clause, "ourPart")) ??
     whole.find(touchesDate) ??
     longest;
   const extension = stated && extensionOf(stated, durations);

@@ -11,13 +11,36 @@ import { findSpan, lastDay } from "./span.js";
 const MOST_MENTIONS = 120;
 const UNLIKELY_NIGHTS = 28;
 
+/** "This is for 2028", but not "if it goes well we will be back next year". */
+const datesTheTrip = ({ sentence, clause, previous, next }) =>
+  !holds(sentence, "maybe") &&
+  !is(next, "linkVerb") &&
+  (is(previous, "forWhom") ||
+    sentence.tokens.length < 9 ||
+    holds(clause, "tripWord", "journey", "month") ||
+    sentence.tokens.some(({ inDate }) => inDate));
+
+/** A reply has other business too, so a lone day moves the tour only when it says that it does. */
+const movesTheTrip = ({ first, to, role }) =>
+  to ||
+  role === "listed" ||
+  first.corrects ||
+  first.sentence.tokens.length < 7 ||
+  holds(first.clause, "instead", "datesWord", "extend", "later", "earlier", "place", "night") ||
+  (role !== "plain" &&
+    role !== "event" &&
+    holds(first.sentence, "us", "tripWord", "flight", "people", "arrive", "goHome", "depart") &&
+    !holds(first.clause, "paperwork"));
+
 /** "In March, from the 3rd to the 9th" and "for 2028" say apart what the days leave out. */
 function surroundings({ sentences, mentions, today }) {
   const loose = tokensWith(sentences, "year", "nextYear", "month", "nextMonth").filter(
     (token) => !token.aside && !token.inDate,
   );
   const nextYear = Number(today.slice(0, 4)) + 1;
-  const years = loose.map(({ tags }) => (tags.nextYear ? nextYear : tags.year));
+  const years = loose.map(
+    (token) => datesTheTrip(token) && (token.tags.nextYear ? nextYear : token.tags.year),
+  );
   const isNextYear = years.includes(nextYear) && !years.includes(nextYear - 1);
   const earliest = isNextYear ? `${nextYear}-01-01` : addDays(today, 1);
   const monthToken = loose.find(
@@ -66,6 +89,16 @@ function readEitherOrder(mentions, setting, length, known) {
   return other && other.nights < usual.nights ? other : usual;
 }
 
+/** "Could Sapa be 12-14 May?" places one stop within the known dates. */
+const isLegOf = (known, { opening, closing }, { wanted }) =>
+  opening?.to &&
+  opening.start >= known?.start &&
+  lastDay(closing) <= known.end &&
+  wanted.length > 1 &&
+  tokensWith(opening.first.sentence, "place").length === 1 &&
+  holds(opening.first.clause, "place") &&
+  !holds(opening.first.sentence, "datesWord", "shorten", "correction", "drop", "only");
+
 /** The nights to count from one known end of the tour to the other. */
 function nightsToCount({ opening }, { sentences, wanted }, length, known) {
   if (length) return length.nights;
@@ -86,13 +119,16 @@ export function readDates(message, known) {
   const setting = surroundings(message);
   const length = readLength(sentences, durations, wanted);
   const span = readEitherOrder(
-    judgeDates(mentions.slice(0, MOST_MENTIONS)),
+    judgeDates(mentions.slice(0, MOST_MENTIONS)).filter(
+      (mention) =>
+        !known?.end || length?.sentence === mention.first.sentence || movesTheTrip(mention),
+    ),
     setting,
     length,
     known,
   );
   const { opening, closing } = span;
-  if (!opening && !closing) {
+  if ((!opening && !closing) || isLegOf(known, span, message)) {
     if (known?.start) return reviseDates(known, message, setting, length);
     return length ? { ...known, nights: length.nights, evidence: [] } : known;
   }

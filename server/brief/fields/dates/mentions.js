@@ -63,6 +63,7 @@ function numericPoint(token, earlier) {
   // "2027.09.14~09.21" keeps its order to the end.
   if (parts.length === 2 && /^\d{4}/.test(earlier?.first.raw))
     return { ...point, month: parts[0], day: parts[1] };
+  if (holds(token.sentence, "monthFirst")) [parts[0], parts[1]] = [parts[1], parts[0]];
   const [day, month, year] = parts;
   if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || token.raw === "24/7") return null;
   if (!year && month > 12 && token.raw.includes(".")) return null;

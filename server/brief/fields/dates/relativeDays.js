@@ -1,7 +1,7 @@
 // "Next Friday", "in two weeks": chrono-node reads these, a few words at a time.
 import { createRequire } from "node:module";
 import { addDays } from "../../../../core/days.js";
-import { after, before, firstBut, is, quote } from "../../text/nearby.js";
+import { after, anyIs, before, firstBut, is, quote } from "../../text/nearby.js";
 import { dayFrom, monthsLater } from "./calendar.js";
 
 // A locale is loaded when first needed, since most briefs have no such words.
@@ -52,7 +52,7 @@ export function relativeDayAt(token, today) {
   }
   if (!is(token, "weekday") || token.end - token.start < 4) return null;
   const ofMonth = weekdayOfMonth(token, today);
-  if (ofMonth) return ofMonth;
+  if (ofMonth || anyIs(after(token, 2), "nextWeek")) return ofMonth;
   const follower = firstBut(after(token, 3), "comma", "dayWord", "open");
   const namesDate = is(follower, "ordinal", "month", "pair", "numericDate");
   if (namesDate || (is(follower, "number") && !is(follower.next, "night", "day", "people")))

@@ -34,7 +34,7 @@ const roleIn = (tokens) => {
 };
 
 /** "Two directors arrive early on 1 May" does not move the group's dates. */
-const isOfFewPeople = (first) =>
+export const isOfFewPeople = (first) =>
   !holds(first.clause, "plus", "place") &&
   clauseBefore(first, 8).some(
     (token) =>
@@ -112,7 +112,12 @@ function roleOfDay(mention) {
 
 function roleOfRange({ first, last }) {
   const role = roleIn(upToDate(clauseBefore(first, 8))) ?? roleIn(upToDate(clauseAfter(last, 3)));
-  if (holds(first.clause, "validity")) return "other";
+  const isWritersOwn =
+    is(
+      firstBut(clauseBefore(first), "from", "presentTense", "auxiliary", "unknown", "dayWord"),
+      "self",
+    ) && !holds(first.clause, "place", "tripWord", "people");
+  if (isWritersOwn || holds(first.clause, "validity")) return "other";
   return role === "event" || role === "occasion" ? "event" : "tour";
 }
 
@@ -138,17 +143,44 @@ function opensLine({ first, to }) {
   );
 }
 
+/** "The CEO flies in on the 14th", "I will arrive on the 10th to set up". */
+export function isOfOnePerson({ first }) {
+  const opening = first.sentence.tokens.slice(0, 4);
+  const subject = firstBut(opening, "dayWord", "our", "one", "numeral", "only");
+  return (
+    is(subject, "self", "leader", "couple", "someone", "relative", "spouse", "title") &&
+    is(
+      firstBut(after(subject, 4), "unknown", "presentTense", "auxiliary"),
+      ...TRAVELLING,
+      "extend",
+      "tripWord",
+    ) &&
+    !holds(first.sentence, "groupOf", "people", "everyone")
+  );
+}
+
 /** The mentions that may be about the trip, each with a `role`. */
 export function judgeDates(mentions) {
   const kept = mentions.filter((mention) => !mention.first.aside && !isRefused(mention));
   const listed = kept.filter(opensLine);
   const areFlights =
     listed.length > 1 && listed.every(({ first }) => holds(first.sentence, "code"));
-  return kept
-    .map((mention) => {
-      const role = mention.to ? roleOfRange(mention) : roleOfDay(mention);
-      const inList = (listed.length > 2 || areFlights) && opensLine(mention) && mention.from.day;
-      return { ...mention, role: inList && role !== "goHome" ? "listed" : role };
-    })
-    .filter(({ role }) => role !== "other");
+  const judged = kept.map((mention) => {
+    const role = mention.to ? roleOfRange(mention) : roleOfDay(mention);
+    const inList = (listed.length > 2 || areFlights) && opensLine(mention) && mention.from.day;
+    return { ...mention, role: inList && role !== "goHome" ? "listed" : role };
+  });
+  // "From 16 July, sorry, 16 August": the correction stands for what it corrects.
+  judged.forEach((mention, index) => {
+    const corrected = judged[index - 1];
+    const follows =
+      mention.first.corrects &&
+      anyIs(before(mention.first, 3), "correction") &&
+      !corrected?.first.corrects;
+    if (mention.role === "plain" && follows && TRAVELLING.includes(corrected?.role))
+      mention.role = corrected.role;
+  });
+  const ofTrip = judged.filter(({ role }) => role !== "other");
+  const ofGroup = ofTrip.filter((mention) => !isOfOnePerson(mention));
+  return ofGroup.some(({ role }) => role === "tour" || role === "arrive") ? ofGroup : ofTrip;
 }

@@ -64,7 +64,9 @@ function spanOfRanges(ranges, days) {
     (day) =>
       day.role === "arrive" &&
       daysApart(day.start, opening.start) <= DAYS_AROUND &&
-      (day.start < opening.start || isCorrection(day) || holds(day.first.sentence, "ourPart")),
+      ((day.start < opening.start && holds(day.first.clause, "arrive", "place")) ||
+        isCorrection(day) ||
+        holds(day.first.sentence, "ourPart")),
   );
   const leaving = days.findLast(
     (day) =>
@@ -87,7 +89,12 @@ function openingDay({ arrive, listed, depart, goHome, plain, event }, length, kn
   const movesEnd =
     isAlone && known?.start < setsOut?.start && !holds(setsOut.first.sentence, "change");
   const followsPlain = plain.length > 0 && isTourLength(plain[0].start, setsOut?.start);
-  if (setsOut && (length || !movesEnd) && !followsPlain) return setsOut;
+  const leavesPlace =
+    isAlone &&
+    setsOut &&
+    holds(setsOut.first.clause, "place") &&
+    holds(setsOut.first.clause, "from");
+  if (setsOut && (length || !(movesEnd || leavesPlace)) && !followsPlain) return setsOut;
   const isOfTrip = ({ first }) =>
     ((length || setsOut || goHome[0]) &&
       (first.sentence.tokens.length < 9 ||
@@ -99,7 +106,7 @@ function openingDay({ arrive, listed, depart, goHome, plain, event }, length, kn
   return (
     plain.findLast(isCorrection) ??
     plain.find(isOfTrip) ??
-    event.find(({ first }) => length || holds(first.sentence, "sameDay"))
+    event.find(({ first }) => length || holds(first.sentence, "sameDay", "dayTrip"))
   );
 }
 

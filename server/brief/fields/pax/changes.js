@@ -63,13 +63,20 @@ export function changeOf(count) {
   const own = until(later, "and");
   const isAge = (word) => is(word.next, "of") && is(word.next.next, "number");
   if (
-    (size < 10 ? later : own).some((word) => is(word, "dropOut") && !isAge(word)) ||
+    (size < 10 ? later : own).some(
+      (word) =>
+        is(word, "dropOut") && !isAge(word) && !(is(word, "everyday") && is(word.next, "unknown")),
+    ) ||
     anyIs(earlier.slice(0, 2), "lose")
   )
     return -1;
   const isAdded =
-    anyIs(earlier.slice(0, 2), "more", "adds", ...(size < 10 ? ["add"] : [])) &&
-    !anyIs(earlier, "plus");
+    anyIs(
+      earlier.slice(0, 2),
+      "more",
+      "adds",
+      ...(size < 10 && is(figure, "number") ? ["add"] : []),
+    ) && !anyIs(earlier, "plus");
   const hasJoined =
     anyIs([...own, ...earlier], "joined") &&
     (size < 10 || (first.sentence.isReply && !first.corrects));
@@ -85,7 +92,7 @@ export function changeOf(count) {
 function personsMeantBy(cue) {
   const starts = is(cue, "adds", "uncounted")
     ? [cue.next]
-    : [...clauseBefore(cue, 12).toReversed().slice(0, 3), cue.sentence.tokens[0]];
+    : [...clauseBefore(cue, 12).toReversed().slice(0, 4), cue.sentence.tokens[0]];
   const lists = starts.map((start) => personsFrom(start));
   return lists.find((persons) => persons.some(({ isBareName }) => !isBareName)) ?? [];
 }

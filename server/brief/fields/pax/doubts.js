@@ -4,7 +4,7 @@ import { anyIs, before, between, clauseAfter, holds, is, tokensWith } from "../.
 import { revisesPax } from "./changes.js";
 import { isNamed } from "./headCounts.js";
 import { describesBody, describesPart } from "./links.js";
-import { isPartOf } from "./main.js";
+import { isAtEvent, isPartOf } from "./main.js";
 
 const isExplained = (party) =>
   party.isFormer ||
@@ -24,16 +24,30 @@ function isRival(party, main) {
   )
     return true;
   if (size < 10 || size < main.size / 3 || size > main.size * 4) return false;
-  if (size > main.size ? describesBody(party) : describesPart(party)) return false;
+  if (size > main.size ? describesBody(party) || isAtEvent(party) : describesPart(party))
+    return false;
   if (holds(first.clause, "pastTense") && !holds(main.first.clause, "pastTense")) return false;
   // "21 booked, but quote for 24", "at least 20 and at most 26".
   const leadsUp =
     size < main.size &&
     first.start < main.first.start &&
     anyIs([main.first, ...before(main.first, 3)], "expects", "atMost", "but");
-  if (leadsUp || holds(first.clause, "habit") || is(last.next, "not")) return false;
+  if (
+    leadsUp ||
+    anyIs([first.previous, last.next], "atLeast") ||
+    holds(first.clause, "habit") ||
+    is(last.next, "not")
+  )
+    return false;
   if (strength > 1 && kind !== "unsure") return !is(last.next, "of");
-  const isNear = [main.first.sentence, main.first.sentence.next].includes(first.sentence);
+  if (is(first.previous, "between", "ageGroup", "eldest") || is(last.next, "one", "per"))
+    return false;
+  const isOfGroup =
+    first.sentence.tokens.length < 7 ||
+    holds(first.clause, "us", "ofUs", "people", "member", "expects", "sold", "correction");
+  const isNear =
+    first.sentence === main.first.sentence ||
+    (first.sentence === main.first.sentence.next && isOfGroup);
   const isOfThings = holds(
     first.clause,
     "money",
@@ -57,10 +71,17 @@ function mayBeOnTop(party, main) {
   if (first.sentence.paragraph !== main.first.sentence.paragraph || !is(party.figure, "number"))
     return false;
   if (!isNamed(party)) {
-    const isListed = is(first.previous, "and", "plus") && between(main.last, first, 2);
-    return kind === "bare" && isListed && is(first.next, "unknown");
+    const isListed = is(first.previous, "and", "plus") && between(main.last, first, 6);
+    return (
+      kind === "bare" &&
+      isListed &&
+      (is(first.next, "unknown", "from") ||
+        (holds(first.clause, "member", "leader") && is(first.next, "at")))
+    );
   }
   const isCompanion = kind === "leader" || kind === "child";
+  // "34 pupils. Staff: 4."
+  if (main.kind === "member" && kind === "member" && first.sentence.tokens.length < 4) return true;
   const followsMain = first.sentence === main.first.sentence && first.start > main.first.start;
   if (isCompanion && followsMain && !is(first.previous, "dayWord")) return true;
   return (
@@ -71,7 +92,12 @@ function mayBeOnTop(party, main) {
 
 /** Words beside the count that bring more people, when nobody was added for them. */
 function hasUnreadCompanions(main, extras) {
-  if (extras.length > 0 || main.hasPersons || main.counts.length > 1) return false;
+  if (main.hasPersons && main.factor && holds(main.first.sentence, "each")) return true;
+  const hasCompanions = extras.length > 0 || main.hasPersons || main.counts.length > 1;
+  const isDoubled =
+    main.hasPersons ||
+    main.counts[1]?.size === main.counts[0].size ||
+    extras.some(({ change }) => change);
   const { sentence } = main.first;
   return tokensWith(
     [sentence, sentence.next ?? sentence],
@@ -80,8 +106,19 @@ function hasUnreadCompanions(main, extras) {
     "onTop",
     "theRest",
   ).some((cue) => {
-    if (cue.aside || holds(cue.sentence, "including", "included", "not", "someone")) return false;
+    if (
+      cue.aside ||
+      holds(
+        cue.sentence,
+        "included",
+        "not",
+        ...(is(cue, "bringsOne") ? [] : ["including", "someone"]),
+      )
+    )
+      return false;
+    if (is(cue, "bringsOne") ? isDoubled : hasCompanions || is(cue.next, "number")) return false;
     if (is(cue, "theRest")) return main.kind === "room" && holds(cue.clause, "room");
+    if (is(cue.previous, "dayWord")) return false;
     const named = is(cue, "plus") ? clauseAfter(cue, 3) : cue.clause.tokens;
     return (
       is(cue, "bringsOne") ||

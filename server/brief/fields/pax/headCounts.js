@@ -13,6 +13,7 @@ import {
 } from "../../text/nearby.js";
 import { amountAt, SPANS } from "../../text/numbers.js";
 import { multiplied } from "./products.js";
+import { roomsAt } from "./rooms.js";
 
 const KINDS = ["couple", "leader", "child", "people", "member", "room"];
 const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
@@ -85,14 +86,16 @@ function labelBefore(first) {
 /** "39 seats sold" and "so 23 beds" count people, and "a coach with 45 seats" does not. */
 const standsForPeople = (first, last) =>
   is(last.next, "berth") &&
-  (is(first.previous, "thatIs", "total", "sold", "ofUs") || is(last.next.next, "sold", "ofUs"));
+  (is(first.previous, "thatIs", "total", "sold", "ofUs") ||
+    is(firstBut(after(last.next, 3), "linkVerb"), "sold", "ofUs"));
 
 /** "24 quilters, so 25 with me". */
 const sumsUp = (first) =>
   (is(first.previous, "leaves") ||
     (is(first.previous, "everyone") &&
       is(first.next, "arrive", "depart", "goHome", "verb", "ofUs")) ||
-    (is(first.previous, "thatIs") && anyIs(before(first, 12), "number"))) &&
+    (is(first.previous, "thatIs") &&
+      (anyIs(before(first, 12), "number") || holds(first.sentence, "dropOut", "joined")))) &&
   !holds(first.clause, "money");
 
 /** "An offsite for 36, …" has no noun, and little else that it could be counting. */
@@ -131,11 +134,8 @@ function countAt(first) {
   if (high > 7 && standsForPeople(first, last)) {
     return { first, last: last.next, size: high, kind: "people", isTotal: true };
   }
-  // "13 rooms, all twin share".
-  const allAlike =
-    is(last.next, "roomWord") &&
-    after(last, 5).find((word) => is(word, "room") && is(word.previous, "everyone"));
-  if (allAlike) return sized({ first, last: allAlike, size: high }, allAlike);
+  const rooms = roomsAt(first, last, high);
+  if (rooms) return rooms;
   const { noun, isThing } = nounAfter(last);
   const isLabelled = is(first.previous, "age", "dayNumber", "option", "roomWord");
   if (isThing || (isLabelled && !is(first.previous.previous, "each"))) return null;
@@ -143,8 +143,17 @@ function countAt(first) {
   if (isArticle) {
     const isChanging =
       holds(first.clause, "more", "dropOut", "joined", "lose") && noun === first.next;
+    const isListed =
+      is(first.previous, "and", "plus") && noun === first.next && kindOf(first.previous.previous);
     const isRooming = is(first.previous, "and", "plus") && anyIs(before(first, 3), "room");
-    const kinds = ["leader", "couple", "child", isChanging && "people", isRooming && "room"];
+    const kinds = [
+      "leader",
+      "couple",
+      "child",
+      (isChanging || isListed) && "people",
+      isListed && "member",
+      isRooming && "room",
+    ];
     return is(noun, ...kinds) ? sized(figure, noun) : null;
   }
 
@@ -198,7 +207,12 @@ function isSomethingElse({ first, last, kind, announced, factor }) {
   if (factor) return false;
   const earlier = until(before(first, 5), "comma", "number", "pause");
   const later = until(clauseAfter(last, 6), "number", "and", "plus");
-  if (anyIs(until(earlier, "contrast"), "capacity", "per") || is(last.next, "per", "orMore"))
+  if (anyIs(after(first, 2), "local") && first !== last) return true;
+  if (
+    anyIs(until(earlier, "contrast"), "capacity") ||
+    anyIs(until(earlier, "contrast", "forWhom"), "per") ||
+    is(last.next, "per", "orMore")
+  )
     return true;
   if (kind === "room") return false;
   const perRoom =

@@ -17,7 +17,12 @@ function comesOnTop(party, main) {
   if (!isPeople || holds(sentence, "including", "included", "maybe")) return false;
   const opensAdding =
     is(sentence.tokens[0], "alsoComing", "adds") && sentence !== main.first?.sentence;
-  if (holds(clause, "alsoComing", "escorts") || is(party.first.previous, "plus") || opensAdding)
+  if (
+    holds(clause, "alsoComing") ||
+    anyIs(after(party.last, 2), "escorts") ||
+    is(party.first.previous, "plus") ||
+    opensAdding
+  )
     return true;
   const alreadyCounted = main.counts.some(({ kind }) => kind === party.kind || kind === "people");
   const isCounted = is(party.first, "number") && !holds(clause, "roomWord", "room");
@@ -41,11 +46,13 @@ function findExtras(sentences, parties, base, isReply) {
       ? index > parties.indexOf(base) && (party.size < base.size || !base.first) && isCertain(party)
       : party !== base && !party.isFormer && comesOnTop(party, base),
   );
-  const isCounted = ({ first }) =>
+  const isCounted = ({ first, isWriter }) =>
     [base, ...counted].some(
       (party) =>
         party.first?.sentence === first.sentence &&
-        (party !== base || party.hasPersons || first.start <= party.counts.at(-1).last.start),
+        ((party !== base && !isWriter && party.first.clause === first.clause) ||
+          party.hasPersons ||
+          (party === base && first.start <= party.counts.at(-1).last.start)),
     );
   const isInclusive = base.isFinal || holds(base.first?.sentence, "including", "included");
   const named = isInclusive ? [] : personsChanging(sentences, isReply);

@@ -45,6 +45,8 @@ export function narrows(left, right) {
   const lead = until(clauseBefore(right.figure, 5), "number");
   const isSameSort = !right.noun || right.kind === "people" || right.noun.key === left.noun?.key;
   if (anyIs(lead, "more", "plus", "alsoComing") || is(right.last.next?.next, "from")) return false;
+  // "Your price is for 20, but we are 14."
+  if (is(right.first, "weAre") && is(right.first.previous, "but")) return true;
   if (right.travels) return isSameSort || anyIs(lead, "including");
   if (describesBody(left) && anyIs(before(left.first, 8), "organisation")) {
     return isSameSort && holds(right.first.clause, "tripWord", "ofUs", "only", "present", "place");
@@ -83,7 +85,7 @@ function addsToRooms(left, right, isPlus) {
 const isCountedIn = (left, right, gap) =>
   left.kind === "people" &&
   (right.kind === "unsure" ||
-    (right.kind === "people" && gap.length < 2) ||
+    (right.kind === "people" && gap.length < 2 && !is(right.last.next, "of", "from")) ||
     (anyIs(gap, "with") && (is(gap.at(-1), "dayWord") || right.isGuessed)));
 
 function addsUp(left, right, gap) {
@@ -93,7 +95,10 @@ function addsUp(left, right, gap) {
   if (anyIs(until(clauseAfter(right.last, 3), "including"), "alsoComing")) return true;
   if (is(left.last.next, "from") && is(right.last.next, "from")) return anyIs(gap, "and", "comma");
   if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return false;
-  if (isCountedIn(left, right, gap) || (left.kind === "unsure" && right.kind === "people"))
+  if (
+    isCountedIn(left, right, gap) ||
+    (left.kind === "unsure" && (right.kind === "people" || left.size * 3 < right.size))
+  )
     return false;
   const endsList = gap.length < 7 && is(gap.at(-1), "and") && !anyIs(gap, "wish", "present");
   if (right.kind === "unsure" && gap.length > 2 && !endsList) return false;

@@ -36,6 +36,10 @@ const isWholeBody = (party, parties) =>
     return announced || kind === "people" || (isOwned && holds(first.sentence, ...OF_TRIP));
   });
 
+/** "The gala will be for 80 people" may count guests who do not travel. */
+export const isAtEvent = ({ first }) =>
+  is(first.previous, "forWhom") && clauseBefore(first).some(({ tags }) => tags.event === "gala");
+
 /** In a reply, "12 of them want golf" and "2 guests need a cot" are about part of the group. */
 export function isPartOf(known, { size, isFinal, first, last, travels }) {
   if (isFinal || size >= known.value) return false;
@@ -102,7 +106,10 @@ export function pickMain(parties, known) {
   );
   if (usable.length === 0)
     return known ? undefined : (changedFigure(parties) ?? onlyFigureLeft(parties));
-  const rank = ({ strength, size, isFinal }) => (size > 7 ? strength + (isFinal ? 1 : 0) : 0);
+  const rank = (party) =>
+    party.size > 7 && !isAtEvent(party) && !holds(party.first.clause, "habit")
+      ? party.strength + (party.isFinal ? 1 : 0)
+      : 0;
   const [best] = usable.toSorted((a, b) => rank(b) - rank(a) || b.size - a.size);
   const corrected = usable.findLast(
     ({ first, size, strength }) =>

@@ -2,7 +2,7 @@
 import { after, anyIs, before, is, isName } from "../../text/nearby.js";
 
 const ROLES = ["leader", "spouse", "relative", "someoneElse"];
-const BEFORE_ROLE = ["our", "dayWord", "one", "describing", "organisation", "unknown"];
+const BEFORE_ROLE = ["our", "dayWord", "one", "describing", "organisation", "unknown", "own", "of"];
 const LINKS = ["and", "comma", "plus", "with", "alsoComing"];
 const MOST_PERSONS = 8;
 
@@ -39,7 +39,21 @@ function personAt(first) {
 /** In "30 guests and I am sure of it" the person begins a statement, and is not one more. */
 const beginsStatement = ({ last }) =>
   !is(last.next, "of", "from") &&
-  is(last.next, "linkVerb", "present", "verb", "not", "apostrophe", "unknown", "wish") &&
+  is(
+    last.next,
+    "linkVerb",
+    "present",
+    "verb",
+    "not",
+    "apostrophe",
+    "unknown",
+    "wish",
+    "auxiliary",
+    "pastTense",
+    "pastVerb",
+    "mustSee",
+    "never",
+  ) &&
   !anyIs(after(last, 3), "alsoComing");
 
 /** The people listed from this token on, up to the next count. */
@@ -54,7 +68,9 @@ export function personsFrom(start, nextCount) {
       is(token.previous, "comma") &&
       isRole(persons.at(-1)?.last);
     persons.push(namesRole ? { ...person, size: 0 } : person);
-    const onward = after(person.last, 3);
+    const bracket =
+      is(person.last.next, "open") && after(person.last, 6).find((word) => is(word, "close"));
+    const onward = after(bracket || person.last, 3);
     token = is(onward[0], ...LINKS) && onward.find((word) => !is(word, ...LINKS));
   }
   return persons;
@@ -78,8 +94,13 @@ export function personsAfter(tail, nextCount) {
       const isLastApart = persons.length > 1 && is(persons.at(-1).first, "self");
       return isLastApart && beginsStatement(persons.at(-1)) ? persons.slice(0, -1) : persons;
     }
+    if (is(link, "with") && anyIs(after(persons.at(-1).last, 2), "escorts", "alsoComing"))
+      return persons;
     const goesOn = is(persons.at(-1).last.next, "and") || persons.length > 1;
     const isListed = is(link, "and") || (is(link, "comma") && goesOn);
+    const isColleague =
+      is(persons[0].last.next, "from", "of") && is(persons[0].last.next.next, "our");
+    if (isColleague && !is(link, "comma")) return persons;
     if (isListed && !persons[0].isBareName) return persons.filter((one) => !beginsStatement(one));
   }
   return [];
@@ -87,9 +108,14 @@ export function personsAfter(tail, nextCount) {
 
 /** In "12 couples and a widower", an unknown noun that ends a list of people is one more. */
 export function endsWithStranger(tail) {
-  const [link, article, noun, more] = is(tail[0], "comma") ? tail.slice(1) : tail;
+  const [link, article, noun, more] = tail.slice(
+    Math.max(
+      tail.findIndex((word) => is(word, "alsoComing")),
+      is(tail[0], "comma") ? 1 : 0,
+    ),
+  );
   return (
-    is(link, "and", "plus") &&
+    is(link, "and", "plus", "alsoComing") &&
     is(article, "one", "dayWord", "our") &&
     is(noun, "unknown", "likelyPerson") &&
     !is(noun, ...ROLES) &&

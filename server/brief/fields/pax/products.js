@@ -21,6 +21,7 @@ export function multiplied(count) {
   const factor = earlier[at].tags.number;
   const link = earlier.slice(0, at);
   const each = anyIs([...after(count.last, 2), ...link], "each") || is(count.last.next, "per");
+
   const isProduct =
     (at < 5 && anyIs(link, "times") && !anyIs(link, "comma", "room", "night")) ||
     (link.slice(-3).some(namesSet) &&

@@ -41,18 +41,27 @@ const HINTS = [
 ];
 const SHORT_SENTENCE = 7;
 
+/** In "avoid the crowds in Halong" and "in Hue we need no guide", something else is refused. */
+const isSetting = ({ previous, clause, sentence }) =>
+  is(previous, "inward") &&
+  (!previous.previous || is(previous.previous, "hotel", "hired", "interest", "nuisance")) &&
+  !holds(clause, "pastTense") &&
+  !holds(sentence, "dropped", "droppedIt", "past");
+
 /** Words of refusal or of the past stand near the place, but no rule tied them to anything. */
 function hasLooseRefusal(token, all) {
   const { clause, sentence } = token;
   if (
     holds(clause, "add", "instead", "only", "settled", "swap", "arrive", "didAlready") ||
     (holds(clause, "mustSee") && !holds(clause, "pastTense")) ||
-    (holds(clause, "not") && holds(clause, "drop", "cannot")) ||
+    (anyIs(clauseBefore(token), "not") && holds(clause, "drop", "cannot")) ||
+    isSetting(token) ||
     all.some((place) => place.status !== "wanted")
   )
     return false;
   return (
     anyIs(until(clauseBefore(token), "and", "present"), "not", "cannot") ||
+    (is(clause.tokens[0], "never") && is(clause.tokens[0], "not")) ||
     anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
     holds(clause, "drop", "pastTense") ||
     (holds(sentence, "dropped", "droppedIt", "tooMuch", "past") && !holds(clause, "correction"))

@@ -124,12 +124,18 @@ function isAddress(list) {
   return (is(lead, "office") && !isVisited) || is(list.at(-1).next, "office");
 }
 
+/** "Saigon Star Travel", but not "a Hanoi street food tour". */
+function isInFirmName({ next }) {
+  const last = isName(next) ? next.next : next;
+  return is(last, "company") && last.raw !== last.lower;
+}
+
 function isIncidental(token) {
   const lead = firstBut(before(token, 3), "dayWord", "colon");
   const isStreet = isName(token.previous) && is(token.previous.previous, "number");
   const isPerson =
     is(token.previous, "title", "greeting") ||
-    is(isName(token.next) ? token.next.next : token.next, "company") ||
+    isInFirmName(token) ||
     (is(token.sentence.tokens[0], "senderLabel") && is(token.sentence.tokens[1], "colon"));
   const isGateway = is(token.next, "airport") || is(firstBut(before(token, 3), "of"), "airport");
   const passesThrough =

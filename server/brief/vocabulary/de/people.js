@@ -46,6 +46,17 @@ export default {
       .map((word) => `${word}, ${word}t`)
       .join(";"),
   ),
+  daysLong: {
+    ...counting(
+      2,
+      NUMERALS.slice(1, 21)
+        .map((word) => `${word}tägig*`)
+        .join(";"),
+    ),
+    8: "achttägig*, einwöchig*",
+    15: "fünfzehntägig*, zweiwöchig*",
+    22: "dreiwöchig*",
+  },
   multiplier: { 12: "dutzend", 100: "einhundert" },
   one: "ein, eine, einen, einem, einer",
   half: "halb*, vormittag, nachmittag",
@@ -61,13 +72,13 @@ export default {
   // People
   people: `personen, person, teilnehmer, teilnehmern, teilnehmende, teilnehmenden,
     teilnehmerinnen, tn, gäste, gästen, gaeste, reisende, reisenden, leute, leuten, köpfig*,
-    mann, *gäste, *gästen, anmeldungen`,
+    mann, *gäste, *gästen, anmeldungen, köpfe`,
   member: `erwachsene, erwachsenen, erw, schüler*, student*, studierende*, mitarbeit*,
     mitglieder*, kunden, senioren, freunde, freunden, kollegen, damen, herren, frauen, männer,
     vollzahler, zahlende, gewinner, pilger, leser, sänger*, golfer, einzelreisende,
     alleinreisende, partner, *mitglieder, *mitarbeiter, *partner, führungskräfte, händler,
     landfrauen, ärzte, begleitungen, angehörige, angehörigen, musiker, bläser, spieler, sportler,
-    eltern`,
+    eltern, buchungen`,
   likelyPeople:
     "*innen, *ler, *ner, *rer, *ter, *ker, *ger, *isten, *enten, *ende, *leute, *freunde",
   child: "kinder, kindern, kind, jugendliche, jugendlichen, babys, baby, kleinkind*",
@@ -75,7 +86,8 @@ export default {
     lehrer*, lehrkräfte*, lehrkraft, betreuer*, gruppenleit*, pfarrer, freiplatz, freiplätze,
     chorleiter*, dozent*, trainer, professor*, fahrer, guide, fotograf, arzt, chef,
     geschäftsführer, vorsitzende, dirigent, busfahrer, referent, reiseleiterin, pastor,
-    pfarrerin, dirigentin, trainerin, ärztin, vorsitzender, physio*`,
+    pfarrerin, dirigentin, trainerin, ärztin, vorsitzender, physio*, *redakteur, *redakteurin,
+    *leiter, *leiterin`,
   hired: "fahrer, guide",
   couple: "paare, paaren, paar, ehepaar*, pärchen",
   spouses: "partner, partnern, ehepartner*",
@@ -133,4 +145,7 @@ export default {
   own: "eigener, eigenen, unser",
   senderLabel: "name, firma, adresse, anschrift, absender",
   atMost: "maximal, höchstens, bis zu",
+  numbered: "kw, flug, vorgang",
+  local: "örtliche*, einheimische*, lokale*",
+  atLeast: "mindestens",
 };

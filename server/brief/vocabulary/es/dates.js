@@ -52,4 +52,5 @@ export default {
   ourPart: "en destino, en el país, con ustedes, con vosotros",
   journey: "viaje, viajar, circuito, viajeros, pax, hoteles, hotel, grupo de, fechas, destino",
   toDay: "al",
+  noSooner: "no antes del",
 };

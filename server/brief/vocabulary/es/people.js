@@ -129,4 +129,7 @@ export default {
   own: "propio, nuestro, su",
   senderLabel: "nombre, empresa, agencia, dirección",
   atMost: "máximo, como mucho",
+  numbered: "vuelo, expediente",
+  local: "local, locales",
+  atLeast: "al menos, mínimo, como mínimo",
 };

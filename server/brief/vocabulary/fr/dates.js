@@ -26,10 +26,11 @@ export default {
   from: "du, de, à partir du, dès le, à compter du",
   between: "entre",
   since: "depuis",
-  arrive: `arriv*, début, débute, commence, commencer, commencerait, atterri*, démarrage`,
-  depart:
-    "départ, partir, partons, partent, partirons, partirions, partiraient, décollage, quittons",
-  goHome: "retour, repart*, rentr*, fin, termine, terminer",
+  arrive: `arriv*, début, débute, commence, commencer, commencerait, atterri*, démarrage,
+    prise en charge, accueil`,
+  depart: `départ, partir, partons, partent, partirons, partirions, partiraient, décollage,
+    quittons, vol aller, aller le`,
+  goHome: "retour, repart*, rentr*, fin, termine, terminer, redécoll*, fin des prestations",
   deadline: "avant, d'ici, au plus tard, pour le, jusqu'au",
   paperwork: `devis, réponse, répondre, proposition, offre, cotation, acompte, solde, paiement,
     facture, décision, réunit, réunion, assemblée, ag, conseil, comité, bureau, date limite,
@@ -55,4 +56,5 @@ export default {
   journey: `voyage, séjour, circuit, voyageurs, pax, séminaire, groupe de, hôtels, hôtel,
     destination, dates, partir`,
   toDay: "au, jusqu'au",
+  noSooner: "pas avant",
 };

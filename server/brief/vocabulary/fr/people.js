@@ -96,7 +96,8 @@ export default {
   included: "compris, comprise, inclus, incluse",
   alsoComing: `accompagnés de, accompagnés par, encadrés par, ainsi que, ainsi qu', s'ajoutent,
     s'ajoute, accompagneront, sans compter, encadreront, accompagnés d', accompagnées de,
-    accompagné de, auxquels s'ajoutent, sans oublier`,
+    accompagné de, auxquels s'ajoutent, sans oublier, il faut ajouter, il faut y ajouter,
+    il faudra ajouter, à ajouter`,
   more: "de plus, en plus, supplémentaire, supplémentaires, autres, nouveaux, nouvelles",
   joined: `rejoignent, ajoutées, ajoutés, rejoint, joignent, s'ajoutent, s'ajoute, rajoutés,
     rajoutées, ajouté, se sont inscrits, se sont inscrites, se joint`,
@@ -132,4 +133,7 @@ export default {
   senderLabel: "nom, société, agence, adresse",
   atMost: "au plus, au maximum, jusqu'à",
   someoneElse: "elle, lui",
+  numbered: "vol, dossier",
+  local: "local, locaux, locales",
+  atLeast: "au moins, au minimum",
 };

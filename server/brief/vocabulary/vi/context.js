@@ -1,6 +1,7 @@
 export default {
   // What is, and is not, the trip
-  past: "năm ngoái, năm trước, lần trước, đợt trước, đã đi, đi rồi, từng đi, vừa rồi, năm rồi",
+  past: `năm ngoái, năm trước, lần trước, đợt trước, đã đi, đi rồi, từng đi, vừa rồi, năm rồi,
+    trước đây, hè trước, đợt rồi`,
   never: "chưa",
   present: "năm nay, lần này, đợt này, muốn, cần, dự kiến, giờ",
   same: "giống, như",
@@ -17,7 +18,8 @@ export default {
   choose: "chọn, chốt",
   not: "không, ko, k, khỏi, trừ, đừng",
   drop: "bỏ, hủy, huỷ, cắt, bỏ qua, tránh, loại bỏ",
-  dropped: "thì thôi, thì bỏ, không đi nữa, không cần",
+  dropped: `thì thôi, thì bỏ, không đi nữa, không cần, để dịp sau, để lần sau, để dịp khác,
+    để sau, không được duyệt, bị loại, bị gạt`,
   tooMuch: "xa quá, đắt quá, quá xa, quá đắt, mắc quá, đông quá",
   mooted: "định, tính",
   insteadOf: "thay vì, thay cho, chứ không phải, không phải",

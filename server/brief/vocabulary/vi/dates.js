@@ -21,9 +21,9 @@ export default {
   week: { 1: "tuần" },
   to: "đến, tới, đến hết, sang, lên, xuống, thành",
   from: "từ",
-  arrive:
-    "khởi hành, bắt đầu, nhận phòng, xuất phát, ngày đi, đi, ngày đến, đón, hạ cánh, bay vào, bay ra",
-  goHome: "về, kết thúc, trả phòng, ngày về, tiễn",
+  arrive: `khởi hành, bắt đầu, nhận phòng, xuất phát, ngày đi, đi, ngày đến, đón, hạ cánh,
+    bay vào, bay ra, có mặt, đến nơi, tới nơi, đáp`,
+  goHome: "về, kết thúc, trả phòng, ngày về, tiễn, rời, rời đi",
   deadline: "trước, hạn, chậm nhất, hạn chót",
   paperwork:
     "báo giá, phản hồi, cọc, đặt cọc, thanh toán, hóa đơn, hoá đơn, họp, trình, duyệt, hợp đồng",

@@ -41,7 +41,8 @@ export default {
     bạn, ng lớn`,
   child: "trẻ em, trẻ, te, em bé, bé, cháu, trẻ nhỏ, trẻ e, trẻ con",
   leader: `trưởng đoàn, hdv, hướng dẫn viên, giáo viên, gv, thầy cô, lãnh đạo, tài xế, điều hành,
-    sếp, giảng viên, bác sĩ, y tá, phóng viên`,
+    sếp, giảng viên, bác sĩ, y tá, phóng viên, cô chủ nhiệm, thầy chủ nhiệm, cô giáo, thầy giáo,
+    giám đốc`,
   hired: "tài xế",
   couple: "cặp, cặp đôi, cặp vợ chồng",
   room: counting(1, "phòng đơn; phòng đôi, phòng twin, phòng double; phòng ba, phòng triple"),
@@ -71,4 +72,6 @@ export default {
   senderLabel: "họ tên, họ và tên, công ty, địa chỉ, đơn vị",
   ofUs: "đăng ký, tham gia",
   atMost: "tối đa",
+  numbered: "số, quận",
+  atLeast: "ít nhất, tối thiểu",
 };
