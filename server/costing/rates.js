@@ -1,6 +1,20 @@
 import { exact, percentOf } from "../../core/money.js";
 import { periodsOn, rateRowOn } from "../planner/calendar.js";
-import { sortBy } from "../planner/lists.js";
+import { remembered, sortBy } from "../planner/lists.js";
+
+const surcharges = new WeakMap();
+
+/** Remembered for as long as its catalogue lives, since every size and tier asks for the same sums. */
+function surchargeOf(period) {
+  if (!surcharges.has(period)) {
+    const pct = exact(period.surchargePct).plus(100);
+    surcharges.set(
+      period,
+      remembered((amount) => percentOf(amount, pct)),
+    );
+  }
+  return surcharges.get(period);
+}
 
 /**
  * The price of one unit of a catalogue entry on a date, with the season's surcharge. `variant`
@@ -15,8 +29,7 @@ export function priceOn(atlas, entry, { date, place, kind, variant }) {
     periodsOn(atlas, place, date).filter((p) => p.surchargePct && p.appliesTo.includes(kind)),
     (p) => -p.surchargePct,
   );
-  const inSeason = (amount) =>
-    period && amount ? percentOf(amount, exact(period.surchargePct).plus(100)) : (amount ?? null);
+  const inSeason = (amount) => (period && amount ? surchargeOf(period)(amount) : (amount ?? null));
   return {
     unit: inSeason(row[rate]),
     cost: inSeason(row[cost]),

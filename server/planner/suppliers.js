@@ -1,7 +1,7 @@
 // Names the hotel, ship, restaurant and venue for each night, meal and event of a timed plan.
 import { hasBadWeather, hasRateOn, inClosedSeason, shutForHoliday } from "./calendar.js";
 import { roomsIn, roomsInAll } from "./group.js";
-import { sortBy } from "./lists.js";
+import { sortBy, unique } from "./lists.js";
 import { venuesFor } from "./trip.js";
 
 const MOST_SHIPS = 3;
@@ -140,7 +140,7 @@ export function assignSuppliers(trip, timedDays, preferred = {}) {
   const all = days.flatMap((day) => day.slots.map((slot) => ({ day, slot })));
   const supplied = new Map();
   // The farewell dinner chooses first, or it would get whatever table was left.
-  for (const { day, slot } of sortBy(all, (item) => !isFarewell(item))) {
+  for (const { day, slot } of unique([...all.filter(isFarewell), ...all])) {
     supplied.set(slot, supply(day, slot));
     taken.add(supplierKey(supplied.get(slot)));
   }

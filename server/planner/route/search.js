@@ -83,6 +83,9 @@ function searchSteps(trip) {
       move,
       before: state,
       day,
+      again: false,
+      // A place reached too late yesterday takes this morning.
+      late: state.rushed ? move.lateAfterVisit : move.late,
     };
     if (move.via) see(next, move.via);
     return next;
@@ -95,8 +98,6 @@ function searchSteps(trip) {
     // The visit on the way may have led out of the region of this stay.
     if (!again) see(next, move.to);
     next.again = again;
-    // A place reached too late yesterday takes this morning.
-    next.late = state.rushed ? move.lateAfterVisit : move.late;
     // Tonight's place may wait for tomorrow.
     return keepsPace(next, day + 1) ? next : null;
   }
@@ -153,17 +154,19 @@ function searchSteps(trip) {
   return { needs, moves, ahead, arrive, stay, depart, programsFor };
 }
 
-function keepBetter(states, state, flags) {
-  if (!state) return;
-  const where = ((state.hosted * 32 + state.region + 1) * 256 + state.at.index) * 8 + flags;
-  const key = where * 2 ** 30 + state.done;
-  if (!(states.get(key)?.points <= state.points)) states.set(key, state);
-}
-
 /** Yields, for each day in turn, the finished routes that leave on it. */
 function* finishedRoutes(trip, { nights, stayLengths, keeps, endsOn, guess }) {
   const { needs, moves, ahead, arrive, stay, depart, programsFor } = searchSteps(trip);
   const leaving = Array.from({ length: nights + 1 }, () => new Map());
+
+  // No wider than it must be, since a Map is much quicker with small whole numbers for keys.
+  const doneSpan = 1 << trip.wanted.length;
+
+  function keepBetter(states, state, flags) {
+    const where = ((state.hosted * 32 + state.region + 1) * 256 + state.at.index) * 8 + flags;
+    const key = where * doneSpan + state.done;
+    if (!(states.get(key)?.points <= state.points)) states.set(key, state);
+  }
 
   function promising(states, day) {
     const all = [...states.values()];
