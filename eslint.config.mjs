@@ -21,6 +21,7 @@ const pure = server("brief", "planner", "costing", "drafting");
 const base = server("accounts", "catalogue", "chat");
 const trade = server("packages", "bookings", "requests");
 const onTop = server(
+  "extraction",
   "assistant",
   "overview",
   "clientCopy",

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts/routes.js";
 import { setupRoutes } from "./accounts/setupRoutes.js";
 import { startAssistant } from "./assistant/listener.js";
+import { startForgettingPassports } from "./bookings/manifest/erasure.js";
 import { bookingRoutes } from "./bookings/routes.js";
 import { startStatusJob } from "./bookings/statusJob.js";
 import { catalogueRoutes } from "./catalogue/routes.js";
@@ -11,7 +12,7 @@ import { startNotifications } from "./notifications/listener.js";
 import { notificationRoutes } from "./notifications/routes.js";
 import { overviewRoutes } from "./overview/routes.js";
 import { packageRoutes } from "./packages/routes.js";
-import { startForgettingKeys } from "./platform/transact.js";
+import { startForgettingKeys } from "./platform/idempotency.js";
 import { startPipeline } from "./requests/pipeline.js";
 import { requestRoutes } from "./requests/routes.js";
 
@@ -37,5 +38,6 @@ export const backgroundWork = [
   startAssistant,
   startPipeline,
   startStatusJob,
+  startForgettingPassports,
   startForgettingKeys,
 ];

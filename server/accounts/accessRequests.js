@@ -1,8 +1,9 @@
 import { EVENTS } from "../../core/events.js";
 import { spendAllowance } from "../platform/allowances.js";
 import { conflict, notFound } from "../platform/errors.js";
+import { sha256 } from "../platform/idempotency.js";
 import { readPage } from "../platform/paging.js";
-import { createOnce, sha256, transact } from "../platform/transact.js";
+import { createOnce, transact } from "../platform/transact.js";
 import { addPartner } from "./partners.js";
 import { emailInvitation } from "./users.js";
 

@@ -1,7 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { compiled } from "../platform/compiled.js";
 import { signedOut } from "../platform/errors.js";
-import { sha256, transact } from "../platform/transact.js";
+import { sha256 } from "../platform/idempotency.js";
+import { transact } from "../platform/transact.js";
 
 const DAY_MS = 86_400_000;
 const IDLE_MS = 30 * DAY_MS;

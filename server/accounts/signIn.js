@@ -1,7 +1,8 @@
 import { randomInt } from "node:crypto";
 import { refundAllowance, spendAllowance } from "../platform/allowances.js";
 import { forbidden, Refusal } from "../platform/errors.js";
-import { sha256, transact } from "../platform/transact.js";
+import { sha256 } from "../platform/idempotency.js";
+import { transact } from "../platform/transact.js";
 import { getOperator } from "./operator.js";
 import { openSession } from "./sessions.js";
 

@@ -4,7 +4,8 @@ import { getToday } from "../accounts/operator.js";
 import { openThread } from "../chat/threads.js";
 import { insertIfNew } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
-import { sha256, transact } from "../platform/transact.js";
+import { sha256 } from "../platform/idempotency.js";
+import { transact } from "../platform/transact.js";
 import { cardJsonOf, priceColumns } from "./records.js";
 
 // References are read out on the phone, so there are no look-alikes, and no vowels to spell words.

@@ -1,7 +1,8 @@
 import { amountToCents, centsToAmount } from "../../core/money.js";
 import { conflict } from "../platform/errors.js";
 import { deleteFile, DOCUMENT_TYPES, loadFile, storeFile } from "../platform/files.js";
-import { createOnce, sha256, transact } from "../platform/transact.js";
+import { sha256 } from "../platform/idempotency.js";
+import { createOnce, transact } from "../platform/transact.js";
 import { announceChange, findPart, lockBooking, logAction, partOf } from "./changes.js";
 import { findBookingRow } from "./records.js";
 

@@ -1,12 +1,9 @@
-import { addDays } from "../../core/days.js";
 import { getToday } from "../accounts/operator.js";
 import { EVERY_MINUTE, repeat } from "../platform/schedule.js";
 import { transact } from "../platform/transact.js";
 import { announceChange, moveBooking, updateBooking } from "./changes.js";
 
 const BATCH_SIZE = 200;
-const EVERY_DAY = "17 3 * * *";
-const PASSPORTS_KEPT_DAYS = 90;
 
 const findBehind = (ctx, today) =>
   ctx.db
@@ -49,21 +46,4 @@ export async function advanceBookings(ctx) {
   }
 }
 
-export async function forgetOldPassports(ctx) {
-  const keptFrom = addDays(await getToday(ctx), -PASSPORTS_KEPT_DAYS);
-  const longOver = ctx.db.selectFrom("bookings").select("id").where("endDate", "<", keptFrom);
-  await ctx.db
-    .updateTable("travellers")
-    .set({ passportNo: null })
-    .where("passportNo", "is not", null)
-    .where("bookingId", "in", longOver)
-    .execute();
-}
-
-export function startStatusJob(ctx) {
-  const stops = [
-    repeat(ctx, EVERY_MINUTE, () => advanceBookings(ctx)),
-    repeat(ctx, EVERY_DAY, () => forgetOldPassports(ctx)),
-  ];
-  return () => stops.forEach((stop) => stop());
-}
+export const startStatusJob = (ctx) => repeat(ctx, EVERY_MINUTE, () => advanceBookings(ctx));

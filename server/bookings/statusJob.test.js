@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { sampleBooking, sampleTraveller, startWithBooking } from "../testing/bookingSteps.js";
-import { advanceBookings, forgetOldPassports } from "./statusJob.js";
+import { sampleBooking, startWithBooking } from "../testing/bookingSteps.js";
+import { advanceBookings } from "./statusJob.js";
 
 // Five days, 10 to 14 January. The destination's day begins at 17:00 UTC.
 const TOUR = { startDate: "2027-01-10" };
@@ -82,16 +82,4 @@ test("ops set the status from its day, and a refused status saves no note", asyn
   const { status, liveNote } = await ops.post(`${path}/live`, update);
   assert.deepEqual({ status, liveNote }, update);
   assert.equal((await ops.post(`${path}/live`, { liveNote: "" })).liveNote, null);
-});
-
-test("passport numbers are erased 90 days after the tour", async (t) => {
-  const { server, gold, path } = await paidTour(t);
-  await gold.post(`${path}/manifest`, sampleTraveller(1));
-  const passportOn = async (day) => {
-    server.setTime(`${day}T03:00:00Z`);
-    await forgetOldPassports(server.ctx);
-    return (await (await server.as("gold")).get(`${path}/manifest`)).items[0].passportNo;
-  };
-  assert.equal(await passportOn("2027-04-14"), "••••••001");
-  assert.equal(await passportOn("2027-04-15"), null);
 });

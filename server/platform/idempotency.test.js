@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startTestServer } from "../testing/testServer.js";
-import { createOnce, forgetOldKeys } from "./transact.js";
+import { forgetOldKeys } from "./idempotency.js";
+import { createOnce } from "./transact.js";
 
 test("a key replays for 30 days, and is then forgotten", async (t) => {
   const server = await startTestServer(t, { empty: true, time: null });
