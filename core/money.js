@@ -24,6 +24,8 @@ export const percentOf = (amount, pct) => toAmount(exact(amount).times(pct).div(
 /** -1, 0 or 1. */
 export const compareAmounts = (left, right) => exact(left).comparedTo(right);
 
+export const isAboveZero = (amount) => compareAmounts(amount, 0) > 0;
+
 export const amountToCents = (amount) => exact(amount).times(100).round().toNumber();
 
 export function centsToAmount(cents) {

@@ -2,6 +2,7 @@ import {
   amountToCents,
   centsToAmount,
   exact,
+  isAboveZero,
   multiplyAmount,
   percentOf,
   subtractAmount,
@@ -24,6 +25,11 @@ export function priceBooking(grossPrice, discountPct) {
 
 export const pricePackage = ({ pricePerPax, pax, discountPct }) =>
   priceBooking(multiplyAmount(pricePerPax, pax), discountPct);
+
+export function depositLeft({ depositDue, depositPaid }) {
+  const left = subtractAmount(depositDue, depositPaid);
+  return isAboveZero(left) ? left : "0.00";
+}
 
 export const sellingPrice = (net, markupPct) => percentOf(net, exact(markupPct).plus(100));
 

@@ -1,7 +1,7 @@
 // Field rules shared by the app's forms and the server's routes. `what` reads as "the lead name".
 import { z } from "zod";
 import { MAX_MARKUP_PCT, MAX_PAX, MIN_PAX } from "../limits.js";
-import { compareAmounts, exact, toAmount } from "../money.js";
+import { exact, isAboveZero, toAmount } from "../money.js";
 
 const sentence = (text) => `${text[0].toUpperCase()}${text.slice(1)}.`;
 
@@ -59,7 +59,7 @@ export const amountField = z
   .transform((text) => toAmount(text.replace(",", ".")));
 
 export const positiveAmountField = amountField.refine(
-  (amount) => compareAmounts(amount, 0) > 0,
+  isAboveZero,
   "The amount must be above zero.",
 );
 

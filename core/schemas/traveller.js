@@ -1,8 +1,8 @@
 import { z } from "zod";
+import { DATE_ORDERS } from "../tableFormats.js";
 import { dayField, optionalText, requiredText } from "./fields.js";
 
 export const ROOM_TYPES = ["single", "twin", "double"];
-export const DATE_ORDERS = ["dayFirst", "monthFirst"];
 export const NAMESAKE_ANSWERS = ["same", "different"];
 
 const PASSPORT_HINT = "A passport number has 5 to 15 letters and digits, and no other signs.";

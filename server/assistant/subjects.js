@@ -1,8 +1,8 @@
 // Which of the partner's records a question is about, when it gives no name or more than one fits.
 import { isBookingOpen } from "../../core/bookingStatuses.js";
+import { preferring } from "../../core/lists.js";
 import { DIETS } from "../../core/schemas/wishes.js";
 import { runsIn } from "./answers/bookingLists.js";
-import { preferring } from "./answers/wording.js";
 import { mentions } from "./reading/words.js";
 import { MONTH } from "./vocabulary/index.js";
 

@@ -1,22 +1,14 @@
 import { cityKeyOf } from "../../core/packages.js";
 import { loadCatalogue } from "../catalogue/index.js";
+import { createPlaceFinder } from "../catalogue/places.js";
 
-const indexes = new WeakMap();
-
-const indexNames = (places) =>
-  new Map([
-    // Later entries win, so a place's own name beats another's alias.
-    ...places.flatMap(({ name, localName, aliases }) =>
-      [localName ?? name, ...aliases].map((other) => [cityKeyOf(other), name]),
-    ),
-    ...places.map(({ name }) => [cityKeyOf(name), name]),
-  ]);
+const finders = new WeakMap();
 
 /** The catalogue's name for the place that is meant, such as by "HCMC" or "Sài Gòn", if any. */
 export async function findPlaceName(ctx, typed) {
   const { places } = await loadCatalogue(ctx);
-  if (!indexes.has(places)) indexes.set(places, indexNames(places));
-  return indexes.get(places).get(cityKeyOf(typed));
+  if (!finders.has(places)) finders.set(places, createPlaceFinder(places));
+  return finders.get(places)(typed);
 }
 
 /** For `.where(…)` on packages. */

@@ -2,7 +2,7 @@
 import i18next from "i18next";
 import moment from "moment";
 import { formatDayRange } from "@core/days";
-import { compareAmounts, formatAmount } from "@core/money";
+import { formatAmount, isAboveZero } from "@core/money";
 
 const MINUTES_IN_HOUR = 60;
 const HOURS_BEFORE_DAYS = 48;
@@ -23,7 +23,7 @@ export function describeTimeLeft(dueAt, now) {
 
 /** "+$120.00", "−$80.00" or "$0.00". */
 export const formatDifference = (amount) =>
-  `${compareAmounts(amount, 0) > 0 ? "+" : ""}${formatAmount(amount)}`;
+  `${isAboveZero(amount) ? "+" : ""}${formatAmount(amount)}`;
 
 export const describeStars = (hotelTier) => i18next.t("requests.stars", { hotelTier });
 

@@ -1,6 +1,8 @@
 import { isBookingOpen } from "../../../core/bookingStatuses.js";
 import { formatDay, nightsBetween, tourLength } from "../../../core/days.js";
-import { compareAmounts, divideAmount, subtractAmount } from "../../../core/money.js";
+import { compareAmounts, divideAmount, isAboveZero, subtractAmount } from "../../../core/money.js";
+import { depositLeft } from "../../../core/prices.js";
+import { DOCUMENT_KINDS } from "../../../core/schemas/bookingActions.js";
 import { describeManifest, describeTraveller, travellersNamed } from "./manifest.js";
 import { dayAskedFor, describeDay, describeProgram, wantsOtherSize } from "./program.js";
 import { termsOn } from "./terms.js";
@@ -13,9 +15,6 @@ export const STATUS_WORDS = {
   completed: "completed",
   cancelled: "cancelled",
 };
-
-export const depositLeft = ({ depositDue, depositPaid }) =>
-  compareAmounts(depositDue, depositPaid) > 0 ? subtractAmount(depositDue, depositPaid) : null;
 
 export const balanceOf = ({ netPrice, depositPaid }) => subtractAmount(netPrice, depositPaid);
 
@@ -33,8 +32,8 @@ function describePayments(booking) {
     return `It is paid in full: ${usd(netPrice)}, with the deposit of ${usd(depositDue)}. Nothing is outstanding (${usd(balance)}).`;
   }
   const left = depositLeft(booking);
-  const deposit = left
-    ? `The deposit is ${usd(depositDue)}. ${compareAmounts(depositPaid, 0) > 0 ? `${usd(depositPaid)} is paid` : `Nothing is paid yet (${usd(0)})`}, so ${usd(left)} more confirms the booking.`
+  const deposit = isAboveZero(left)
+    ? `The deposit is ${usd(depositDue)}. ${isAboveZero(depositPaid) ? `${usd(depositPaid)} is paid` : `Nothing is paid yet (${usd(0)})`}, so ${usd(left)} more confirms the booking.`
     : `The deposit of ${usd(depositDue)} is paid, with ${usd(depositPaid)} received in all.`;
   return `${deposit} ${usd(balance)} of the ${usd(netPrice)} total is left to pay.`;
 }
@@ -44,7 +43,7 @@ const describeReceipt = ({ amount, createdAt }) =>
 
 function describeDocuments({ documents }) {
   const ofKind = (kind) => documents.filter((document) => document.kind === kind);
-  return ["voucher", "invoice"].map((kind) => {
+  return DOCUMENT_KINDS.map((kind) => {
     const issued = ofKind(kind).map(({ issuedAt }) => formatDay(issuedAt));
     return issued.length > 0
       ? `The ${kind} is ready to download under Documents, issued ${listOf(issued)}.`
@@ -90,7 +89,7 @@ export async function aboutBooking(card, question, knowledge) {
   const isGeneral = program.length === 0 && !has(...MANIFEST, "documents", "cancelling");
   const when = (asked, lines) => (asked ? lines : []);
   const needsRepricing = wantsOtherSize(question, [pax]);
-  const lacksPaper = ["voucher", "invoice"].some(
+  const lacksPaper = DOCUMENT_KINDS.some(
     (kind) =>
       question.words.some((w) => w.startsWith(kind)) && !documents.some((d) => d.kind === kind),
   );

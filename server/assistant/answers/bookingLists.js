@@ -1,7 +1,8 @@
 // Questions across all of a partner's bookings.
 import { isBookingOpen } from "../../../core/bookingStatuses.js";
-import { compareAmounts, sumAmounts } from "../../../core/money.js";
-import { aboutBooking, balanceOf, depositLeft, STATUS_WORDS } from "./booking.js";
+import { compareAmounts, isAboveZero, sumAmounts } from "../../../core/money.js";
+import { depositLeft } from "../../../core/prices.js";
+import { aboutBooking, balanceOf, STATUS_WORDS } from "./booking.js";
 import { describeTraveller, manifestCount, travellersNamed } from "./manifest.js";
 import { termsOn } from "./terms.js";
 import { bullets, datesOf, linkTo, listOf, plural, usd } from "./wording.js";
@@ -10,6 +11,7 @@ const MOST_OPENED = 20;
 
 const isUpcoming = ({ status }) => status === "pending_deposit" || status === "confirmed";
 const isOpen = ({ status }) => isBookingOpen(status);
+const owesDeposit = (booking) => isAboveZero(depositLeft(booking));
 
 /** The first of these tags that a question has narrows the list. */
 const FILTERS = [
@@ -56,7 +58,7 @@ function withTotal(answer, bookings, sentence) {
 function aboutMoney(bookings, { has }) {
   const open = bookings.filter(({ status }) => status !== "cancelled");
   if (has("deposit")) {
-    const due = open.filter(depositLeft);
+    const due = open.filter(owesDeposit);
     if (due.length === 0) return { lines: ["No deposit is outstanding."] };
     const describe = (one) => `${usd(depositLeft(one))} still due of ${usd(one.depositDue)}`;
     const answer = listing(`${plural(due.length, "deposit")} to pay:`, due, describe);
@@ -66,7 +68,7 @@ function aboutMoney(bookings, { has }) {
   const settled = open.filter((one) => !owing.includes(one)).map(({ leadName }) => leadName);
   const describe = (one) =>
     `${usd(balanceOf(one))} left to pay` +
-    (depositLeft(one) ? `, of which ${usd(depositLeft(one))} is deposit` : "");
+    (owesDeposit(one) ? `, of which ${usd(depositLeft(one))} is deposit` : "");
   if (owing.length === 0) return { lines: ["Nothing is outstanding on your bookings."] };
   const listed = listing(`${plural(owing.length, "booking")} with money to pay:`, owing, describe);
   const answer = withTotal(listed, owing, `That is ${totalOf(owing, balanceOf)} in all.`);

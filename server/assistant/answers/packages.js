@@ -1,4 +1,5 @@
 import { MAX_PAX, MIN_PAX } from "../../../core/limits.js";
+import { preferring } from "../../../core/lists.js";
 import { compareAmounts } from "../../../core/money.js";
 import { DEPOSIT_PCT, pricePackage } from "../../../core/prices.js";
 import {
@@ -8,7 +9,7 @@ import {
   mentioning,
   SERVICES,
 } from "./program.js";
-import { bullets, handOver, linkTo, listOf, plural, preferring, usd } from "./wording.js";
+import { bullets, handOver, linkTo, listOf, plural, usd } from "./wording.js";
 
 const MOST_COMPARED = 40;
 /** What an operator writes of in a summary. */

@@ -2,7 +2,7 @@
 import { formatDay } from "../../../core/days.js";
 import { tagsOf } from "../reading/tags.js";
 import { mentions, splitWords } from "../reading/words.js";
-import { bullets, listOf, unique } from "./wording.js";
+import { bullets, listOf, plural, unique } from "./wording.js";
 
 const MOST_DAYS = 21;
 const MOST_DAYS_TOLD = 3;
@@ -44,7 +44,7 @@ function describeHotels(days, { places }) {
   );
   const withNights = (stay) => {
     const count = stays.filter((other) => other === stay).length;
-    return `${stay}, ${count} ${count === 1 ? "night" : "nights"}`;
+    return `${stay}, ${plural(count, "night")}`;
   };
   return bullets(unique(stays), withNights);
 }

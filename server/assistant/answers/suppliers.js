@@ -1,4 +1,5 @@
 // Hotels, ships, venues, sights, guides, coaches and restaurants, without their rates.
+import { preferring } from "../../../core/lists.js";
 import { DIETS } from "../../../core/schemas/wishes.js";
 import { EVENT_NAMES } from "../../planner/words.js";
 import { mentions } from "../reading/words.js";
@@ -10,7 +11,6 @@ import {
   languageName,
   listOf,
   plural,
-  preferring,
   unique,
   yearlyDates,
 } from "./wording.js";

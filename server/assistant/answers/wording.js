@@ -2,6 +2,7 @@
 import { formatDay, formatDayRange } from "../../../core/days.js";
 
 export { formatAmount as usd } from "../../../core/money.js";
+export { unique } from "../../planner/lists.js";
 export { capitalised, dietName, languageName, listOf, plural } from "../../planner/words.js";
 
 const MOST_LISTED = 8;
@@ -24,11 +25,6 @@ export const bullets = (items, describe = String, most = MOST_LISTED) => [
   ...items.slice(0, most).map((item) => `• ${describe(item)}`),
   items.length > most && `…and ${items.length - most} more.`,
 ];
-
-export const unique = (values) => [...new Set(values)];
-
-/** The items that pass the test, or all of them if none does. */
-export const preferring = (items, test) => (items.some(test) ? items.filter(test) : items);
 
 export const handOver = (...lines) => ({ lines, handOver: true });
 

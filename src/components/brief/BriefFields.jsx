@@ -19,7 +19,7 @@ import WishesFold from "./WishesFold";
  */
 const BriefFields = ({ form, days, renderNote }) => {
   const { t } = useTranslation();
-  const tiers = HOTEL_TIERS.map((value) => ({ value, label: t("brief.stars", { count: value }) }));
+  const tiers = HOTEL_TIERS.map((value) => ({ value, label: t("common.stars", { count: value }) }));
 
   return (
     <>

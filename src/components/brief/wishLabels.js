@@ -23,8 +23,8 @@ export const dietLabel = (t, { kind, count }) =>
 export const stayLabel = (t, { place, nights, hotelTier }) =>
   joined(
     place,
-    nights === 0 ? t("brief.dayTrip") : nights && t("brief.nights", { count: nights }),
-    hotelTier && t("brief.stars", { count: hotelTier }),
+    nights === 0 ? t("brief.dayTrip") : nights && t("common.nights", { count: nights }),
+    hotelTier && t("common.stars", { count: hotelTier }),
   );
 
 /** One line that says what is under the fold. */

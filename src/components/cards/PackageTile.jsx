@@ -12,7 +12,7 @@ const PackageTile = ({ item, onPress }) => {
   const { t } = useTranslation();
   const { fit } = useFit();
   const length = t("common.days", { count: item.days });
-  const stars = t("packages.stars", { count: item.hotelTier });
+  const stars = t("common.stars", { count: item.hotelTier });
 
   return (
     <Tap onPress={onPress} style={styles.tile}>

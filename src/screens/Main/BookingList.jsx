@@ -33,7 +33,7 @@ const BookingList = ({ navigation }) => {
     >
       {segment === "upcoming" && !isOps && (
         <PillButton
-          title={t("bookings.browsePackages")}
+          title={t("common.browsePackages")}
           onPress={() => navigation.navigate(ROUTES.PackageList)}
         />
       )}

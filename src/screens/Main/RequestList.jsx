@@ -44,7 +44,7 @@ const RequestList = ({ navigation }) => {
         <PillButton title={t("requests.pasteEmail")} onPress={startRequest} />
         <PillButton
           kind="second"
-          title={t("requests.browsePackages")}
+          title={t("common.browsePackages")}
           onPress={() => navigation.navigate(ROUTES.PackageList)}
         />
       </EmptyNote>

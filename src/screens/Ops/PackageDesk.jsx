@@ -27,7 +27,7 @@ const PackageDesk = ({ navigation }) => {
   const describe = ({ days, hotelTier, pricePerPax }) =>
     [
       t("common.days", { count: days }),
-      t("packages.stars", { count: hotelTier }),
+      t("common.stars", { count: hotelTier }),
       t("packages.listPrice", { price: formatAmount(pricePerPax) }),
     ].join(" · ");
 

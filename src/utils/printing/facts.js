@@ -6,7 +6,7 @@ import { headPrices } from "../proposalFigures";
 
 const fact = (name, value) => ({ label: i18next.t(`proposal.pdf.fact.${name}`), value });
 
-export const describeNights = (count) => i18next.t("proposal.pdf.nights", { count });
+export const describeNights = (count) => i18next.t("common.nights", { count });
 
 export function coverFacts({ startDate, endDate, days, pax, hotelTier }) {
   const length = i18next.t("common.days", { count: days.length });
@@ -15,7 +15,7 @@ export function coverFacts({ startDate, endDate, days, pax, hotelTier }) {
     startDate && fact("dates", formatDayRange(startDate, endDate)),
     fact("length", nights > 0 ? `${length}, ${describeNights(nights)}` : length),
     fact("group", i18next.t("proposal.pdf.travellers", { count: pax })),
-    nights > 0 && fact("hotels", i18next.t("proposal.pdf.stars", { hotelTier })),
+    nights > 0 && fact("hotels", i18next.t("common.stars", { count: hotelTier })),
   ].filter(Boolean);
 }
 

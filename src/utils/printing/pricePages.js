@@ -39,7 +39,7 @@ export function price(copy) {
     i18next.t("proposal.pdf.availability"),
   ];
 
-  return markup`${list(i18next.t("proposal.notes"), copy.notes, "whole")}
+  return markup`${list(i18next.t("common.smallPrint.notes"), copy.notes, "whole")}
   <section class="whole">
     <h2>${i18next.t(preparedFor ? "proposal.pdf.netPrice" : "proposal.pdf.price")}</h2>
     <div class="panel">
@@ -48,8 +48,8 @@ export function price(copy) {
     </div>
     <p class="small">${smallPrint.filter(Boolean).join(" ")}</p>
     <div class="pair">
-      ${list(i18next.t("proposal.included"), copy.inclusions, "yes")}
-      ${list(i18next.t("proposal.excluded"), copy.exclusions, "no")}
+      ${list(i18next.t("common.smallPrint.inclusions"), copy.inclusions, "yes")}
+      ${list(i18next.t("common.smallPrint.exclusions"), copy.exclusions, "no")}
     </div>
   </section>
   ${copy.lines.length > 0 && breakdown(copy)}`;

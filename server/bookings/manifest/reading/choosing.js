@@ -4,12 +4,6 @@ import { invalidField } from "../../../platform/errors.js";
 
 export const unclearColumns = (message) => invalidField("file", message);
 
-/** Those that pass the test, or all of them if none does. */
-export function preferring(columns, test) {
-  const passed = columns.length > 1 ? columns.filter(test) : columns;
-  return passed.length > 0 ? passed : columns;
-}
-
 export const bestFitting = (columns) =>
   columns.filter(({ fit }) => columns.every((other) => other.fit <= fit));
 

@@ -1,11 +1,6 @@
 // Which columns of a list hold what, for each of the guests that a row can have.
-import {
-  bestFitting,
-  holdsMostly,
-  preferring,
-  requireAgreement,
-  unclearColumns,
-} from "./choosing.js";
+import { preferring } from "../../../../core/lists.js";
+import { bestFitting, holdsMostly, requireAgreement, unclearColumns } from "./choosing.js";
 import { readCountry } from "./countries.js";
 import { holdsSingleWords, holdWholeName, mayHoldNames, nameColumns } from "./nameColumns.js";
 import { readPassport } from "./passports.js";

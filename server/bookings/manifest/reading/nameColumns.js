@@ -1,10 +1,5 @@
-import {
-  bestFitting,
-  holdsMostly,
-  preferring,
-  requireAgreement,
-  unclearColumns,
-} from "./choosing.js";
+import { preferring } from "../../../../core/lists.js";
+import { bestFitting, holdsMostly, requireAgreement, unclearColumns } from "./choosing.js";
 import { FIT } from "./headings.js";
 import { looksLikeName } from "./names.js";
 import { wordsOf } from "./phrases.js";

@@ -15,11 +15,10 @@ import MenuRow from "@components/MenuRow";
 import Section from "@components/Section";
 import { canMoveBooking, isBookingOpen } from "@core/bookingStatuses";
 import { formatDayRange, tourLength } from "@core/days";
-import { formatAmount, subtractAmount } from "@core/money";
+import { formatAmount, isAboveZero, subtractAmount } from "@core/money";
 import { useCancelBooking } from "@hooks/useBookings";
 import useViewer from "@hooks/useViewer";
 import ROUTES from "@navigation/routeNames";
-import { isAboveZero } from "@utils/bookingFigures";
 import BookingHistory from "./BookingHistory";
 import ChangePax from "./ChangePax";
 import PaymentsCard from "./PaymentsCard";
@@ -81,7 +80,7 @@ const OverviewPane = ({ booking }) => {
         {["inclusions", "exclusions"]
           .filter((list) => booking[list].length > 0)
           .map((list) => (
-            <FoldPanel key={list} title={t(`bookings.list.${list}`)}>
+            <FoldPanel key={list} title={t(`common.smallPrint.${list}`)}>
               {booking[list].map((line, index) => (
                 <AppText key={index}>{line}</AppText>
               ))}

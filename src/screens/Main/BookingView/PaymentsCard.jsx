@@ -6,11 +6,10 @@ import Card from "@components/Card";
 import { LedgerRow } from "@components/cards/PriceLedger";
 import ConfirmButton from "@components/ConfirmButton";
 import FactRow from "@components/FactRow";
-import { formatAmount } from "@core/money";
-import { DEPOSIT_PCT } from "@core/prices";
+import { formatAmount, isAboveZero } from "@core/money";
+import { DEPOSIT_PCT, depositLeft } from "@core/prices";
 import { useReverseDeposit } from "@hooks/useBookings";
 import useViewer from "@hooks/useViewer";
-import { depositLeft, isAboveZero } from "@utils/bookingFigures";
 import { formatInstant } from "@utils/display";
 import RecordPayment from "./RecordPayment";
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import FormField from "@components/FormField";
-import { CURRENCY, formatAmount } from "@core/money";
+import { CURRENCY, formatAmount, isAboveZero } from "@core/money";
+import { depositLeft } from "@core/prices";
 import { depositSchema } from "@core/schemas/bookingActions";
 import { useRecordDeposit } from "@hooks/useBookings";
 import useSchemaForm from "@hooks/useSchemaForm";
-import { depositLeft, isAboveZero } from "@utils/bookingFigures";
 import FormButton from "./FormButton";
 
 const RecordPayment = ({ booking }) => {

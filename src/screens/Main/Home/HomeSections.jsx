@@ -27,7 +27,7 @@ const HomeSections = ({ requests, hasRequests, tours, unreadThreads, packages })
   const { fit } = useFit();
 
   const newRequest = { title: t("home.newRequest"), onPress: () => navigate(ROUTES.RequestForm) };
-  const browse = { title: t("home.browsePackages"), onPress: () => navigate(ROUTES.PackageList) };
+  const browse = { title: t("common.browsePackages"), onPress: () => navigate(ROUTES.PackageList) };
   const seeAll = (label, onPress) => ({ title: t("home.seeAll"), label, onPress });
   const openThread = ({ bookingId }) =>
     bookingId ? navigate(ROUTES.BookingView, { bookingId, pane: "chat" }) : openTab(ROUTES.AskAi);

@@ -3,7 +3,8 @@ import AskManagerLink from "@components/cards/AskManagerLink";
 import ChoiceField from "@components/ChoiceField";
 import Notice from "@components/Notice";
 import SelectField from "@components/SelectField";
-import { DATE_ORDERS, NAMESAKE_ANSWERS } from "@core/schemas/traveller";
+import { NAMESAKE_ANSWERS } from "@core/schemas/traveller";
+import { DATE_ORDERS } from "@core/tableFormats";
 import { translateMessage } from "@locales/setup";
 import { COUNTRY_OPTIONS, roomOptions } from "@utils/travellerText";
 

@@ -36,8 +36,12 @@ const Program = ({ offered }) => {
         {offered.route.length > 0 && <RouteLine route={offered.route} />}
       </Section>
       <View>
-        <ListPanel title={t("packages.included")} icon={Check} lines={offered.inclusions} />
-        <ListPanel title={t("packages.notIncluded")} icon={X} lines={offered.exclusions} />
+        <ListPanel
+          title={t("common.smallPrint.inclusions")}
+          icon={Check}
+          lines={offered.inclusions}
+        />
+        <ListPanel title={t("common.smallPrint.exclusions")} icon={X} lines={offered.exclusions} />
         <ListPanel title={t("packages.closedDates")} icon={CalendarOff} lines={closed} />
         <FoldPanel title={t("packages.dayByDay")} startOpen>
           <DayPlan days={offered.dayPlan} />

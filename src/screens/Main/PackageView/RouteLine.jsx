@@ -32,7 +32,7 @@ const RouteLine = ({ route }) => {
             {withAccents(place, places)}
           </AppText>
           <AppText variant="meta" tone="slate">
-            {t("packages.nights", { count: nights })}
+            {t("common.nights", { count: nights })}
           </AppText>
         </View>
       ))}

@@ -22,6 +22,7 @@ import { useListedPackage, usePackage } from "@hooks/usePackages";
 import { translateMessage } from "@locales/setup";
 import ROUTES from "@navigation/routeNames";
 import { quoteFor } from "@utils/packageQuote";
+import { describeStars } from "@utils/requestText";
 import ClientPrice from "./ClientPrice";
 import Program from "./Program";
 
@@ -43,7 +44,7 @@ const PackageView = ({ navigation, route }) => {
   const quote = quoteFor(offered, pax);
   const facts = [
     t("common.days", { count: days }),
-    t("packages.hotels", { count: hotelTier }),
+    describeStars(hotelTier),
     t(`packages.kind.${offered.kind}`),
   ];
 

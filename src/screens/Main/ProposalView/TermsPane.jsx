@@ -23,9 +23,13 @@ const TermsPane = ({ proposal }) => {
 
   return (
     <>
-      <TextList title={t("proposal.included")} icon={Check} texts={proposal.inclusions} />
-      <TextList title={t("proposal.excluded")} icon={X} texts={proposal.exclusions} />
-      <TextList title={t("proposal.notes")} icon={Info} texts={proposal.notes} />
+      <TextList
+        title={t("common.smallPrint.inclusions")}
+        icon={Check}
+        texts={proposal.inclusions}
+      />
+      <TextList title={t("common.smallPrint.exclusions")} icon={X} texts={proposal.exclusions} />
+      <TextList title={t("common.smallPrint.notes")} icon={Info} texts={proposal.notes} />
       <TextList title={t("proposal.terms")} icon={Dot} texts={linesOf(proposal.terms)} />
       <AppText variant="meta" tone="slate">
         {t("proposal.reviewedBy", {

@@ -102,7 +102,7 @@ const PackageForm = ({ stored }) => {
         as={ChoiceField}
         options={HOTEL_TIERS.map((count) => ({
           value: count,
-          label: t("packages.stars", { count }),
+          label: t("common.stars", { count }),
         }))}
       />
       <FormField {...field("summary")} lines={6} />
@@ -113,8 +113,15 @@ const PackageForm = ({ stored }) => {
         <FormField form={form} name="scene" as={CoverField} stored={stored} />
       </Section>
       <DaysEditor form={form} />
-      <FormField {...field("inclusions")} as={LinesField} />
-      <FormField {...field("exclusions")} as={LinesField} />
+      {["inclusions", "exclusions"].map((name) => (
+        <FormField
+          key={name}
+          form={form}
+          name={name}
+          as={LinesField}
+          label={t(`common.smallPrint.${name}`)}
+        />
+      ))}
       <ConfirmSheet
         visible={clash !== null}
         title={t("packages.clashTitle")}

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import FormFrame from "@components/frames/FormFrame";
-import PageFrame from "@components/frames/PageFrame";
-import QueryView from "@components/QueryView";
+import PendingFrame from "@components/frames/PendingFrame";
 import Section from "@components/Section";
 import SubmitBar from "@components/SubmitBar";
 import { partnerSchema } from "@core/schemas/accounts";
@@ -43,12 +42,7 @@ const PartnerDetails = ({ partnerId }) => {
   const { t } = useTranslation();
   const query = usePartner(partnerId);
   if (query.data) return <DetailsForm partner={query.data} />;
-
-  return (
-    <PageFrame title={t("setup.partner.title")}>
-      <QueryView query={query} />
-    </PageFrame>
-  );
+  return <PendingFrame title={t("setup.partner.title")} query={query} />;
 };
 
 export default PartnerDetails;

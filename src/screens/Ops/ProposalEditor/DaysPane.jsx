@@ -59,7 +59,7 @@ const DaysPane = ({ proposal, editable, openSheet }) => {
       <DayPlan days={days} renderAction={renderAction} renderFooter={renderFooter} />
       <View>
         {SMALL_PRINT.filter((key) => proposal[key].length > 0).map((key) => (
-          <FoldPanel key={key} title={t(`desk.smallPrint.${key}`)}>
+          <FoldPanel key={key} title={t(`common.smallPrint.${key}`)}>
             {proposal[key].map((text) => (
               <AppText key={text}>{text}</AppText>
             ))}

@@ -9,14 +9,13 @@ import SelectField from "@components/SelectField";
 import SubmitBar from "@components/SubmitBar";
 import SwitchCard from "@components/SwitchCard";
 import { TABLE_NAMES } from "@core/schemas/catalogueTables";
+import { DATE_ORDERS } from "@core/tableFormats";
 import { pickFile } from "@device/filePicker";
 import usePickedFileCleanup from "@hooks/usePickedFileCleanup";
 import { useImportRates, useRatePreview } from "@hooks/useRates";
 import { tableLabel } from "@utils/rateText";
 import { uniqueKey } from "@utils/uniqueKey";
 import ImportReport from "./ImportReport";
-
-const DATE_ORDERS = ["dayFirst", "monthFirst"];
 
 const RateImport = ({ navigation, route }) => {
   const { t } = useTranslation();

@@ -23,7 +23,7 @@ function factsOf(table, row, t) {
     row.region,
     row.language?.toUpperCase(),
     ...choices.filter(Boolean).map(choiceLabel),
-    row.tier && t("rates.stars", { count: row.tier }),
+    row.tier && t("common.stars", { count: row.tier }),
     row.hours && t("rates.hours", { count: row.hours }),
     table === "seasons" && `${formatMonthDay(row.from)} – ${formatMonthDay(row.to)}`,
     table === "holidays" && formatDayRange(row.from, row.to),

@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import FormField from "@components/FormField";
 import { dayTextFields, programTextFields } from "@core/schemas/draftEdits";
+import { linesOf } from "@core/text";
 import useSchemaForm from "@hooks/useSchemaForm";
 import EditSheet from "./EditSheet";
 
 const daySchema = z.preprocess(
-  ({ items, ...others }) => ({ ...others, items: items.split("\n").filter((item) => item.trim()) }),
+  ({ items, ...others }) => ({ ...others, items: linesOf(items) }),
   dayTextFields,
 );
 
