@@ -20,6 +20,10 @@ export class ApiError extends Error {
 export const unreachable = () =>
   new ApiError(0, { code: "unreachable", message: i18next.t("common.unreachable") });
 
+/** Downloads bypass axios, and one that is cut off fails in the platform's own words. */
+export const explainFailedDownload = (error) =>
+  Promise.reject(error.status ? error : unreachable());
+
 function toApiError({ response }) {
   if (!response) return unreachable();
   const unexplained = { code: "unexpected", message: i18next.t("common.serverFault") };

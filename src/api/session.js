@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 import { reportError } from "@device/crashReports";
 import { clearAlerts } from "@device/localAlerts";
-import { wipeSavedFiles } from "@device/savedFiles";
+import { clearOutbox, wipeSavedFiles } from "@device/savedFiles";
 import { sessionStore } from "@device/sessionStore";
 import { clearToken, readToken, saveToken } from "@device/tokenVault";
 import { persistence, queryClient } from "./queryCache";
@@ -36,7 +36,12 @@ function wipeUserData() {
 }
 
 export async function restoreSession() {
-  const [token] = await attemptAll([readToken(), persistQueryClientRestore(persistence)]);
+  const [token] = await attemptAll([
+    readToken(),
+    persistQueryClientRestore(persistence),
+    // An exported manifest holds full passport numbers.
+    clearOutbox(),
+  ]);
   // Events were missed while the app was closed, so even recent answers are fetched again.
   queryClient.invalidateQueries();
   update({ restored: true, token: token ?? null });

@@ -36,7 +36,8 @@ const CodeField = ({ label, error, value, onChange, ref }) => {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
+          // On Android, `caretHidden` would also turn off Paste while the field is empty.
+          selectionColor={colors.clear}
           style={styles.unseen}
         />
       </View>

@@ -1,3 +1,4 @@
+import i18next from "i18next";
 import { serverUrl } from "@config/environment";
 import { readToken } from "./tokenVault";
 
@@ -8,5 +9,5 @@ export async function signedRequest(path) {
 
 export function checkDownload(status) {
   if (status === 200) return;
-  throw Object.assign(new Error(`The download was refused with status ${status}.`), { status });
+  throw Object.assign(new Error(i18next.t("common.downloadFailed")), { status });
 }

@@ -5,7 +5,6 @@ import {
   exists,
   mkdir,
   moveFile,
-  writeFile,
 } from "@dr.pogodin/react-native-fs";
 import { errorCodes, viewDocument } from "@react-native-documents/viewer";
 import { checkDownload, signedRequest } from "./downloads";
@@ -19,20 +18,24 @@ const pathOf = (file) => `${folderOf(file)}/${safeFileName(file.name)}`;
 
 let downloadCount = 0;
 
-/** Downloads under a temporary name, so that a broken download never counts as saved. */
-export async function saveFile(file) {
+/** Downloads under a temporary name, so that a broken download leaves nothing at `path`. */
+async function download(file, path) {
   const { url, headers } = await signedRequest(file.path);
-  const partial = `${folderOf(file)}/.partial-${++downloadCount}`;
-  await mkdir(folderOf(file), { NSURLIsExcludedFromBackupKey: true });
+  const partial = `${path}~${++downloadCount}`;
   try {
     // The promise resolves on 401 and 404 too.
     const { statusCode } = await downloadFile({ fromUrl: url, toFile: partial, headers }).promise;
     checkDownload(statusCode);
-    await removePath(pathOf(file));
-    await moveFile(partial, pathOf(file));
+    await removePath(path);
+    await moveFile(partial, path);
   } finally {
     await removePath(partial);
   }
+}
+
+export async function saveFile(file) {
+  await mkdir(folderOf(file), { NSURLIsExcludedFromBackupKey: true });
+  await download(file, pathOf(file));
 }
 
 export const isFileSaved = (file) => exists(pathOf(file));
@@ -54,8 +57,11 @@ export async function openSavedFile(file) {
   }
 }
 
-export const shareTextFile = ({ name, mimeType, text }) =>
-  shareThroughOutbox({ name, mimeType }, (path) => writeFile(path, text, "utf8"));
+/** For a file that is not to be kept on the phone. */
+export const shareDownload = (file) => shareThroughOutbox(file, (path) => download(file, path));
+
+/** Not done straight after sharing, since the other app may still be reading the file. */
+export const clearOutbox = () => removePath(OUTBOX);
 
 export async function wipeSavedFiles() {
   await Promise.all([SAVED, INBOX, OUTBOX].map(removePath));

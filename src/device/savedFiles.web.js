@@ -24,13 +24,17 @@ function handToBrowser(blob, name) {
   URL.revokeObjectURL(href);
 }
 
-export async function saveFile(file) {
-  // Opened first, so that a download which outlives a sign-out lands in the deleted store.
-  const store = await caches.open(storeName);
+async function download(file) {
   const { url, headers } = await signedRequest(file.path);
   const response = await fetch(url, { headers });
   checkDownload(response.status);
-  await store.put(keyOf(file), new Response(await response.blob()));
+  return response.blob();
+}
+
+export async function saveFile(file) {
+  // Opened first, so that a download which outlives a sign-out lands in the deleted store.
+  const store = await caches.open(storeName);
+  await store.put(keyOf(file), new Response(await download(file)));
   await dropStoresOfClosedTabs();
 }
 
@@ -43,8 +47,10 @@ export async function openSavedFile(file) {
 
 export const shareSavedFile = openSavedFile;
 
-export const shareTextFile = async ({ name, mimeType, text }) =>
-  handToBrowser(new Blob([text], { type: mimeType }), name);
+export const shareDownload = async (file) => handToBrowser(await download(file), file.name);
+
+/** A browser takes shared files from memory, so no copy is left to clear. */
+export async function clearOutbox() {}
 
 export async function wipeSavedFiles() {
   // A page served over plain HTTP from another machine has no store, and must still sign out.

@@ -1,8 +1,10 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { explainFailedDownload } from "@api/http";
 import { NEVER_STORED } from "@api/queryCache";
 import KEYS from "@api/queryKeys";
 import * as manifests from "@api/services/manifests";
-import { shareTextFile } from "@device/savedFiles";
+import { TABLE_FORMATS } from "@core/tableFormats";
+import { shareDownload } from "@device/savedFiles";
 import useAction from "./useAction";
 import { useBookingAction } from "./useBookings";
 
@@ -30,9 +32,10 @@ export const useRevealPassport = (id) => useBookingAction(manifests.revealPasspo
 export const useImportManifest = (id) => useBookingAction(manifests.importManifest, id);
 
 export const useExportManifest = ({ id, reference }) =>
-  useAction(async () => {
-    const csv = await manifests.exportManifest(id);
-    // Reading the answer as text may drop the mark that makes Excel read accents properly.
-    const text = csv.replace(/^\ufeff?/, "\ufeff");
-    await shareTextFile({ name: `${reference}-manifest.csv`, mimeType: "text/csv", text });
-  });
+  useAction(() =>
+    shareDownload({
+      name: `${reference}-manifest.csv`,
+      mimeType: TABLE_FORMATS.csv,
+      path: manifests.exportPath(id),
+    }).catch(explainFailedDownload),
+  );

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { explainFailedDownload } from "@api/http";
 import { NEVER_STORED } from "@api/queryCache";
 import KEYS from "@api/queryKeys";
 import {
@@ -75,6 +76,6 @@ export const useExportRates = () =>
       mimeType: TABLE_FORMATS[format],
       path: exportPath(table, format),
     };
-    await saveFile(file);
+    await saveFile(file).catch(explainFailedDownload);
     await shareSavedFile(file);
   });

@@ -1,10 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
-import { unreachable } from "@api/http";
+import { explainFailedDownload } from "@api/http";
 import { isFileSaved, openSavedFile, saveFile, shareSavedFile } from "@device/savedFiles";
 import useAction from "./useAction";
-
-const download = (file) =>
-  saveFile(file).catch((error) => Promise.reject(error.status ? error : unreachable()));
 
 /** Opening or sharing downloads the document first, once; after that neither needs the server. */
 export default function useSavedDocument({ id, name, mimeType, fileUrl }) {
@@ -19,7 +16,7 @@ export default function useSavedDocument({ id, name, mimeType, fileUrl }) {
   }, [file]);
 
   const { run, busy } = useAction(async (show) => {
-    if (!(await isFileSaved(file))) await download(file);
+    if (!(await isFileSaved(file))) await saveFile(file).catch(explainFailedDownload);
     setSaved(true);
     await show(file);
   });

@@ -17,7 +17,8 @@ export function fakeSavedFiles() {
     isFileSaved: jest.fn(async ({ id }) => saved.has(id)),
     openSavedFile: resolving(),
     shareSavedFile: resolving(),
-    shareTextFile: resolving(),
+    shareDownload: resolving(),
+    clearOutbox: resolving(),
     wipeSavedFiles: jest.fn(async () => saved.clear()),
   };
 }

@@ -24,7 +24,7 @@ export const removeTraveller = (bookingId, id) => http.delete(manifestPath(booki
 export const revealPassport = (bookingId, id) =>
   http.post(manifestPath(bookingId, id, "passport"), {});
 
-export const exportManifest = (bookingId) => http.get(manifestPath(bookingId, "export"));
+export const exportPath = (bookingId) => manifestPath(bookingId, "export");
 
 export const previewManifest = (bookingId, list) =>
   upload(manifestPath(bookingId, "preview"), list);

@@ -6,6 +6,9 @@ const { ink, paper, sky, mist, hairline, slate, sun, good, bad, note } = colors;
 // Each platform's own face has the Vietnamese letters, and printing embeds it in the PDF.
 const FONTS = `Roboto, -apple-system, "Helvetica Neue", "Segoe UI", Arial, sans-serif`;
 
+// iOS prints about 254 CSS millimetres of a page, and a taller cover would spill onto the next.
+const COVER_HEIGHT = "250mm";
+
 // A page's own margin boxes also displace a browser's header and footer, which name the server.
 const pageRules = (footer) => `
 @page {
@@ -34,7 +37,7 @@ h2, li, tr, .day, .whole { break-inside: avoid; }
 .scene { position: relative; overflow: hidden; border-radius: 3mm; }
 .scene svg { position: absolute; top: 0; left: 0; }
 
-.cover { display: flex; flex-direction: column; height: 262mm; break-after: page; }
+.cover { display: flex; flex-direction: column; height: ${COVER_HEIGHT}; break-after: page; }
 .cover + section { margin-top: 0; }
 .cover header, .cover footer { display: flex; align-items: center; justify-content: space-between; gap: 10mm; }
 .cover header { min-height: 18mm; margin-bottom: 6mm; }
