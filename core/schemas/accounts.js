@@ -2,7 +2,7 @@ import { z } from "zod";
 import { TIER_NAMES } from "../tiers.js";
 import { emailField, idField, markupField, optionalText, requiredText } from "./fields.js";
 
-export const codeField = z
+const codeField = z
   .string("Enter the 6-digit code.")
   .trim()
   .regex(/^\d{6}$/, "Enter the 6-digit code.");

@@ -18,7 +18,7 @@ export async function loadVersion(ctx, rfqId, version) {
   return withDraft(row);
 }
 
-export const staleVersion = (message) => conflict("stale_version", message);
+const staleVersion = (message) => conflict("stale_version", message);
 
 export function requireNewest(request, version) {
   if (request.version === version) return;

@@ -7,7 +7,7 @@ import { fileURLToPath } from "node:url";
 import { addDays, dayInZone } from "../../core/days.js";
 import { createClient } from "./client.js";
 
-export const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
+const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
 
 const children = new Set();
 const folders = [];

@@ -1,4 +1,4 @@
-export const fonts = { regular: "Roboto-Regular", medium: "Roboto-Medium", bold: "Roboto-Bold" };
+const fonts = { regular: "Roboto-Regular", medium: "Roboto-Medium", bold: "Roboto-Bold" };
 
 /** iOS offers more than three times the size, at which a title bar and a footer fill the screen. */
 export const MAX_TEXT_SCALE = 2;
@@ -6,7 +6,6 @@ export const MAX_TEXT_SCALE = 2;
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 const type = {
-  hero: face(fonts.bold, 28, 34),
   price: face(fonts.bold, 22, 28),
   title: face(fonts.bold, 21, 27),
   header: face(fonts.medium, 18, 24),

@@ -14,24 +14,12 @@ import Sheet from "./Sheet";
  * Two date boxes over one calendar. `value` and `onChange` use `{ startDate, endDate }`.
  * Given a length in `days`, choosing the first day also sets the last.
  */
-const DateRangeField = ({
-  value,
-  onChange,
-  startLabel,
-  endLabel,
-  days,
-  hint,
-  error,
-  ...limits
-}) => {
+const DateRangeField = ({ value, onChange, days, hint, error, ...limits }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [picking, setPicking] = useState("startDate");
   const { startDate, endDate } = value ?? {};
-  const labels = {
-    startDate: startLabel ?? t("common.startDate"),
-    endDate: endLabel ?? t("common.endDate"),
-  };
+  const labels = { startDate: t("common.startDate"), endDate: t("common.endDate") };
   const summary =
     startDate && endDate >= startDate
       ? `${formatDayRange(startDate, endDate)} · ${t("common.days", { count: tourLength(startDate, endDate) })}`

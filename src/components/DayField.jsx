@@ -7,7 +7,7 @@ import OpenerField from "./OpenerField";
 import Sheet from "./Sheet";
 
 /** One YYYY-MM-DD day, chosen on a calendar. */
-const DayField = ({ label, value, onChange, minDay, maxDay, isDayDisabled, ...rest }) => {
+const DayField = ({ label, value, onChange, minDay, isDayDisabled, ...rest }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 
@@ -27,7 +27,7 @@ const DayField = ({ label, value, onChange, minDay, maxDay, isDayDisabled, ...re
         {...rest}
       />
       <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
-        <MonthGrid from={value} {...{ minDay, maxDay, isDayDisabled }} onPick={pick} />
+        <MonthGrid from={value} {...{ minDay, isDayDisabled }} onPick={pick} />
       </Sheet>
     </>
   );

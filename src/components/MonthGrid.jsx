@@ -58,11 +58,11 @@ const Weekdays = () => (
 );
 
 /** One month at a time, with `from` to `to` drawn as a band. */
-const MonthGrid = ({ from, to, minDay, maxDay, isDayDisabled, onPick }) => {
+const MonthGrid = ({ from, to, minDay, isDayDisabled, onPick }) => {
   const { t } = useTranslation();
   const [month, setMonth] = useState((from || minDay || moment().format()).slice(0, 7));
   const turnBy = (months) => setMonth(moment.utc(month).add(months, "months").format("YYYY-MM"));
-  const isBlocked = (day) => day < minDay || day > maxDay || Boolean(isDayDisabled?.(day));
+  const isBlocked = (day) => day < minDay || Boolean(isDayDisabled?.(day));
 
   return (
     <View>
@@ -76,12 +76,7 @@ const MonthGrid = ({ from, to, minDay, maxDay, isDayDisabled, onPick }) => {
         <AppText variant="heading" aria-live="polite" style={styles.centred}>
           {formatDay(month, "MMMM YYYY")}
         </AppText>
-        <RoundButton
-          icon={ChevronRight}
-          label={t("common.nextMonth")}
-          disabled={month >= maxDay?.slice(0, 7)}
-          onPress={() => turnBy(1)}
-        />
+        <RoundButton icon={ChevronRight} label={t("common.nextMonth")} onPress={() => turnBy(1)} />
       </View>
       <Choice.Provider value={{ from, to, isBlocked, onPick }}>
         <Calendar

@@ -20,7 +20,7 @@ const GROUPS = {
 const agree = (group, left, right) =>
   GROUPS[group].every((name) => JSON.stringify(left[name]) === JSON.stringify(right[name]));
 
-export const isFilled = (group, values) => !agree(group, values, BLANK_REQUEST);
+const isFilled = (group, values) => !agree(group, values, BLANK_REQUEST);
 
 /** "read" while a field holds what the email says, "differs" once it holds something else. */
 export function standingOf(group, values, reading) {

@@ -14,7 +14,7 @@ export const COUNTRY_OPTIONS = Object.entries(english.countries)
   })
   .sort((a, b) => compare(a.label, b.label));
 
-export const countryName = (code) => COUNTRY_OPTIONS.find(({ value }) => value === code)?.label;
+const countryName = (code) => COUNTRY_OPTIONS.find(({ value }) => value === code)?.label;
 
 export const roomName = (roomType) => i18next.t(`bookings.room.${roomType}`);
 

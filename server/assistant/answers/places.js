@@ -30,14 +30,13 @@ export const aboutWeather = eachPlace(({ name, badWeather, weatherNote }, { mont
 const hoursText = (hours) =>
   hours < 1 ? `${Math.round(hours * MINUTES_AN_HOUR)} minutes` : plural(hours, "hour");
 
-const BY = { road: "by road", flight: "by air", boat: "by boat", rail: "by train" };
-
 const linksAt = ({ catalogue }, name) =>
   catalogue.links
     .filter(({ from, to }) => from === name || to === name)
     .map((link) => ({ ...link, other: link.from === name ? link.to : link.from }));
 
-const describeLink = ({ hours, mode }) => `about ${hoursText(hours)} ${BY[mode] ?? `by ${mode}`}`;
+const describeLink = ({ hours, mode }) =>
+  `about ${hoursText(hours)} by ${mode === "flight" ? "air" : mode}`;
 
 function nearestAirport(name, knowledge) {
   const hasAirport = ({ other }) => placesOf({ places: [other] }, knowledge)[0]?.airport.length > 0;

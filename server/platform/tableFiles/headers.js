@@ -1,6 +1,4 @@
 import { foldText } from "../../../core/text.js";
-import { invalid, tooLarge } from "../errors.js";
-import { readSheets } from "./sheets.js";
 
 const HEADER_SEARCH_ROWS = 30;
 
@@ -55,23 +53,4 @@ export function findTable(sheet, headers) {
     }))
     .filter(({ cells }) => Object.values(cells).some((cell) => cell !== null));
   return { sheet: sheet.name, titles, ignored, repeated, rows };
-}
-
-/** The one table of a file: in a workbook, from the sheet whose header fits best. */
-export async function readTable(bytes, { headers, maxRows }) {
-  const width = ({ titles }) => Object.keys(titles).length;
-  const [table] = (await readSheets(bytes))
-    .map((sheet) => findTable(sheet, headers))
-    .filter(Boolean)
-    .sort((a, b) => width(b) - width(a));
-  if (!table) {
-    const examples = Object.values(headers).map(([title]) => `"${title}"`);
-    throw invalid(
-      `No header row was found. Title the columns, such as ${examples.slice(0, 3).join(", ")}.`,
-    );
-  }
-  if (table.rows.length > maxRows) {
-    throw tooLarge(`This file has ${table.rows.length} rows; at most ${maxRows} can be imported.`);
-  }
-  return table;
 }

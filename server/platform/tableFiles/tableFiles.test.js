@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { unzipSync, zipSync } from "fflate";
-import { readDayColumn, readNumberColumn, readSheets, readTable, writeTableFile } from "./index.js";
+import { findTable, readDayColumn, readNumberColumn, readSheets, writeTableFile } from "./index.js";
 
 const headers = { name: ["Name", "Nom"], rate: ["Rate", "Prix"] };
-const read = (content, maxRows = 10) => readTable(Buffer.from(content), { headers, maxRows });
+const read = async (content) => findTable((await readSheets(Buffer.from(content)))[0], headers);
 const cellsOf = ({ rows }) => rows.map(({ number, cells }) => [number, cells.name, cells.rate]);
 const days = (cells, order) => readDayColumn(cells, { order, latestYear: 2030 });
 
@@ -22,6 +22,10 @@ test("finds the header under titles, in any delimiter, and keeps row numbers", a
   }
 });
 
+test("finds no table under unknown titles", async () => {
+  assert.equal(await read("a,b\n1,2\n"), null);
+});
+
 test("reads the encodings that spreadsheets save", async () => {
   const text = "Name,Rate\nHôtel Müller,5\n";
   const files = [Buffer.from(text, "latin1"), Buffer.from(`\ufeff${text}`, "utf16le"), text];
@@ -36,9 +40,7 @@ test("refuses with the cause", async () => {
   const refusals = [
     [sprawling, /reaches row 50000 and column 16384/],
     ["", /empty/],
-    ["a,b\n1,2\n", /No header row/],
     ['Name,Rate\nInn,1\n"Open,2\n', /Row 3 has a quotation mark/],
-    [`Name,Rate\n${"Inn,1\n".repeat(11)}`, /11 rows; at most 10/],
     ["Name,Rate\nIn\0n,1\n", /Line 2 holds a control character/],
     ["%PDF-1.7\n", /\.pdf file/],
     [workbook.subarray(0, 900), /damaged/],

@@ -19,7 +19,7 @@ const ABOVE_KEYBOARD = 200;
  * A page under a picture. `cover` fills the hero, which runs beneath the status bar. Once it has
  * scrolled away, a plain title bar keeps the text from passing under the buttons.
  */
-const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
+const CoverFrame = ({ cover, title, subtitle, footer, children }) => {
   const { fit, gutter } = useFit();
   const online = useOnline();
   const { top, bottom } = useSafeAreaInsets();
@@ -37,7 +37,6 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
           bottomOffset={ABOVE_KEYBOARD}
           tabIndex={0}
           onScroll={follow}
-          scrollEventThrottle={32}
           keyboardShouldPersistTaps="handled"
         >
           <View style={[styles.hero, { minHeight: heroHeight }]}>
@@ -64,7 +63,6 @@ const CoverFrame = ({ cover, title, subtitle, action, footer, children }) => {
                 {title}
               </AppText>
             )}
-            {action}
           </View>
         </View>
       </View>
@@ -98,7 +96,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     flexDirection: "row",
-    justifyContent: "space-between",
     pointerEvents: "box-none",
   },
 });

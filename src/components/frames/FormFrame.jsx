@@ -8,7 +8,7 @@ import Page from "./Page";
 import PageColumn from "./PageColumn";
 
 /** Keeps the focused field and the `footer` above the keyboard. Given `form`, it guards Back. */
-const FormFrame = ({ form, footer, scrollRef, children, ...titleBar }) => {
+const FormFrame = ({ form, footer, children, ...titleBar }) => {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -16,7 +16,6 @@ const FormFrame = ({ form, footer, scrollRef, children, ...titleBar }) => {
     <Page>
       <TitleBar {...titleBar} />
       <KeyboardAwareScrollView
-        ref={scrollRef}
         bottomOffset={footerHeight + 40}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
