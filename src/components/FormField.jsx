@@ -1,10 +1,10 @@
-import { useController } from "react-hook-form";
+import useFormField from "@hooks/useFormField";
 import { translateMessage } from "@locales/setup";
 import TextField from "./TextField";
 
 /** Binds any field that takes `value`, `onChange` and `error` to one name in a form. */
 const FormField = ({ form, name, as: Field = TextField, ...rest }) => {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useFormField(form, name);
   // An array's fault may sit on the array or on one of its entries.
   const fault = [fieldState.error].flat().find(Boolean);
 

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -12,10 +12,10 @@ export default function useSchemaForm(schema, defaultValues, options) {
   const snapshot = () => JSON.stringify(form.getValues());
 
   // Only a field on screen can show a message; any other fault must become a toast.
-  const isOnScreen = (name) => form.control._names.mount.has(name);
+  const [shownFields] = useState(() => new Set());
 
   const placeFaults = ({ fields = {} }) => {
-    const placed = Object.keys(fields).filter(isOnScreen);
+    const placed = Object.keys(fields).filter((name) => shownFields.has(name));
     placed.forEach((name, index) =>
       form.setError(name, { type: "server", message: fields[name] }, { shouldFocus: index === 0 }),
     );
@@ -38,5 +38,7 @@ export default function useSchemaForm(schema, defaultValues, options) {
       });
     }, explainInvalid);
 
-  return Object.assign(form, { submit, isSaved: () => savedValues.current === snapshot() });
+  const isSaved = () => savedValues.current === snapshot();
+
+  return Object.assign(form, { submit, isSaved, shownFields });
 }

@@ -1,14 +1,14 @@
-import { useController } from "react-hook-form";
 import { addDays } from "@core/days";
+import useFormField from "@hooks/useFormField";
 import useToday from "@hooks/useToday";
 import { translateMessage } from "@locales/setup";
 import DateRangeField from "../DateRangeField";
 
 /** Binds one calendar to the form's `startDate` and `endDate`. */
-const TourDatesField = ({ form: { control }, days }) => {
+const TourDatesField = ({ form, days }) => {
   const today = useToday();
-  const start = useController({ control, name: "startDate" });
-  const end = useController({ control, name: "endDate" });
+  const start = useFormField(form, "startDate");
+  const end = useFormField(form, "endDate");
 
   const change = ({ startDate, endDate }) => {
     start.field.onChange(startDate);

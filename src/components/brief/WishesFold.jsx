@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { useController, useFormState, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import useFormField from "@hooks/useFormField";
 import { translateMessage } from "@locales/setup";
 import FoldPanel from "../FoldPanel";
 import FormField from "../FormField";
@@ -16,7 +17,7 @@ const isUnset = (value) => !value || value.length === 0;
 const WishesFold = ({ form }) => {
   const { t } = useTranslation();
   const { control } = form;
-  const { field } = useController({ control, name: "wishes" });
+  const { field } = useFormField(form, "wishes");
   const { errors, submitCount } = useFormState({ control });
   const [freePlaces, singles, destinations] = useWatch({
     control,

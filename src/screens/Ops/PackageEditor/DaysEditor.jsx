@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,6 +9,7 @@ import RoundButton from "@components/RoundButton";
 import Section from "@components/Section";
 import { MAX_TOUR_DAYS } from "@core/limits";
 import { numberDays } from "@core/packages";
+import useFormField from "@hooks/useFormField";
 import { translateMessage } from "@locales/setup";
 import DaySheet from "./DaySheet";
 
@@ -26,7 +26,7 @@ function withNewDay(days) {
 
 const DaysEditor = ({ form }) => {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name: "dayPlan" });
+  const { field, fieldState } = useFormField(form, "dayPlan");
   const [index, setIndex] = useState(0);
   const [open, setOpen] = useState(false);
   const days = field.value;
