@@ -53,6 +53,7 @@ test("the queue fills live, in order, and is cleared with one tap a request", as
   assert.equal((await platinum.get(`/rfqs/${second.id}`)).stage, "ready");
 
   await page.tapOn("All requests");
+  await page.see("Top sellers");
   await page.enter("Partner, name, place or reference", "clairval");
   await page.seeNo("Top sellers");
   await page.tapOn(/Choir/);
