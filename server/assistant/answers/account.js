@@ -41,7 +41,7 @@ export async function aboutYear(question, knowledge) {
 
 export const aboutMarkup = (question, { partner }) => ({
   lines: [
-    `Your default markup is ${partner.defaultMarkupPct}%. An admin sets it and your logo under Me, in Brand.`,
+    `Your default markup is ${partner.defaultMarkupPct}%. An admin sets it and your logo under Me, in Logo and markup.`,
     "To send a white-label PDF, open a proposal or a package and share it with your client.",
   ],
 });

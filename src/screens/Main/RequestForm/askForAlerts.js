@@ -12,5 +12,5 @@ async function askOnce() {
   await askAlertPermission();
 }
 
-/** Asks to show notifications after the first request sent from this phone, and never again. */
+/** Asks to show notifications once for each sign-in, after its first request is sent. */
 export const askForAlertsOnce = () => askOnce().catch(reportError);
