@@ -36,7 +36,9 @@ function starsAt(first) {
     return run.length >= 3 && isRating ? { first, last: run.at(-1), tier: run.length } : null;
   }
   if (!is(first, "number") || (first.inDate && (first.next || first.previous?.inDate))) return null;
-  const { low, high, last } = amountAt(first);
+  const isMix =
+    is(first.next, "and") && is(first.next.next, "number") && is(first.next.next.next, "star");
+  const { low, high, last } = amountAt(first, isMix && first.tags.number > 2);
   const unit = firstBut(after(last, 2), "dash", "plus");
   const label = firstBut(before(first, 2), "colon");
   const labelled =

@@ -60,7 +60,8 @@ function markAside(cue, reason) {
     }
   }
   const opensSentence = before(cue, 3).length < 3;
-  const runsOn = (opensSentence && reason !== "formerly") || holds(cue.clause, ...FACTS);
+  const runsOn =
+    (opensSentence && reason !== "formerly") || holds(cue.clause, ...FACTS) || is(cue.next, "open");
   const inBrackets = is(
     before(cue).find((token) => is(token, "open", "close")),
     "open",
@@ -156,7 +157,11 @@ function markOldBusiness(sentences) {
   const cue = tokensWith(sentences, "anotherGroup").find((token) => !is(token, "side"));
   const start = sentences.indexOf(cue?.sentence);
   if (start < 1 || tokensWith(sentences.slice(start), "place").length === 0) return;
-  for (const sentence of sentences.slice(0, start).filter((one) => holds(one, "place"))) {
+  const earlier = sentences.slice(0, start);
+  const paragraphs = new Set(
+    tokensWith(earlier, "place").map(({ sentence }) => sentence.paragraph),
+  );
+  for (const sentence of earlier.filter(({ paragraph }) => paragraphs.has(paragraph))) {
     sentence.tokens.forEach((token) => (token.aside ??= "past"));
   }
 }
@@ -192,7 +197,8 @@ export function isGivenUp(first) {
     is(partner.previous.previous, "comma")
   )
     return !first.next?.next;
-  const fromOld = is(lead, "from") && anyIs(clauseBefore(lead, 8), "change");
+  const fromOld =
+    is(lead, "from") && (anyIs(clauseBefore(lead, 8), "change") || is(lead.previous, "goes"));
   const isOld =
     is(lead, "wasOnce") && (is(lead.previous, "open") || holds(lead.sentence, "correction"));
   return (

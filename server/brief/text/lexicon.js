@@ -26,6 +26,8 @@ const IDIOMS = [
   "leader",
 ];
 const CODES = Object.keys(LANGUAGES);
+/** Without accents, most Vietnamese words are also words or place names elsewhere. */
+const SHORTEST_TELLING = { en: 3, fr: 4, de: 4, es: 4, vi: 6 };
 const STEM_INDEX = 3;
 const MOST_WORDS_KEPT = 20_000;
 
@@ -91,13 +93,14 @@ let tellingWords;
 /** Each language's commonest words, and the longer words that only its vocabulary has. */
 function listTellingWords() {
   const languagesOf = new Map();
+  const shared = new Set(entriesOf(COMMON).map(({ phrase }) => phrase.replace("*", "")));
   const note = (word, language) =>
     languagesOf.set(word, [...new Set(languagesOf.get(word)).add(language)]);
   for (const [language, vocabulary] of Object.entries(LANGUAGES)) {
     for (const { phrase, tag } of entriesOf(vocabulary)) {
       const word = foldText(phrase).replace("*", "");
-      const isLong = word.length >= (language === "en" ? 3 : 6) && /^[a-z]+$/.test(word);
-      if (tag === "marker" || isLong) note(word, CODES.indexOf(language));
+      const isLong = word.length >= SHORTEST_TELLING[language] && /^[a-z]+$/.test(word);
+      if (tag === "marker" || (isLong && !shared.has(word))) note(word, CODES.indexOf(language));
     }
   }
   return languagesOf;

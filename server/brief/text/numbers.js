@@ -12,7 +12,8 @@ function numberInWords(tokens, first) {
     const { numeral, multiplier, one } = tokens[index].tags;
     const room = rest === 0 ? 100 : rest % 10 > 0 ? 0 : rest >= 60 ? 20 : 10;
     if (multiplier >= 100) [hundreds, rest] = [(rest || 1) * multiplier, 0];
-    else if (multiplier && rest < 10) rest = (rest || 1) * multiplier;
+    else if (multiplier && rest < 10 && (rest > 0 || multiplier > 10))
+      rest = (rest || 1) * multiplier;
     else if (numeral >= 100 && last < 0) hundreds = numeral;
     else if (numeral < room) rest += numeral;
     else if (one && last < 0 && is(tokens[index + 1], "multiplier")) continue;
@@ -221,11 +222,11 @@ function isSlashRange({ raw }, next) {
 export const readNumbers = (tokens, language) => attach(readFigures(tokens), language);
 
 /** The number that starts at a token, or a range such as "35-40": `{ low, high, last }`. */
-export function amountAt(token) {
+export function amountAt(token, andJoins = is(token.previous, "between")) {
   const { number, low = number } = token.tags;
   const link = token.next;
-  const linked =
-    is(link, "to", "or", "slash") || (is(link, "and") && is(token.previous, "between"));
-  const high = linked ? link.next?.tags.number : undefined;
+  const linked = is(link, "to", "or", "slash") || (is(link, "and") && andJoins);
+  const high =
+    linked && link.key !== "|" && !link.next?.inDate ? link.next?.tags.number : undefined;
   return high > number ? { low, high, last: link.next } : { low, high: number, last: token };
 }

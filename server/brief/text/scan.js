@@ -6,6 +6,8 @@ const FIGURES = [
   ["numericDate", /\d\d?(?:\/\d\d?\/|\.\d\d?\.|-\d\d?-)(?:20\d\d|\d\d)(?!\d)/y],
   ["time", /\d\d?[:h]\d\d(?!\d)/y],
   ["amount", /\d{1,3}(?:[,.\u00a0\u202f]\d{3}){1,3}(?!\d)/y],
+  // In "08JAN28/15JAN28" the slash parts two dates.
+  ["digits", /(?<=\d[A-Za-z]{3})\d\d(?=\/\d\d?[A-Za-z]{3})/y],
   ["pair", /\d\d?[./]\d\d?(?!\d)/y],
   ["digits", /\d+/y],
 ];
@@ -84,21 +86,25 @@ export function nextPiece(pieces, index) {
   return joins && pieces[index].shape === "word" ? index + 2 : index + 1;
 }
 
-const STARTS_ITEM = /^(?:[-*•–·>]|\d\d?[.)] |[^:.]{1,25}:|\S{1,9} \d)/;
+const LIST_ITEM = /^(?:[-*•–·>|]|\d\d?[.)] (?!\p{L}+ (?:bis|\d))|[^:.]{1,25}:(?!\d))/u;
+const DATED_LINE = /^(?:\S{1,9} |\p{L})?\d/u;
+const ENDS_MID_PHRASE = /(?:,|(?:^| )\p{Ll}{1,4})$/u;
 
 /** Joins lines that a mail program broke at a fixed width. */
 export function unwrap(paragraph) {
   if (!paragraph.includes("\n")) return paragraph;
   const lines = paragraph.split("\n");
   const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
-  const isProse = width >= 45 && width <= 82 && /[.?!:)]$/.test(paragraph.trimEnd());
-  return lines
-    .map((line, index) => {
-      const next = lines[index + 1];
-      if (next === undefined) return line;
-      const isFull = line.length + next.split(" ", 1)[0].length + 6 > width;
-      const continues = /^\p{Ll}/u.test(next) || !STARTS_ITEM.test(next);
-      return line + (isProse && isFull && continues ? " " : "\n");
-    })
-    .join("");
+  const isProse = width >= (/[.?!:)]$/.test(paragraph.trimEnd()) ? 45 : 60) && width <= 82;
+  if (!isProse) return paragraph;
+  const isList = (pattern) => lines.filter((line) => pattern.test(line)).length > lines.length / 2;
+  const isTimetable = lines.length > 3 && isList(DATED_LINE);
+  const runsOn = (line, next) =>
+    line.length + next.split(" ", 1)[0].length + 6 > width &&
+    (LIST_ITEM.test(next)
+      ? !isList(LIST_ITEM) && (/^\p{Ll}/u.test(next) || ENDS_MID_PHRASE.test(line))
+      : !isTimetable || !DATED_LINE.test(next));
+  return lines.reduce(
+    (text, line, index) => text + (line && runsOn(lines[index - 1], line) ? " " : "\n") + line,
+  );
 }

@@ -69,7 +69,7 @@ function isIdle(token, previous, next) {
 }
 
 const endsSentence = (token, next) =>
-  token.key === "\n" || (is(token, "stop") && !(next?.glued && /^[\d,]/.test(next.key)));
+  token.key === "\n" || (is(token, "stop") && !(next?.glued && /^[\d,)]/.test(next.key)));
 
 /** A comma inside a list of places, or before a year, does not end the clause. */
 function startsClause(token, previous, next) {
@@ -94,7 +94,9 @@ function group(tokens, { source, paragraph, language, isReply }) {
       startsLine = token.key === "\n";
       return;
     }
-    if (sentence?.tokens.length >= LONGEST_SENTENCE) sentence = undefined;
+    const followsBracket =
+      tokens[index - 1]?.key === ")" && is(tokens[index - 2], "stop") && token.raw !== token.lower;
+    if (followsBracket || sentence?.tokens.length >= LONGEST_SENTENCE) sentence = undefined;
     const previous = sentence?.tokens.at(-1);
     if (!sentence) {
       const isBullet = startsLine && is(tokens[index - 1], "bullet");

@@ -14,6 +14,7 @@ const DIVIDER = new RegExp(`^[-_=* ]{0,40}(?:${anyOf("mailDivider")})[-_=*: ]{0,
 const WROTE = new RegExp(`\\b(?:${anyOf("wrote")})(?: [^:]{0,90})?:$`);
 const SIGN_OFF = new RegExp(`^(?:--|(?:(?:${anyOf("signOff")})\\b[ ,.!&]{0,3}){1,4}[a-z]{0,12})$`);
 const POSTSCRIPT = new RegExp(`^(?:p\\.? ?){1,3}s\\b|^(?:${anyOf("postscript")})\\b`);
+const ADVERT = new RegExp(`(?:^|\\| )(?:${anyOf("advert")})`);
 const FULL_NAME = /^(?:\p{Lu}[\p{L}'’.-]{0,20} ?){1,4}(?:$|[|,])/u;
 const FIRM = new RegExp(`\\b(?:${anyOf("company")})\\b`);
 const HEAD_COUNT = new RegExp(`\\d ?(?:pax|${anyOf("people").replaceAll("*", "")})\\b`);
@@ -55,7 +56,9 @@ function signatureStart(lines) {
   const written = lines.filter(({ text }) => text);
   const signOff = written.find(
     ({ key }, index) =>
-      index > 0 && SIGN_OFF.test(key) && (!written[index + 1] || isNameLine(written[index + 1])),
+      (index > 0 || (FULL_NAME.test(written[1]?.text) && FIRM.test(written[2]?.key))) &&
+      SIGN_OFF.test(key) &&
+      (!written[index + 1] || isNameLine(written[index + 1])),
   );
   if (signOff) return lines.indexOf(signOff);
   const lastBreak = lines.findLastIndex(({ text }, index) => !text && lines[index + 1]?.text);
@@ -75,7 +78,7 @@ function bodyOf(lines) {
   let inPostscript = false;
   const kept = lines.filter(({ key }, index) => {
     inPostscript = POSTSCRIPT.test(key) || (inPostscript && key !== "");
-    return index < end || inPostscript || key === "";
+    return (index < end && !ADVERT.test(key)) || inPostscript || key === "";
   });
   return kept.map(({ text }) => withoutContacts(text.replace(CHAT_STAMP, ""))).join("\n");
 }
@@ -91,7 +94,8 @@ export function splitThread(text) {
     const markerLength = headerLength(lines, index) || attributionLength(lines, index);
     const read = lines.slice(index, index + (markerLength || 1));
     const subject = read.find(({ key }) => SUBJECT.test(key));
-    if (subject) subjects.push(subject.text.slice(subject.text.indexOf(":") + 1));
+    const topic = subject?.text.replace(/^[^:]*:(?:\s*\p{L}{2,3} ?:)*/u, "").trim();
+    if (topic && !subjects.includes(topic)) subjects.push(topic);
     index += read.length;
     if (markerLength) {
       // Where the old message is quoted, unquoted lines below it still belong to the reply.
@@ -107,5 +111,11 @@ export function splitThread(text) {
   const messages = bodies
     .filter((body) => body.trim())
     .map((body, index) => ({ text: body, isReply: index > 0 }));
-  return [...subjects.slice(0, 1).map((subject) => ({ text: subject })), ...messages];
+  return [
+    ...subjects
+      .slice(0, 3)
+      .reverse()
+      .map((subject) => ({ text: subject })),
+    ...messages,
+  ];
 }

@@ -107,7 +107,5 @@ export function placeOnCalendar(
     !(from.year > Number(today.slice(0, 4)));
   return placed
     .filter((mention) => mention.role !== "plain" || !isLetterDate(mention))
-    .filter(
-      ({ start, end, to }) => (end ?? start) >= today && (to ? isTourLength(start, end) : start),
-    );
+    .filter(({ start, end, to }) => start >= today && (to ? isTourLength(start, end) : start));
 }

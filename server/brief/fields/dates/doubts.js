@@ -1,6 +1,7 @@
 // The tour's dates are kept only if the message's other dates and lengths agree with them.
-import { nightsBetween } from "../../../../core/days.js";
-import { after, anyIs, before, holds, is, tokensWith } from "../../text/nearby.js";
+import { addDays, nightsBetween } from "../../../../core/days.js";
+import { after, anyIs, before, holds, is, quote, tokensWith } from "../../text/nearby.js";
+import { monthsLater } from "./calendar.js";
 import { statementAround } from "./moves.js";
 import { lastDay, tripWeight } from "./span.js";
 
@@ -32,10 +33,17 @@ const hasRival = ({ start, end }, chosen, placed, length) =>
 
 /** "9-16 March. Sorry, April!" */
 const correctsMonth = ({ start, end }, { monthToken }) =>
-  monthToken?.corrects &&
-  monthToken.sentence.tokens.length < 9 &&
+  holds(monthToken?.sentence, "correction") &&
+  monthToken.sentence.tokens.length < 6 &&
   !holds(monthToken.sentence, "paperwork") &&
   ![start, end].some((day) => Number(day?.slice(5, 7)) === monthToken.tags.month);
+
+function inMonth({ start, end, ...rest }, token) {
+  const day = start && monthsLater(start, token.tags.month - Number(start.slice(5, 7)));
+  if (!day || (end && end.slice(0, 7) !== start.slice(0, 7))) return null;
+  const evidence = [...rest.evidence, quote(token)];
+  return { ...rest, start: day, end: end && addDays(day, nightsBetween(start, end)), evidence };
+}
 
 /** "Sales start on 1 February. The tour is in October." */
 const isInOtherMonth = ({ start, end }, { opening, closing }, sentences, length) =>
@@ -61,12 +69,8 @@ const isOnlyPossible = ({ first, last, to }) =>
 export function withoutDoubts(dates, { opening, closing, placed }, { sentences, length, setting }) {
   const chosen = opening ?? closing;
   if (chosen.first.corrects) return dates;
-  if (
-    saysDatesOpen(sentences) ||
-    hasRival(dates, chosen, placed, length) ||
-    correctsMonth(dates, setting)
-  )
-    return null;
+  if (saysDatesOpen(sentences) || hasRival(dates, chosen, placed, length)) return null;
+  if (correctsMonth(dates, setting)) return inMonth(dates, setting.monthToken);
   if (isOnlyPossible(chosen) || isInOtherMonth(dates, { opening, closing }, sentences, length))
     return null;
   const { start, end } = dates;

@@ -31,7 +31,7 @@ function placeOf(first, last, placeComesFirst) {
 function unitOf(first, figure) {
   const next = firstBut(after(figure, 2), "describing", "more");
   if (is(next, ...SPANS) || !is(first, "number")) return next;
-  const earlier = before(first, 16);
+  const earlier = before(first, 30);
   const label = firstBut(earlier.slice(0, 3), "colon", "close");
   if (is(earlier[0], "colon") && is(label, ...SPANS) && !is(label.previous, "number")) return label;
   const isLeg = is(next, "at")
@@ -115,6 +115,7 @@ const isAboutStay = ({ first, last, isWhole }) =>
   isWhole ||
   !(
     anyIs(until(clauseAfter(last, 2), "place", "with", "and"), ...NOT_THE_STAY) ||
+    anyIs(clauseAfter(last, 2), "tooMuch") ||
     anyIs(clauseBefore(first, 2), ...NOT_THE_STAY)
   );
 

@@ -77,9 +77,15 @@ function pointAt(token, { today, thisYear }, earlier) {
   const day = dayOf(token);
   if (day) {
     const month = firstBut(after(token, 2), "of", "slash");
-    const numbersDay = is(token.previous, "dayNumber") && !is(token.previous, "dayWord");
+    const numbersDay =
+      is(token.previous, "dayNumber") &&
+      !is(token.previous, "dayWord") &&
+      !is(token.previous.previous, "inward");
+    const isAdded = token.previous?.key === "+" && is(token.previous.previous, "number");
     if (!isMonth(month))
-      return countsSomething(token) || numbersDay ? null : { first: token, last: token, day };
+      return countsSomething(token) || numbersDay || isAdded
+        ? null
+        : { first: token, last: token, day };
     // In "pax 24 March 3-9" the month goes with the days after it.
     const [next, link, end, more] = after(month, 4);
     const ownDays = dayOf(next) && is(link, "to") && dayOf(end) && !is(more, "month", ...COUNTED);
@@ -115,6 +121,7 @@ function areLinked(from, to) {
     "between",
   );
   const isNextDay = !from.month && to.day === from.day + 1;
+  if (links[0].key === "|" && !(from.month && to.month)) return false;
   if (is(links[0], "and") && !opensBetween && !isNextDay) return false;
 
   if (from.month && to.month) return true;
@@ -156,6 +163,7 @@ const isMarkedDay = ({ first }) =>
     (first.shape === "digits" || first.tags.ordinal > 9) &&
     !is(first.next, "unknown", "occasion", "thing", ...SPANS)) ||
   ((is(first.previous, "dayWord", "weekday", "fromDay") ||
+    (is(first.previous, "dayNumber") && holds(first.clause, "depart", "goHome")) ||
     (is(first.previous, "toDay") &&
       holds(first.clause, "arrive", "depart", "goHome", "tripWord", "extend"))) &&
     first.shape === "digits" &&

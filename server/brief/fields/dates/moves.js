@@ -3,7 +3,9 @@ import { anyIs, clauseAfter, clauseBefore, holds, is, until } from "../../text/n
 
 /** The "back" of "pushed back" is no journey home. */
 const isLeaving = (token, around) =>
-  is(token, "goHome", "depart") && !(is(token, "backwards") && anyIs(around, "later", "change"));
+  is(token, "goHome", "depart") &&
+  !is(token, "outbound") &&
+  !(is(token, "backwards") && anyIs(around, "later", "change"));
 
 /** The words that a token shares one statement with. */
 export const statementAround = (token) => [

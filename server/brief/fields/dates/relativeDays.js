@@ -50,7 +50,11 @@ export function relativeDayAt(token, today) {
   if (is(token, "fromToday") && is(token.next, "number") && is(token.next.next, "day", "week")) {
     return is(token.previous, "arrive", "depart") ? parseDay(token, token.next.next, today) : null;
   }
-  if (!is(token, "weekday") || token.end - token.start < 4) return null;
+  if (
+    !is(token, "weekday") ||
+    (token.end - token.start < 4 && !is(token.previous, "following", "weekAfter"))
+  )
+    return null;
   const ofMonth = weekdayOfMonth(token, today);
   if (ofMonth || anyIs(after(token, 2), "nextWeek")) return ofMonth;
   const follower = firstBut(after(token, 3), "comma", "dayWord", "open");

@@ -16,7 +16,7 @@ import { SPANS } from "../../text/numbers.js";
 
 const TRAVELLING = ["goHome", "arrive", "depart"];
 const ROLES = [...TRAVELLING, "paperwork", "occasion", "event", "tripWord"];
-const SMALL_WORDS = ["dayWord", "weekday", "comma", "colon", "about"];
+const SMALL_WORDS = ["dayWord", "weekday", "comma", "colon", "about", "following"];
 
 function upToDate(tokens) {
   const stop = tokens.findIndex((token) => token.inDate);
@@ -29,7 +29,11 @@ const roleIn = (tokens) => {
   const cue = is(nearest, "tripWord") && is(next, ...TRAVELLING) ? next : nearest;
   // In "term ends" and "registration opens" it is not the group that does so.
   const subject =
-    is(cue?.previous, "occasion", "paperwork") && !is(cue, "depart") ? cue.previous : cue;
+    (is(cue?.previous, "occasion", "paperwork") ||
+      (is(cue?.previous, "goHome") && is(cue.previous, "flight"))) &&
+    !is(cue, "depart")
+      ? cue.previous
+      : cue;
   return ROLES.find((role) => is(subject, role));
 };
 
@@ -59,6 +63,7 @@ function cuedRole({ first, last }) {
 
 function roleWithoutTravel({ first, last }, cued, lead) {
   if (is(lead, "outward")) return "goHome";
+  if (is(lead, "ourPart")) return "arrive";
   if (cued === "occasion") return "other";
   if (is(lead, "from") || (is(lead, "inward") && cued !== "paperwork")) return "arrive";
   if (anyIs([...after(last, 4), ...before(first, 4)], ...SPANS)) return "plain";

@@ -1,6 +1,6 @@
 // Picks, among a message's dates, the one that opens the tour and the one that closes it.
 import { nightsBetween } from "../../../../core/days.js";
-import { after, anyIs, before, clauseBefore, holds, is } from "../../text/nearby.js";
+import { after, anyIs, before, clauseBefore, holds, is, isName } from "../../text/nearby.js";
 import { SPANS } from "../../text/numbers.js";
 import { isTourLength } from "./calendar.js";
 
@@ -82,13 +82,21 @@ function spanOfRanges(ranges, days) {
 
 /** "Departure" opens a tour when it is from home, and closes one that already has a start. */
 function openingDay({ arrive, listed, depart, goHome, plain, event }, length, known) {
-  const arrival = earliestOf([...arrive, ...listed]);
+  // A cruise may start elsewhere long before its guests arrive at one of the tour's places.
+  const here = earliestOf(arrive.filter(({ first }) => holds(first.sentence, "place")));
+  const isOwn = ({ first, start }) =>
+    !here ||
+    holds(first.sentence, "place", "ourPart") ||
+    length?.sentence === first.sentence ||
+    daysApart(start, here.start) < 7;
+  const arrival = earliestOf([...arrive.filter(isOwn), ...listed]);
   if (arrival || (length?.endsOnDate && !known)) return arrival;
   const [setsOut] = depart;
   const isAlone = depart.length + goHome.length === 1;
   const movesEnd =
     isAlone && known?.start < setsOut?.start && !holds(setsOut.first.sentence, "change");
-  const followsPlain = plain.length > 0 && isTourLength(plain[0].start, setsOut?.start);
+  const followsPlain =
+    plain.length > 0 && goHome.length === 0 && isTourLength(plain[0].start, setsOut?.start);
   const leavesPlace =
     isAlone &&
     setsOut &&
@@ -189,6 +197,13 @@ function isWindow({ start, end, first }, length) {
   return isLoose && (spare > 2 || holds(first.clause, "window"));
 }
 
+/** "From Frankfurt on 17 October, in Hanoi on the 18th": the tour starts on landing. */
+const isLeavingHome = ({ first, start, role }, placed) =>
+  role === "plain" &&
+  !holds(first.clause, "place") &&
+  clauseBefore(first, 4).some((word) => is(word, "from") && isName(word.next)) &&
+  placed.some((other) => nightsBetween(start, other.start) === 1);
+
 /** The tour ends when the group leaves, and not when its night flight lands. */
 const isLandingAtHome = (day, placed) =>
   day.role === "goHome" &&
@@ -202,7 +217,9 @@ const isLandingAtHome = (day, placed) =>
 /** `{ opening, closing }`, each one of the `placed` mentions or undefined. */
 export function findSpan(placed, length, known) {
   const ranges = placed.filter((mention) => mention.to && !isWindow(mention, length));
-  const days = likeliestCluster(placed.filter((day) => !day.to && !isLandingAtHome(day, placed)));
+  const days = likeliestCluster(
+    placed.filter((day) => !day.to && !isLandingAtHome(day, placed) && !isLeavingHome(day, placed)),
+  );
   const byDays = spanOfDays(days, length, known);
   const outranks = (range) =>
     range.role === "tour" &&

@@ -142,7 +142,10 @@ export function recounts(known, parties, sentences) {
     parts.find((part) => part.noun && part.kind !== "people" && part.noun.key === noun?.key);
   const recounted = parties.flatMap((party) => {
     const part =
-      !party.change && !party.isFinal && party.counts.length === 1 && partFor(party.noun);
+      !party.change &&
+      !party.isFinal &&
+      party.counts.length === 1 &&
+      partFor(party.noun ?? clauseBefore(party.first, 4).find(partFor));
     const isNew =
       part &&
       (holds(party.first.sentence, "correction", "change", "insteadOf") ||

@@ -1,13 +1,14 @@
 // A head count is kept only if it accounts for the other figures and people around it.
-import { MIN_PAX } from "../../../../core/limits.js";
+import { MAX_PAX, MIN_PAX } from "../../../../core/limits.js";
 import { anyIs, before, between, clauseAfter, holds, is, tokensWith } from "../../text/nearby.js";
 import { revisesPax } from "./changes.js";
 import { isNamed } from "./headCounts.js";
-import { describesBody, describesPart } from "./links.js";
-import { isAtEvent, isPartOf } from "./main.js";
+import { describesBody, describesPart, isOwnedBody } from "./links.js";
+import { isAskedFor, isBackground, isPartOf } from "./main.js";
 
 const isExplained = (party) =>
   party.isFormer ||
+  isBackground(party) ||
   party.kind === "room" ||
   holds(party.first.sentence, "including", "included") ||
   holds(party.first.clause, "maybe");
@@ -23,9 +24,10 @@ function isRival(party, main) {
     !describesBody(party)
   )
     return true;
+  if (size > 9 && size < main.size && kind !== "bare" && isOwnedBody(main) && !describesPart(party))
+    return true;
   if (size < 10 || size < main.size / 3 || size > main.size * 4) return false;
-  if (size > main.size ? describesBody(party) || isAtEvent(party) : describesPart(party))
-    return false;
+  if (size > main.size ? describesBody(party) : describesPart(party)) return false;
   if (holds(first.clause, "pastTense") && !holds(main.first.clause, "pastTense")) return false;
   // "21 booked, but quote for 24", "at least 20 and at most 26".
   const leadsUp =
@@ -35,12 +37,19 @@ function isRival(party, main) {
   if (
     leadsUp ||
     anyIs([first.previous, last.next], "atLeast") ||
-    holds(first.clause, "habit") ||
+    (isAskedFor(main) &&
+      first.sentence !== main.first.sentence &&
+      !isAskedFor(party) &&
+      size > main.size * 0.7) ||
     is(last.next, "not")
   )
     return false;
   if (strength > 1 && kind !== "unsure") return !is(last.next, "of");
-  if (is(first.previous, "between", "ageGroup", "eldest") || is(last.next, "one", "per"))
+  if (
+    is(first.previous, "between", "ageGroup", "eldest") ||
+    (party.isRange && is(first.previous, "from")) ||
+    is(last.next, "one", "per")
+  )
     return false;
   const isOfGroup =
     first.sentence.tokens.length < 7 ||
@@ -72,6 +81,7 @@ function mayBeOnTop(party, main) {
     return false;
   if (!isNamed(party)) {
     const isListed = is(first.previous, "and", "plus") && between(main.last, first, 6);
+    if (kind === "unsure") return isListed?.length === 1 && !party.last.next;
     return (
       kind === "bare" &&
       isListed &&
@@ -129,6 +139,7 @@ function hasUnreadCompanions(main, extras) {
 
 /** A count too small for a group is more likely a piece of one, if there is any sign of the rest. */
 const isFragment = (main, parties) =>
+  anyIs(before(main.first, 2), "alsoComing", "plus", "and") ||
   main.counts.every(({ kind }) => ["leader", "child", "room"].includes(kind)) ||
   parties.some(
     (party) =>
@@ -155,8 +166,10 @@ export function isInDoubt({ value, main, extras, parties, sentences }, known) {
       !extras.some(({ first }) => first.sentence.paragraph === sentence.paragraph);
     return unused.some(mayReplace) || sentences.some(isUnread);
   }
-  if (main.isFinal) return false;
+  if (main.isFinal && !describesBody(main)) return false;
   if (value < MIN_PAX && isFragment(main, parties)) return true;
+  if (value > MAX_PAX && isBackground(main) && holds(main.first.sentence, "organisation"))
+    return true;
   const isCorrected = (party) =>
     main.first.corrects && parties.indexOf(party) < parties.indexOf(main);
   return (

@@ -1,5 +1,5 @@
 // Picks the party that is the group, and applies the changes that come after it.
-import { after, anyIs, holds, is, quote } from "../../text/nearby.js";
+import { after, anyIs, clauseBefore, holds, is, quote } from "../../text/nearby.js";
 import { findScaling, personsChanging, recounts } from "./changes.js";
 import { isInDoubt } from "./doubts.js";
 import { isNamed } from "./headCounts.js";
@@ -15,6 +15,7 @@ function comesOnTop(party, main) {
   const isPeople =
     isNamed(party) || (party.kind === "unsure" && anyIs(after(party.last, 3), "alsoComing"));
   if (!isPeople || holds(sentence, "including", "included", "maybe")) return false;
+  if (is(party.first, "one") && holds(clause, "someone", "or")) return false;
   const opensAdding =
     is(sentence.tokens[0], "alsoComing", "adds") && sentence !== main.first?.sentence;
   if (
@@ -24,7 +25,13 @@ function comesOnTop(party, main) {
     opensAdding
   )
     return true;
-  const alreadyCounted = main.counts.some(({ kind }) => kind === party.kind || kind === "people");
+  // "70 winners, and there will be five of us from the agency".
+  if (main.kind === "member" && is(party.last.next, "ofUs") && is(party.last.next.next, "from"))
+    return true;
+  const isAlso =
+    anyIs(clauseBefore(party.first, 4), "add") && party.kind === "leader" && holds(clause, "own");
+  const alreadyCounted =
+    !isAlso && main.counts.some(({ kind }) => kind === party.kind || kind === "people");
   const isCounted = is(party.first, "number") && !holds(clause, "roomWord", "room");
   return COMPANIONS.includes(party.kind) && !alreadyCounted && isCounted;
 }

@@ -8,6 +8,7 @@ import {
   clauseBefore,
   holds,
   is,
+  isName,
   until,
 } from "../../text/nearby.js";
 import { isNamed } from "./headCounts.js";
@@ -18,16 +19,24 @@ export const saysTotal = ({ first, last, isTotal, kind }) =>
     (anyIs(until(before(first, 4), "number", "comma"), "total") ||
       anyIs(until(clauseAfter(last, 2), "number"), "total")));
 
-/** "Our club has 300 members", "a firm with 250 staff", "of our 120 members". */
+/** "Of our 120 members, …" */
+function isTakenFrom({ first }) {
+  const [article, lead] = before(first, 3).filter((word) => !is(word, "total", "about"));
+  return is(article, "our", "dayWord") && is(lead, "of", "outOfWhole", "outOf") && !lead.previous;
+}
+
+/** "Our club has 300 members", "a firm with 250 staff". */
 export function describesBody({ first, announced, kind }) {
-  const [article, lead] = before(first, 2);
-  if (is(article, "our", "dayWord") && is(lead, "of", "outOfWhole", "outOf")) return !lead.previous;
+  if (isTakenFrom({ first })) return true;
   return (
     !announced &&
     anyIs(before(first, 3), "possesses") &&
     (kind === "member" || anyIs(before(first, 8), "organisation"))
   );
 }
+
+export const isOwnedBody = (count) =>
+  describesBody(count) && anyIs(before(count.first, 8), "organisation");
 
 /** "12 of them play golf", "5 are vegan", "8 arrive a day early". */
 export const describesPart = ({ last }) =>
@@ -39,7 +48,15 @@ export const describesPart = ({ last }) =>
 
 /** The second count is those of the first who travel: "58 qualified, but only 46 have accepted". */
 export function narrows(left, right) {
-  if (right.size < 10 || right.size >= left.size || describesPart(right)) return false;
+  if (right.size < 10 || right.size >= left.size) return false;
+
+  if (
+    isTakenFrom(left) &&
+    holds(right.first.clause, "ofUs", "sold", "tripWord") &&
+    !holds(right.first.clause, "room", "roomWord")
+  )
+    return true;
+  if (describesPart(right)) return false;
   if (holds(right.first.clause, "maybe") || [left, right].some(({ kind }) => kind === "room"))
     return false;
   const lead = until(clauseBefore(right.figure, 5), "number");
@@ -48,18 +65,10 @@ export function narrows(left, right) {
   // "Your price is for 20, but we are 14."
   if (is(right.first, "weAre") && is(right.first.previous, "but")) return true;
   if (right.travels) return isSameSort || anyIs(lead, "including");
-  if (describesBody(left) && anyIs(before(left.first, 8), "organisation")) {
+  if (isOwnedBody(left)) {
     return isSameSort && holds(right.first.clause, "tripWord", "ofUs", "only", "present", "place");
   }
-  if (
-    describesBody(left) &&
-    !left.first.previous.previous?.previous &&
-    !right.noun &&
-    holds(right.first.clause, "tripWord")
-  )
-    return true;
-  const isFromWhole = describesBody(left) && !anyIs(before(left.first, 1), "possesses");
-  return isSameSort && anyIs(lead, "only", "expects", "sold", ...(isFromWhole ? ["ofUs"] : []));
+  return isSameSort && anyIs(lead, "only", "expects", "sold");
 }
 
 /** A form lists adults and children on lines of their own. */
@@ -85,15 +94,22 @@ function addsToRooms(left, right, isPlus) {
 const isCountedIn = (left, right, gap) =>
   left.kind === "people" &&
   (right.kind === "unsure" ||
-    (right.kind === "people" && gap.length < 2 && !is(right.last.next, "of", "from")) ||
+    (right.kind === "people" && gap.length < 2 && !is(gap[0], "and")) ||
     (anyIs(gap, "with") && (is(gap.at(-1), "dayWord") || right.isGuessed)));
 
+/** "22 from London", "Thailand 60". */
+const isFromSomewhere = ({ figure, last, noun }) =>
+  is(last.next, "from") ||
+  (!noun && isName(figure.previous) && holds(figure.sentence, "people", "member"));
+
 function addsUp(left, right, gap) {
-  const isPlus = anyIs(gap.slice(-3), "plus", "alsoComing");
+  const isPlus = anyIs(gap.slice(-3), "plus", "alsoComing") && !anyIs(gap.slice(-2), "place");
   if ((left.kind === "room") !== (right.kind === "room")) return addsToRooms(left, right, isPlus);
   if (isPlus) return right.kind !== "bare" || gap.length < 3;
   if (anyIs(until(clauseAfter(right.last, 3), "including"), "alsoComing")) return true;
-  if (is(left.last.next, "from") && is(right.last.next, "from")) return anyIs(gap, "and", "comma");
+  const [link, owner] = after(right.last, 2);
+  if (is(link, "from", "of") && is(owner, "own") && is(gap.at(-1), "and")) return true;
+  if (isFromSomewhere(left) && isFromSomewhere(right)) return anyIs(gap, "and", "comma");
   if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return false;
   if (
     isCountedIn(left, right, gap) ||
@@ -115,7 +131,12 @@ function isForEach(left, right, gap) {
 
 /** One of "adds", "each" and "within" (a breakdown), or null when the two stand apart. */
 export function linkBetween(left, right) {
-  if (left.isFormer !== right.isFormer || narrows(left, right)) return null;
+  if (
+    left.isFormer !== right.isFormer ||
+    narrows(left, right) ||
+    is(right.first.previous, "leaves")
+  )
+    return null;
   const gap = between(left.last, right.first, 14);
   if (!gap) return areListed(left, right) ? "adds" : null;
   if (anyIs(gap, "including") || anyIs(clauseAfter(right.last, 2), "included")) return "within";

@@ -1,6 +1,7 @@
 // Picks, among a message's parties, the one that is the group.
-import { anyIs, before, clauseBefore, holds, is, isName } from "../../text/nearby.js";
-import { describesBody, narrows } from "./links.js";
+import { MAX_PAX } from "../../../../core/limits.js";
+import { anyIs, before, clauseBefore, holds, is, isName, until } from "../../text/nearby.js";
+import { describesBody, isOwnedBody, narrows } from "./links.js";
 
 const OF_TRIP = ["place", "month", "pair", "numericDate", "tripWord", "ofUs", "only", "present"];
 const OF_GROUP = [
@@ -32,12 +33,16 @@ const isWholeBody = (party, parties) =>
   describesBody(party) &&
   parties.some(({ size, announced, kind, first, change }) => {
     if (size < 10 || size >= party.size * 0.6 || change) return false;
-    const isOwned = anyIs(before(party.first, 8), "organisation");
-    return announced || kind === "people" || (isOwned && holds(first.sentence, ...OF_TRIP));
+    const isOwned = isOwnedBody(party);
+    return (
+      announced ||
+      kind === "people" ||
+      (isOwned && (kind === "member" || holds(first.sentence, ...OF_TRIP)))
+    );
   });
 
 /** "The gala will be for 80 people" may count guests who do not travel. */
-export const isAtEvent = ({ first }) =>
+const isAtEvent = ({ first }) =>
   is(first.previous, "forWhom") && clauseBefore(first).some(({ tags }) => tags.event === "gala");
 
 /** In a reply, "12 of them want golf" and "2 guests need a cot" are about part of the group. */
@@ -87,12 +92,38 @@ export function withNarrowing(parties) {
   parties.slice(1).forEach((party, index) => {
     const wider = narrowed[index];
     const isNear = [wider.first.sentence, wider.first.sentence.next].includes(party.first.sentence);
-    if (!isNear || party.change || wider.change || wider.isFinal || !narrows(wider, party)) return;
+    if (
+      !isNear ||
+      party.change ||
+      wider.change ||
+      (wider.isFinal && !describesBody(wider)) ||
+      !narrows(wider, party)
+    )
+      return;
     narrowed[index] = { ...wider, isFormer: true };
     narrowed[index + 1] = { ...party, strength: 3, kind: party.noun ? party.kind : "member" };
   });
   return narrowed;
 }
+
+/** A count from the letter's background: an earlier trip, the usual turnout or the whole firm. */
+export function isBackground(party) {
+  const { first, size, announced } = party;
+  const story = until(before(first), "present", "correction", "contrast", "presentTense");
+  return (
+    isAtEvent(party) ||
+    holds(first.clause, "habit") ||
+    (anyIs(story, "pastTense") && is(first.previous, "open")) ||
+    (size > MAX_PAX && !announced && !holds(first.sentence, "place", "month"))
+  );
+}
+
+/** "Please calculate with 28" settles what other figures leave open. */
+export const isAskedFor = ({ first, isFinal }) =>
+  isFinal || anyIs([first, ...clauseBefore(first, 3)], "expects");
+
+const rank = (party) =>
+  party.size > 7 && !isBackground(party) ? party.strength + (party.isFinal ? 1 : 0) : 0;
 
 /** The surest party, and of equals the largest, since the others are usually parts of it. */
 export function pickMain(parties, known) {
@@ -106,10 +137,7 @@ export function pickMain(parties, known) {
   );
   if (usable.length === 0)
     return known ? undefined : (changedFigure(parties) ?? onlyFigureLeft(parties));
-  const rank = (party) =>
-    party.size > 7 && !isAtEvent(party) && !holds(party.first.clause, "habit")
-      ? party.strength + (party.isFinal ? 1 : 0)
-      : 0;
+
   const [best] = usable.toSorted((a, b) => rank(b) - rank(a) || b.size - a.size);
   const corrected = usable.findLast(
     ({ first, size, strength }) =>

@@ -70,7 +70,8 @@ function toParty({ counts, inBreakdown }) {
   const repeats = rest.length > 1 && [head, rest.at(-1)].some(({ size }) => size * 2 === whole);
   const stated = counts.findLast((count) => saysTotal(count) && count.kind !== "unsure");
   const isFinal = stated && (stated !== head || rest.length === 0 || stated.size === headsOf(rest));
-  const isClosed = repeats || (isFinal && rest.length > 0);
+  const isClosed =
+    repeats || (isFinal && (rest.length > 0 || !anyIs(after(head.last, 4), "plus", "alsoComing")));
   const followers = counts
     .slice(0, inBreakdown ? -1 : undefined)
     .reduce((heads, count) => heads + namedAfter(count), 0);

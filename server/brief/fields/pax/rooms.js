@@ -13,7 +13,7 @@ function guestsAfter(rooms) {
   const alike = words.slice(0, 4).find((word) => is(word, "room") && is(word.previous, "everyone"));
   if (alike) return { last: alike, guests: alike.tags.room };
   const start = words.findIndex((word) => !is(word, ...BEFORE_GUESTS));
-  if (start < 1 || !is(words[start], "number")) return null;
+  if (start < 0 || !is(words[start], "number")) return null;
   let [last, guests] = [words[start], words[start].tags.number];
   for (const word of words.slice(start + 1)) {
     if (is(word, "number") && is(word.next, "child")) guests += word.tags.number;
@@ -21,6 +21,7 @@ function guestsAfter(rooms) {
     if (!is(word, "and", "plus")) last = word;
   }
   const isForEach =
+    (start === 0 && is(last, "people") && guests < 5) ||
     anyIs([...words.slice(0, start), ...after(last, 1)], "each", "per", "sharing") ||
     (is(words[0], "of", "forWhom", "capacity", "times") &&
       !is(last.next, ...SPANS, "thing", "star", "month", "room", "to"));

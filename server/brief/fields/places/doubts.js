@@ -5,6 +5,7 @@ import {
   before,
   clauseAfter,
   clauseBefore,
+  firstBut,
   holds,
   is,
   tokensWith,
@@ -64,6 +65,11 @@ function hasLooseRefusal(token, all) {
     (is(clause.tokens[0], "never") && is(clause.tokens[0], "not")) ||
     anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
     holds(clause, "drop", "pastTense") ||
+    (all.length === 1 &&
+      !firstBut(before(token), "dayWord", "placeWord", "of") &&
+      is(token.next, "comma") &&
+      anyIs(until(after(token), "number", "open"), "not") &&
+      !holds(sentence, "number")) ||
     (holds(sentence, "dropped", "droppedIt", "tooMuch", "past") && !holds(clause, "correction"))
   );
 }
@@ -95,7 +101,8 @@ function isRemark(token, all) {
 }
 
 const isPastVerb = (token) =>
-  is(token, "pastTense", "pastVerb") || (is(token, "unknown") && token.key.endsWith("ed"));
+  is(token, "pastTense", "pastVerb") ||
+  (is(token, "unknown", "mustSee") && token.key.endsWith("ed"));
 
 /** "They loved Hoi An and want to go back". */
 export function isAskedAgain(token) {
@@ -117,11 +124,14 @@ function isInStory(token) {
     ...until(clauseAfter(token), ...ASKS),
   ];
   const isPersonal = anyIs(told, "self", "relative", "spouse");
-  const isStory = anyIs(told, "story") || (isPersonal && told.some(isPastVerb));
+  // "I have sketched out two nights in Hanoi" tells of the plan.
+  const isPlanned =
+    holds(token.sentence, "night") && holds(token.sentence, "presentTense", "auxiliary");
+  const isStory = anyIs(told, "story") || (isPersonal && told.some(isPastVerb) && !isPlanned);
   return (
     isStory &&
     !holds(token.clause, ...ASKS, "star") &&
-    !anyIs(clauseBefore(token, 4), "night", "dayTrip") &&
+    !anyIs(clauseBefore(token, 4), "dayTrip", "night") &&
     !token.clause.tokens.some(({ inDate }) => inDate)
   );
 }

@@ -257,7 +257,7 @@ export function readPlaces(mentions, known) {
   const lostToRival = ({ name, rivals }) =>
     !verdicts.has(name) && wanted.some((place) => rivals.includes(place.name));
   const kept =
-    onlyThese || restates
+    onlyThese || restates || (wanted.length > 1 && says("newPlan"))
       ? []
       : old.filter((place) => verdicts.get(place.name) !== "refused" && !lostToRival(place));
   const stillRefused = (known?.refused ?? []).filter(({ name }) => !verdicts.has(name));

@@ -23,4 +23,5 @@ export default {
   yet: "noch nicht, noch",
   flexible: "flexibel, verschiebbar",
   moved: "verschieb*, verschoben, verlegt",
+  newPlan: "neue route, neuer plan, neues programm",
 };

@@ -68,7 +68,7 @@ export default {
   excess: "zu",
   datesWord: "termin, termine, daten, reisetermin, neuer termin",
   postponed: "verschoben",
-  settled: "entschieden für",
+  settled: "entschieden für, entschieden, gewählt",
   smallTalk: "grüße nach, grüsse nach",
   sizeWord: "teilnehmerzahl, personenzahl, gruppengröße, anzahl",
   fromDay: "vom",

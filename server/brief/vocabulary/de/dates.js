@@ -29,7 +29,7 @@ export default {
   between: "zwischen",
   since: "seit",
   arrive: `ankunft*, anreise*, ankomm*, land*, beginn*, reisebeginn, start*, los, reisen an,
-    erster reisetag, erster tag, eintreffen`,
+    erster reisetag, erster tag, eintreffen, ausschiffung`,
   depart: "abreise*, abflug*, abfahrt, fliegen, hinflug, hin",
   goHome: `rückflug*, rückreise*, rückkehr, zurück, heimreise, heimflug, ende, endet, reiseende,
     letzter reisetag, letzter tag, heim, nach hause`,
@@ -58,4 +58,5 @@ export default {
   ourPart: "vor ort, im land, bei ihnen",
   journey: "reise, *reise, reisen, reisende, pax, hotels, hotel, gruppe, termin, incentive",
   noSooner: "frühestens, nicht vor",
+  outbound: "hinflug",
 };

@@ -78,7 +78,7 @@ export default {
     vollzahler, zahlende, gewinner, pilger, leser, sänger*, golfer, einzelreisende,
     alleinreisende, partner, *mitglieder, *mitarbeiter, *partner, führungskräfte, händler,
     landfrauen, ärzte, begleitungen, angehörige, angehörigen, musiker, bläser, spieler, sportler,
-    eltern, buchungen`,
+    eltern, buchungen, motorradfahrer, radfahrer, radler, wanderer`,
   likelyPeople:
     "*innen, *ler, *ner, *rer, *ter, *ker, *ger, *isten, *enten, *ende, *leute, *freunde",
   child: "kinder, kindern, kind, jugendliche, jugendlichen, babys, baby, kleinkind*",
@@ -139,7 +139,7 @@ export default {
   aged: "im alter von, im alter zwischen, alter",
   besides: "außer, neben",
   us: "wir, uns",
-  expects: "rechnen mit, erwarten",
+  expects: "rechnen mit, erwarten, kalkulieren",
   onTop: "obendrauf, noch dazu, kommt dazu, kommen dazu",
   theRest: "der rest, restlichen",
   own: "eigener, eigenen, unser",
@@ -148,4 +148,6 @@ export default {
   numbered: "kw, flug, vorgang",
   local: "örtliche*, einheimische*, lokale*",
   atLeast: "mindestens",
+  advert: "jetzt buchen, folgen sie uns, kennen sie schon, neu im katalog",
+  madeOf: "bestehend aus",
 };

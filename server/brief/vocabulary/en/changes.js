@@ -42,4 +42,8 @@ export default {
   yet: "yet, haven't got, have no, no idea",
   flexible: "flexible, flexibility, negotiable, movable, wrong, other",
   moved: "moved, move, moves, moving, shifted, shift, changed, rescheduled, switched",
+  goes: "go, going, goes, went",
+  newPlan: `new plan, new route, new itinerary, new programme, new program, revised route,
+    revised itinerary, revised plan, route is now, itinerary is now, plan is now, route becomes,
+    final route, final itinerary, start again, from scratch`,
 };

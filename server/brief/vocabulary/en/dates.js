@@ -131,7 +131,9 @@ export default {
     hotels, destination, destinations, group of, party of, visit, nights, dates`,
   nightsOf: "the nights of, the nights of the",
   auxiliary: `will, 'll, would, 'd, am, 'm, has to, needs to, wants to, must, only, myself,
-    will be, be`,
+    will be, be, 've`,
   noSooner: `no earlier than, not earlier than, no sooner than, not before, on or after,
     any time after, sometime after`,
+  following: "following",
+  outbound: "outbound",
 };

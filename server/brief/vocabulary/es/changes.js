@@ -22,4 +22,5 @@ export default {
   adds: "añad*, agreg*, sumar, suma, sumen",
   yet: "todavía, aún",
   flexible: "flexibles",
+  newPlan: "nueva ruta, nuevo itinerario, nuevo plan, la ruta queda",
 };

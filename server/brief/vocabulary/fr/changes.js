@@ -23,4 +23,5 @@ export default {
   yet: "pas encore, encore",
   flexible: "flexibles, modifiables",
   moved: "déplac*",
+  newPlan: "nouveau programme, nouvel itinéraire, nouveau parcours, se concentre sur, se limite à",
 };

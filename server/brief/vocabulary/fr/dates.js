@@ -27,7 +27,7 @@ export default {
   between: "entre",
   since: "depuis",
   arrive: `arriv*, début, débute, commence, commencer, commencerait, atterri*, démarrage,
-    prise en charge, accueil`,
+    prise en charge, accueil, débarquement, débarquent`,
   depart: `départ, partir, partons, partent, partirons, partirions, partiraient, décollage,
     quittons, vol aller, aller le`,
   goHome: "retour, repart*, rentr*, fin, termine, terminer, redécoll*, fin des prestations",
@@ -57,4 +57,5 @@ export default {
     destination, dates, partir`,
   toDay: "au, jusqu'au",
   noSooner: "pas avant",
+  outbound: "vol aller",
 };

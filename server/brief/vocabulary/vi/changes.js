@@ -19,4 +19,5 @@ export default {
   adds: "thêm, bổ sung",
   yet: "chưa",
   moved: "dời, đổi, chuyển",
+  newPlan: "lịch trình mới, hành trình mới",
 };

@@ -35,7 +35,7 @@ export default {
   bringsOne: "mỗi người kèm một, kèm vợ hoặc chồng",
   datesWord: "lịch",
   postponed: "hoãn",
-  settled: "chọn, chốt",
+  settled: "chọn, chốt, duyệt, quyết định, thống nhất",
   sizeWord: "số lượng, số khách",
   spouse: "vợ, chồng",
   possesses: "có",
@@ -49,4 +49,6 @@ export default {
   habit: "thường, mọi năm, mọi khi",
   but: "nhưng",
   anotherGroup: "đoàn khác, đoàn mới, yêu cầu mới",
+  compared: "cân nhắc giữa, phân vân giữa, so sánh",
+  neutral: "chúng tôi, mọi người, sơ bộ",
 };

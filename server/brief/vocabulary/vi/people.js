@@ -35,7 +35,7 @@ export default {
   thing: "tuổi, giờ, tiếng, chỗ, bữa, bàn, điểm, giường, lần, chuyến",
 
   // People
-  people: "khách, người, thành viên, đại biểu, du khách, hành khách, ng, kh",
+  people: "khách, người, thành viên, đại biểu, du khách, hành khách, ng, kh, khách mời",
   member: `người lớn, nl, nhân viên, nv, học sinh, hs, sinh viên, cán bộ, cbnv, nhân sự, đại lý,
     khách hàng, phụ huynh, hội viên, cựu chiến binh, nam, nữ, bác, cụ, người thân, người nhà,
     bạn, ng lớn`,
@@ -74,4 +74,5 @@ export default {
   atMost: "tối đa",
   numbered: "số, quận",
   atLeast: "ít nhất, tối thiểu",
+  madeOf: "gồm",
 };

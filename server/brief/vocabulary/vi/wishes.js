@@ -1,7 +1,8 @@
 export default {
   // Places
-  origin: `từ, khởi hành từ, xuất phát từ, bay từ, đi từ, đón tại, khởi hành tại, về lại, công ty ở,
-    điểm đi, điểm khởi hành, nơi khởi hành, khách ở, bay về`,
+  origin: `từ, khởi hành từ, xuất phát từ, bay từ, đi từ, đón tại, khởi hành tại, về lại,
+    công ty ở, điểm đi, điểm khởi hành, nơi khởi hành, khách ở, bay về, đón ở, xe đón,
+    đón đoàn tại, tập trung tại, điểm đón`,
   transit: "quá cảnh, nối chuyến",
   straight: "thẳng",
   airport: "sân bay",

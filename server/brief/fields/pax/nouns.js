@@ -1,0 +1,53 @@
+// What a figure counts, from the words after it.
+import { after, firstBut, is } from "../../text/nearby.js";
+import { SPANS } from "../../text/numbers.js";
+
+export const KINDS = ["couple", "leader", "child", "people", "member", "room"];
+const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
+
+const ENDS_NOUN = `deadline coming verb number place and or to with at from filler linkVerb
+  contrast because plus times ofUs total dayWord not maybe present including
+  insteadOf arrive depart dropOut joined per each hotel weekday correction
+  alsoComing`.split(/\s+/);
+
+export const kindOf = (token) => KINDS.find((kind) => is(token, kind));
+
+/** The marks in "24 lively, well-read guests". */
+const joinsAdjectives = ({ key, glued, previous, next }) =>
+  (key === "-" && glued) ||
+  (key === "," &&
+    is(previous.previous, "number") &&
+    [previous, next].every((word) => is(word, "unknown", "describing") && !word.key.endsWith("s")));
+
+/** "16, 29 and 45 seaters" all count what the last one does. */
+function opensListOfThings(figure) {
+  if (!is(figure.next, "comma")) return false;
+  const noun = firstBut(after(figure, 7), "comma", "number", "and", "or");
+  return is(noun, "thing") && is(noun.previous.previous, "and", "or");
+}
+
+/** The noun after a number, passing over a few describing words: "24 very keen retired golfers". */
+export function nounAfter(last) {
+  if (opensListOfThings(last)) return { isThing: true };
+  let noun = null;
+  let guess = null;
+  for (const token of after(last, 6)) {
+    if (kindOf(token)) noun = token;
+    else if (noun) break;
+    else if (is(token, "roomWord") && is(token.next, "room")) continue;
+    else if (is(token, ...NOT_PEOPLE)) return guess ? { noun: guess } : { isThing: true };
+    else if (is(token, "diet")) return { isThing: true };
+    else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
+    else if (
+      token.shape === "word" &&
+      (is(token, "of", "our", "more") || !is(token, ...ENDS_NOUN))
+    ) {
+      const isPlural = is(token, "likelyPeople") || (is(token, "unknown") && /s$/.test(token.key));
+      const isOne = is(token, "likelyPerson") && last.tags.number === 1;
+      if ((isPlural || isOne) && !is(guess, "likelyPeople")) guess = token;
+      if (guess && is(token, "of")) break;
+    } else if (!joinsAdjectives(token)) break;
+    if (noun && (noun.key.endsWith("s") || is(noun, "room"))) break;
+  }
+  return { noun: noun ?? guess };
+}
