@@ -69,7 +69,7 @@ export async function commitImport(ctx, file, options) {
       throw conflict("stale_preview", "The rates have changed since this preview. Check it again.");
     }
     if (errorCount > 0) {
-      const more = errorCount > 1 ? ` The preview lists all ${errorCount} errors.` : "";
+      const more = errorCount > 1 ? ` There are ${errorCount} errors; see the preview.` : "";
       throw invalid(`Nothing was imported. ${describeError(errors[0])}${more}`);
     }
     return outcome.changes;

@@ -2,12 +2,13 @@
 import { z } from "zod";
 import { tableField } from "../../core/schemas/catalogueRows.js";
 import { idField } from "../../core/schemas/fields.js";
+import { DATE_ORDERS } from "../../core/tableFormats.js";
 import { TABLE_FORMATS } from "../platform/tableFiles/index.js";
 
 export const importOptions = z.object({
   table: tableField.optional(),
   mode: z.enum(["merge", "replace"], "The mode is merge or replace.").default("merge"),
-  dateOrder: z.enum(["dayFirst", "monthFirst"], "The order is dayFirst or monthFirst.").optional(),
+  dateOrder: z.enum(DATE_ORDERS, "The order is dayFirst or monthFirst.").optional(),
   revision: idField.optional(),
 });
 

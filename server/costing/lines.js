@@ -59,19 +59,25 @@ function addedLine({ atlas, group }, { times, ...line }) {
   return { ...line, ...unplanned, cost: line.cost ?? null, detail, qty: count * times };
 }
 
-/** A changed quantity is kept as a difference, so that it still follows the size of the group. */
-function changed(line, { extraQty = 0, ...change }) {
-  const qty = Math.max(1, line.qty + extraQty);
-  const difference = `${extraQty > 0 ? "+" : "−"} ${Math.abs(qty - line.qty)}`;
-  return {
-    ...line,
-    ...change,
-    qty,
-    detail: qty === line.qty ? line.detail : `${line.detail} ${difference}`,
-    sample: line.sample && change.unit === undefined,
-    byHand: true,
-  };
+/**
+ * Ops `chose` a quantity when the plan gave `planned`. A few more or fewer, such as a room for the
+ * guide, follows the group's size. A small part, such as three guests' upgrade, stays as it is.
+ */
+function quantityOf(line, { chose, planned }) {
+  const isSmallPart = chose <= planned / 2;
+  const qty = isSmallPart ? chose : Math.max(1, line.qty + chose - planned);
+  const detail = qty > line.qty ? `${line.detail} + ${qty - line.qty}` : `Quantity ${qty}`;
+  return { qty, detail, qtyIsStale: line.qty !== planned };
 }
+
+const changed = (line, { quantity, ...change }) => ({
+  ...line,
+  ...change,
+  ...(quantity && quantityOf(line, quantity)),
+  plannedQty: line.qty,
+  sample: line.sample && change.unit === undefined,
+  byHand: true,
+});
 
 /** Ops' changes by the id of the line that each now applies to. One follows its item into another season. */
 function matchChanges(lines, changes) {

@@ -44,7 +44,7 @@ const needsGuide = (day) =>
 
 function buyer(atlas, day) {
   const { date } = day;
-  // Field by field, since spreading objects here took most of the time of pricing.
+  // Field by field, since spreading objects is slow here.
   return (entry, { key, kind, place = day.to, variant, item, label, basis, noun, per, count }) => {
     const { unit, cost, sample, season, since } = priceOn(atlas, entry, {
       date,

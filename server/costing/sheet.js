@@ -14,11 +14,12 @@ import { roomServices } from "./services.js";
 
 export const totalOf = (lines) => sumAmounts(lines.map((line) => line.total ?? 0));
 
-/** Over every night, a room to oneself less half a twin, at the prices on the lines. */
+/** Over every night that is charged, a room to oneself less half a twin, at the prices on the lines. */
 function singleSupplement({ atlas, group }, days, lines) {
   const units = new Map(lines.map((line) => [line.id, line.unit]));
+  const charged = lines.filter(({ basis }) => basis === "room").flatMap((line) => line.days);
   const nightly = days
-    .filter((day) => day.beds)
+    .filter((day) => charged.includes(day.index + 1))
     .map((day) => {
       const [main] = shareRooms(atlas, day, group);
       const [twin, single = twin] = roomServices(atlas, day, main).map(

@@ -1,4 +1,5 @@
 // A draft is derived, every time, from three things: the brief, the plan and ops' own changes.
+import { DAY_MEALS } from "../../core/schemas/package.js";
 import { costPlan } from "../costing/index.js";
 import { blocking, warning } from "../planner/checker/findings.js";
 import { checkPlan, mostSeriousFirst } from "../planner/checker/index.js";
@@ -21,8 +22,6 @@ export const NO_CHANGES = {
   lodgings: {},
   nextLine: 1,
 };
-
-const MEALS = ["breakfast", "lunch", "dinner"];
 
 /** Text that ops wrote belongs to a day's journey, and may be stale if its contents have changed. */
 export const fingerprintOf = (day) => ({
@@ -60,7 +59,7 @@ function plannedDays(trip, plan, hand) {
       ...texts[day.index],
       ...(byHand && written.text),
       hotel: hotelOf(trip, day),
-      meals: MEALS.filter(
+      meals: DAY_MEALS.filter(
         (meal) => served.includes(meal) || (meal === "breakfast" && day.index > 0),
       ),
       byHand,

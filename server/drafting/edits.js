@@ -72,9 +72,10 @@ export const EDITS = {
 
   editLine(trip, draft, { lineId, qty, ...fields }) {
     const line = lineOf(draft.lines, lineId);
-    const earlier = draft.hand.changes[lineId];
-    const extraQty = (earlier?.extraQty ?? 0) + (qty ?? line.qty) - line.qty;
-    return { hand: withChange(draft, lineId, { ...earlier, ...given(fields), extraQty }) };
+    const planned = line.plannedQty ?? line.qty;
+    const quantity = qty && (qty === planned ? null : { chose: qty, planned });
+    const change = { ...draft.hand.changes[lineId], ...given({ ...fields, quantity }) };
+    return { hand: withChange(draft, lineId, change) };
   },
 
   removeLine(trip, draft, { lineId }) {

@@ -1,7 +1,7 @@
 // What ops did by hand, once the partner asks for other numbers.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { edited, startingDraft as start, water } from "../testing/draftSteps.js";
+import { edited, lineAt, said, startingDraft as start, water } from "../testing/draftSteps.js";
 import { smallBrief, smallCatalogue as catalogue } from "../testing/smallDestination.js";
 import { blankDraft } from "./index.js";
 
@@ -19,6 +19,24 @@ test("a quote without hotels gains none when an odd guest needs a single room", 
   assert.deepEqual(landOnly.costing.hotelTiers, []);
   for (const pax of [25, 61]) assert.deepEqual(roomLines(forPax(landOnly, pax)), []);
   assert.equal(forPax(landOnly, 25).totalNet, offeredFor(landOnly, 25).totalNet);
+});
+
+test("a quote without hotels has no single supplement", () => {
+  const withSingles = edited(start, { type: "replan", brief: { ...start.brief, singles: 4 } });
+  const { singleSupplement, twinSharePrice, pricePerGuest } = withoutRooms(withSingles).costing;
+  assert.deepEqual([singleSupplement, twinSharePrice], ["0.00", pricePerGuest]);
+});
+
+test("a line for three guests stays for three in a larger group, until ops have checked it", () => {
+  const added = edited(start, { ...water, label: "Upgrade", times: 1 });
+  const forThree = { type: "editLine", lineId: lineAt(added, "Upgrade").id, qty: 3 };
+  const larger = forPax(edited(added, forThree), 40);
+  assert.deepEqual(
+    [lineAt(larger, "Upgrade").qty, lineAt(larger, "Upgrade").detail],
+    [3, "Quantity 3"],
+  );
+  assert.ok(said(larger, /Upgrade: its quantity was set by hand/));
+  assert.ok(!said(edited(larger, forThree), /its quantity/));
 });
 
 test("a draft built by hand for an unlisted place takes other numbers at the price it offered", () => {

@@ -154,6 +154,11 @@ export function price({ trip, days, priced }) {
     ...priced.removed.map((line) =>
       warning(`${line.label} is in the program, but its line was removed.`),
     ),
+    ...priced.lines
+      .filter((line) => line.qtyIsStale)
+      .map(({ label, qty }) =>
+        warning(`${label}: its quantity was set by hand for other numbers, and is now ${qty}.`),
+      ),
     priced.idle.length > 0 &&
       warning(
         `${plural(priced.idle.length, "line")} set by hand no longer ${priced.idle.length > 1 ? "match" : "matches"} the program and ${priced.idle.length > 1 ? "are" : "is"} not charged.`,
