@@ -73,9 +73,9 @@ function moved(known, moves, sentences) {
   // "Pushed back a week, so seven days later" is one move, told twice.
   const distinct = [...new Map(moves.map((move) => [`${move.start} ${move.end}`, move])).values()];
   const total = (edge) => distinct.reduce((days, move) => days + move[edge], 0);
-  const follows = total("end") === 0 && keeps(sentences, "lengthWord", "night");
-  const endDays = follows ? total("start") : keepsEnd(sentences) ? 0 : total("end");
-  const start = addDays(known.start, total("start"));
+  const shift = keeps(sentences, "lengthWord", "night") && (total("start") || total("end"));
+  const endDays = shift || (keepsEnd(sentences) ? 0 : total("end"));
+  const start = addDays(known.start, shift || total("start"));
   const end = known.end && addDays(known.end, endDays);
   const evidence = [...known.evidence, ...distinct.map(({ words }) => words)].slice(-5);
   return { ...known, start, end: isTourLength(start, end) ? end : null, evidence };

@@ -253,6 +253,7 @@ export function readLength(sentences, allDurations, wanted) {
     whole.find(({ isWhole }) => isWhole) ??
     whole.find(({ first, last }) => is(last, "night") && holds(first.clause, "ourPart")) ??
     whole.find(touchesDate) ??
+    whole.find(({ first }) => anyIs(before(first, 2), "only")) ??
     longest;
   const extension = stated && extensionOf(stated, durations);
   if (extension) return toLength([stated, extension], stated.nights + extension.nights);

@@ -1,6 +1,6 @@
 // Reconciles a message's dates and lengths with what older messages said.
 import { addDays, nightsBetween } from "../../../../core/days.js";
-import { holds, is, quote, tokensWith } from "../../text/nearby.js";
+import { after, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { dayFrom, isTourLength, placeOnCalendar } from "./calendar.js";
 import { keepsEnd, reviseDates } from "./changes.js";
 import { withoutDoubts } from "./doubts.js";
@@ -43,12 +43,14 @@ function surroundings({ sentences, mentions, today }) {
   );
   const isNextYear = years.includes(nextYear) && !years.includes(nextYear - 1);
   const earliest = isNextYear ? `${nextYear}-01-01` : addDays(today, 1);
-  const monthToken = loose.find(
+  const months = loose.filter(
     (token) =>
       is(token, "month", "nextMonth") &&
       token.raw !== "may" &&
       !is(token.previous, "title", "greeting"),
   );
+  const monthToken =
+    months.find((token) => after(token, 4).some(({ inDate }) => inDate)) ?? months[0];
   const yearToken = isNextYear ? loose[years.indexOf(nextYear)] : undefined;
   if (!monthToken) {
     // "Her birthday is on 12 March, so we arrive on the 9th."

@@ -64,7 +64,7 @@ function spanOfRanges(ranges, days) {
     (day) =>
       day.role === "arrive" &&
       daysApart(day.start, opening.start) <= DAYS_AROUND &&
-      ((day.start < opening.start && holds(day.first.clause, "arrive", "place")) ||
+      ((day.start < opening.start && holds(day.first.sentence, "arrive", "place")) ||
         isCorrection(day) ||
         holds(day.first.sentence, "ourPart")),
   );
@@ -79,6 +79,13 @@ function spanOfRanges(ranges, days) {
   );
   return { opening: arrival ?? opening, closing: leaving ?? closing };
 }
+
+/** "Everyone gathers on Saturday 20 February and scatters on Sunday 28th." */
+const isOneStay = (day, next) =>
+  next?.first.sentence === day.first.sentence &&
+  holds(day.first.sentence, "and") &&
+  !holds(day.first.sentence, "paperwork", "or", "self") &&
+  isTourLength(day.start, next.start);
 
 /** "Departure" opens a tour when it is from home, and closes one that already has a start. */
 function openingDay({ arrive, listed, depart, goHome, plain, event }, length, known) {
@@ -114,6 +121,7 @@ function openingDay({ arrive, listed, depart, goHome, plain, event }, length, kn
   return (
     plain.findLast(isCorrection) ??
     plain.find(isOfTrip) ??
+    plain.find((day, index) => isOneStay(day, plain[index + 1])) ??
     event.find(({ first }) => length || holds(first.sentence, "sameDay", "dayTrip"))
   );
 }
@@ -131,7 +139,15 @@ function spanOfDays(days, length, known) {
     ),
     listed: days.filter((day) => day.role === "listed" && hasNeighbour(day)),
     plain: current("plain")
-      .filter(({ from }) => (length || from.month) && (length || !from.isRelative))
+      .filter(
+        ({ from, first }) =>
+          (length ||
+            from.month ||
+            days.some(
+              ({ first: other }) => other !== first && other.sentence === first.sentence,
+            )) &&
+          (length || !from.isRelative),
+      )
       .filter(({ from }) => from.day),
   };
   const opening = openingDay(byRole, length, known);
@@ -199,10 +215,12 @@ function isWindow({ start, end, first }, length) {
 
 /** "From Frankfurt on 17 October, in Hanoi on the 18th": the tour starts on landing. */
 const isLeavingHome = ({ first, start, role }, placed) =>
-  role === "plain" &&
-  !holds(first.clause, "place") &&
-  clauseBefore(first, 4).some((word) => is(word, "from") && isName(word.next)) &&
-  placed.some((other) => nightsBetween(start, other.start) === 1);
+  (role === "plain" || role === "depart") &&
+  clauseBefore(first, 4).some((word) => is(word, "from", "depart") && isName(word.next)) &&
+  placed.some(
+    (other) =>
+      [1, 2].includes(nightsBetween(start, other.start)) && anyIs(before(other.first, 4), "place"),
+  );
 
 /** The tour ends when the group leaves, and not when its night flight lands. */
 const isLandingAtHome = (day, placed) =>

@@ -84,7 +84,8 @@ export function changeOf(count) {
   const saysMore =
     (is(first, "more") || later.slice(0, 3).some(isMore)) && (countsPeople || size > 1);
   // "10 of them are bringing a spouse" adds as many again.
-  const bringOne = anyIs([last.next, first.previous], "including") && anyIs(own, "bringsOne");
+  const bringOne =
+    (anyIs([last.next, first.previous], "including") || kind === "bare") && anyIs(own, "bringsOne");
   return bringOne || saysMore || (countsPeople && isAdded) || hasJoined || wasLeftOut ? 1 : 0;
 }
 

@@ -100,6 +100,7 @@ const isCountedIn = (left, right, gap) =>
 /** "22 from London", "Thailand 60". */
 const isFromSomewhere = ({ figure, last, noun }) =>
   is(last.next, "from") ||
+  after(last, 2).some((word) => is(word, "inward") && isName(word.next)) ||
   (!noun && isName(figure.previous) && holds(figure.sentence, "people", "member"));
 
 function addsUp(left, right, gap) {

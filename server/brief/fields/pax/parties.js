@@ -10,7 +10,12 @@ const MOST_COUNTS = 400;
 /** "Me plus 19 clients", "the bride, the groom and 21 guests", "Ann and Jo will escort 14". */
 function namedBefore({ first }) {
   const earlier = before(first, 10);
-  if (is(earlier[0], "escorts")) {
+  const isHosted =
+    is(earlier[0], "alsoComing") &&
+    !is(earlier[0], "weAre") &&
+    is(earlier.at(-1), "someoneElse", "self") &&
+    is(earlier[1], "auxiliary");
+  if (is(earlier[0], "escorts") || isHosted) {
     const subject = until(earlier, "comma", "pause");
     return anyIs(subject, "number") ? 0 : anyIs(subject, "and") ? 2 : 1;
   }
@@ -30,7 +35,7 @@ function namedAfter({ last, size, kind, next }) {
   const bringsOne = tail.slice(0, 8).some((token, index) => {
     const lead = tail.slice(Math.max(index - 3, 0), index);
     const link = lead.findLast(
-      (word) => !is(word, "our", "dayWord", "unknown", "one", "describing"),
+      (word) => !is(word, "our", "dayWord", "unknown", "one", "describing", "reaches", "verb"),
     );
     const brought = is(link, "plus", "and", "with", "alsoComing", "each");
     return (
@@ -78,6 +83,7 @@ function toParty({ counts, inBreakdown }) {
   const others =
     isClosed ||
     head.change < 0 ||
+    (head.change && holds(head.first.clause, "bringsOne")) ||
     is(head.last.next, "including") ||
     is(head.first.previous, "including")
       ? 0

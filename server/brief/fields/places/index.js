@@ -99,7 +99,7 @@ function isRefusedAfter(last) {
     return true;
   // "Sapa (too cold)", "Sapa is too remote".
   const [excess, quality] = after(last, 4).filter(
-    (token) => !is(token, "open", "linkVerb", "dash", "comma", "wasOnce", "becomes"),
+    (token) => !is(token, "open", "linkVerb", "dash", "comma", "wasOnce", "becomes", "us"),
   );
   if (is(excess, "excess") && is(quality, "unknown", "describing")) return true;
   const rest = after(last, 30);

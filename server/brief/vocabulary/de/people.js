@@ -112,7 +112,7 @@ export default {
   including: "davon, darunter, inklusive, inkl, einschließlich",
   included: "eingerechnet, inbegriffen, mitgezählt, eingeschlossen",
   alsoComing: `dazu, hinzu, sowie, begleitet, außerdem, zusätzlich, begleitet von, nebst, samt,
-    noch dazu, kommt dazu, kommen dazu, kommt mit, reist mit, fährt mit`,
+    noch dazu, kommt dazu, kommen dazu, kommt mit, reist mit, fährt mit, begleiten`,
   more: "mehr, weitere, weiteren, zusätzliche, länger",
   joined: `dazugekommen, hinzugekommen, nachgemeldet, kommen dazu, kommt dazu, angeschlossen,
     nachmeldungen, nachzügler`,

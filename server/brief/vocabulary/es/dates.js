@@ -25,10 +25,10 @@ export default {
   from: "del, desde, de, a partir del",
   between: "entre",
   since: "desde",
-  arrive:
-    "lleg*, entrada, inicio, empez*, empieza*, comenz*, comienz*, aterriz*, arribo, ida, inici*",
+  arrive: `lleg*, entrada, inicio, empez*, empieza*, comenz*, comienz*, aterriz*, arribo, ida,
+    inici*, venimos de, vienen de, entran, entramos`,
   depart: `salida, salimos, salen, sale, saliendo, salir, saldr*, partida, volar, vuelan,
-    volamos, se van, se marchan, parten`,
+    volamos, se van, se marchan, parten, seguimos a, siguen a, continúan a`,
   goHome: "regres*, vuelta, volvemos, vuelven, volver*, retorno, fin, termin*, finaliz*",
   deadline: "antes del, antes de, para el, a más tardar, hasta",
   paperwork: `presupuesto, cotización, respuesta, propuesta, oferta, pago, depósito, factura, señal,
