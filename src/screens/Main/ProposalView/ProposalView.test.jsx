@@ -145,7 +145,7 @@ test("changed fields need no message", async () => {
   await screen.findByText("Revised proposal due");
   const { pax, changes } = await ops.get(`/rfqs/${id}/proposal`);
   expect(pax).toBe(30);
-  expect(changes.asked).toMatch(/30 pax/);
+  expect(changes.asked).toMatch(/30\spax/);
 });
 
 test("a request is cancelled only once that is confirmed", async () => {
