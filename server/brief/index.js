@@ -4,6 +4,7 @@
 //   3. text/context.js    marks what is not about this trip, and what corrects it
 //   4. fields/*           find candidates, judge them, and let each message revise the older ones
 import { nightsBetween } from "../../core/days.js";
+import { amend, gather } from "./records.js";
 import { withAnchoredDays } from "./fields/dates/anchoredDays.js";
 import { findDateMentions } from "./fields/dates/mentions.js";
 import { readDates } from "./fields/dates/index.js";
@@ -34,11 +35,11 @@ function findCandidates({ text, today, places }) {
     // Dates come first: they claim their figures, which the others then leave alone.
     mentions: withAnchoredDays(
       sentences,
-      sentences.flatMap((sentence) => findDateMentions(sentence, today)),
+      gather(sentences, (sentence) => findDateMentions(sentence, today)),
     ),
-    durations: sentences.flatMap(findDurations),
+    durations: gather(sentences, findDurations),
     places: findPlaces(sentences),
-    tiers: sentences.flatMap(findTiers),
+    tiers: gather(sentences, findTiers),
   }));
 }
 
@@ -49,18 +50,18 @@ function reconcile(messages, today) {
       return {
         places,
         pax: readPax(message.sentences, known.pax),
-        dates: readDates({ ...message, wanted: places.wanted, today }, known.dates),
+        dates: readDates(amend(message, { wanted: places.wanted, today }), known.dates),
         tier: readHotelTier(message, known.tier),
       };
     },
-    { places: readPlaces([]) },
+    { places: { wanted: [], refused: [] } },
   );
 }
 
 /** One day, or a count in a long letter, with nothing else about a trip is about something else. */
 function isBrief({ pax, places, tier, dates }, messages) {
   if (tier || places.wanted.length > 0 || (dates?.start && dates.end)) return true;
-  const sentences = messages.flatMap((message) => message.sentences);
+  const sentences = gather(messages, (message) => message.sentences);
   return (
     !!pax &&
     (sentences.length < LETTER_SENTENCES ||
@@ -83,9 +84,12 @@ export function readBrief({ text, today, places: catalogue }) {
   const stated = reconcile(messages, today);
   const { places, tier } = stated;
   const { pax, dates } = isBrief(stated, messages) ? stated : {};
-  const found = Object.fromEntries(
-    CANDIDATES.map((kind) => [kind, messages.flatMap((message) => message[kind])]),
-  );
+  const found =
+    messages.length === 1
+      ? messages[0]
+      : Object.fromEntries(
+          CANDIDATES.map((kind) => [kind, gather(messages, (message) => message[kind])]),
+        );
   const [startDate, endDate] = [dates?.start ?? null, dates?.end ?? null];
   const totalNights = startDate && endDate ? nightsBetween(startDate, endDate) : dates?.nights;
   const hotelTier = tier?.value ?? null;
@@ -98,12 +102,12 @@ export function readBrief({ text, today, places: catalogue }) {
     },
     hotelTier: tier,
   };
-  const each = (part) =>
-    Object.fromEntries(
-      Object.entries(fields).flatMap(([name, field]) =>
-        field?.[part] ? [[name, field[part]]] : [],
-      ),
-    );
+  const [evidence, guesses] = [{}, {}];
+  for (const name of Object.keys(fields).filter((key) => fields[key])) {
+    evidence[name] = fields[name].evidence;
+    if (fields[name].guess) guesses[name] = fields[name].guess;
+  }
+  const { wishes, notes } = collectWishes(found, { startDate, totalNights, hotelTier, places });
   return {
     pax: pax?.value ?? null,
     startDate,
@@ -113,11 +117,12 @@ export function readBrief({ text, today, places: catalogue }) {
     hotelTier,
     freePlaces: readFreePlaces(found.sentences, pax),
     singles: readSingles(found.sentences, pax),
-    ...collectWishes(found, { startDate, totalNights, hotelTier, places }),
+    wishes,
+    notes,
     doubtfulPlaces: doubtfulAmong(found.places, places),
-    unknownPlaces: [...new Set(found.sentences.flatMap(findUnknownPlaces))].slice(0, 10),
-    evidence: each("evidence"),
-    guesses: each("guess"),
+    unknownPlaces: [...new Set(gather(found.sentences, findUnknownPlaces))].slice(0, 10),
+    evidence,
+    guesses,
   };
 }
 

@@ -1,5 +1,6 @@
 // Reads the class of hotel from stars, or failing those from words such as "luxury".
 import { HOTEL_TIERS } from "../../../core/schemas/fields.js";
+import { amend } from "../records.js";
 import { isGivenUp } from "../text/context.js";
 import { isUnticked } from "../text/forms.js";
 import {
@@ -35,7 +36,8 @@ function starsAt(first) {
       (first.previous && !is(first.sentence.tokens[0], "starSign"));
     return run.length >= 3 && isRating ? { first, last: run.at(-1), tier: run.length } : null;
   }
-  if (!is(first, "number") || (first.inDate && (first.next || first.previous?.inDate))) return null;
+  if (!(first.tags.number <= 5) || (first.inDate && (first.next || first.previous?.inDate)))
+    return null;
   const isMix =
     is(first.next, "and") && is(first.next.next, "number") && is(first.next.next.next, "star");
   const { low, high, last } = amountAt(first, isMix && first.tags.number > 2);
@@ -127,15 +129,16 @@ export function findTiers(sentence) {
       is(firstBut(later, "hotel"), "wasOnce") ||
       (anyIs(later, "tooMuch", "dropped") && !anyIs(before(token, 2), "below"));
     const place = firstBut(later, "hotel", "filler", "at", "dayWord", "boat", "unknown");
-    tiers.push({
-      ...found,
-      counts:
-        !refused &&
-        (is(noun, "boat") || !is(noun, "vehicle", "notHotel")) &&
-        !(found.inWords && is(subject, "vehicle")),
-      forBoat: is(subject, "boat"),
-      place: is(place, "place") ? place.tags.place : undefined,
-    });
+    tiers.push(
+      amend(found, {
+        counts:
+          !refused &&
+          (is(noun, "boat") || !is(noun, "vehicle", "notHotel")) &&
+          !(found.inWords && is(subject, "vehicle")),
+        forBoat: is(subject, "boat"),
+        place: is(place, "place") ? place.tags.place : undefined,
+      }),
+    );
   }
   return tiers.filter(({ counts }) => counts);
 }

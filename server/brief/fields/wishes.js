@@ -1,5 +1,6 @@
 // Reads what the client wants beyond the five fields, as the values of core's wishes schema.
 import { wishesSchema } from "../../../core/schemas/wishes.js";
+import { amend } from "../records.js";
 import {
   after,
   anyIs,
@@ -29,8 +30,7 @@ const withoutUnset = (wish) =>
 /** One wish for each `key`, in which later mentions fill in or replace the details. */
 function merged(wishes, key) {
   const byKey = new Map();
-  for (const wish of wishes)
-    byKey.set(wish[key], { ...byKey.get(wish[key]), ...withoutUnset(wish) });
+  for (const wish of wishes) byKey.set(wish[key], amend(byKey.get(wish[key]), withoutUnset(wish)));
   return [...byKey.values()];
 }
 
@@ -85,16 +85,14 @@ function budgetOf(amounts) {
 const placesAfter = (places, ...cues) =>
   places
     .filter(({ token }) => {
+      if (token.aside || !holds(token.clause, ...cues)) return false;
       const words = clauseBefore(token, 8).filter(({ inDate }) => !inDate);
-      return (
-        !token.aside &&
-        is(
-          words.find(
-            (word) =>
-              is(word, ...cues) || !is(word, "filler", "at", "from", "to", "dayWord", "airport"),
-          ),
-          ...cues,
-        )
+      return is(
+        words.find(
+          (word) =>
+            is(word, ...cues) || !is(word, "filler", "at", "from", "to", "dayWord", "airport"),
+        ),
+        ...cues,
       );
     })
     .map(({ name }) => name);
@@ -136,16 +134,17 @@ function isNotUnderstood(sentence, hasBudget) {
 
 /** Keeps what the schema accepts, so that one odd figure does not cost the other wishes. */
 function validWishes(wishes) {
-  const entries = Object.entries(withoutUnset(wishes)).flatMap(([name, value]) => {
-    const field = wishesSchema.shape[name];
-    if (value.length === 0) return [];
-    const kept = Array.isArray(value)
-      ? value.filter((item) => field.safeParse([item]).success)
-      : value;
-    const { success, data } = field.safeParse(kept);
-    return success && data.length !== 0 ? [[name, data]] : [];
-  });
-  return Object.fromEntries(entries);
+  const valid = {};
+  for (const name of Object.keys(wishes)) {
+    const value = wishes[name];
+    if (value == null || value.length === 0) continue;
+    const parse = (input) => wishesSchema.shape[name].safeParse(input).data;
+    const data =
+      parse(value) ??
+      (Array.isArray(value) ? parse(value.filter((item) => parse([item]))) : undefined);
+    if (data !== undefined && data.length !== 0) valid[name] = data;
+  }
+  return valid;
 }
 
 /** `{ wishes, notes }` from all that the thread's messages hold; later mentions win. */

@@ -29,7 +29,6 @@ function asideOf(token, thisYear) {
     isPast || stillPast || wasDone || isEarlierOne ? "past" : ASIDES.find((tag) => is(token, tag));
   if (is(token, "rated") && holds(clause, "hotel")) return null;
   // "The same hotels as last year" brings the past into this trip.
-
   if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
   return reason === "past" && anyIs(clauseBefore(token, 3), "never") ? null : reason;
 }
@@ -172,7 +171,8 @@ export function sinceNewRequest(messages) {
     sentences[0]?.isReply &&
     tokensWith(sentences, "anotherGroup").some(({ clause }) => !holds(clause, "joined", "not")) &&
     sentences.some((sentence) => holds(sentence, "place")) &&
-    !sentences.some((sentence) => holds(sentence, "same", "unchanged"));
+    sentences.some((sentence) => holds(sentence, "number")) &&
+    !sentences.some((sentence) => holds(sentence, "same", "unchanged", "forwards"));
   return messages.slice(Math.max(messages.findLastIndex(startsAfresh), 0));
 }
 

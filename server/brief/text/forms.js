@@ -86,6 +86,7 @@ function dropSectionNumbers(lines) {
 }
 
 export function joinAnswers(tokens) {
+  if (!tokens.some(({ shape, key }) => shape === "mark" && "\n?:(|".includes(key))) return tokens;
   const lines = splitLines(tokens);
   readTables(lines);
   dropSectionNumbers(lines);

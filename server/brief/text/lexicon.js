@@ -1,6 +1,7 @@
 // Stage 2b: decide the language, and look words and phrases up in its vocabulary.
 import { distance } from "fastest-levenshtein";
 import { foldText } from "../../../core/text.js";
+import { amend } from "../records.js";
 import { COMMON, LANGUAGES, phrasesOf } from "../vocabulary/index.js";
 import { nextPiece, scan } from "./scan.js";
 import { meaningOf } from "./tagSets.js";
@@ -29,7 +30,8 @@ const CODES = Object.keys(LANGUAGES);
 /** Without accents, most Vietnamese words are also words or place names elsewhere. */
 const SHORTEST_TELLING = { en: 3, fr: 4, de: 4, es: 4, vi: 6 };
 const STEM_INDEX = 3;
-const MOST_WORDS_KEPT = 20_000;
+
+const lexicons = new Map();
 
 const entriesOf = (vocabulary, tags = Object.keys(vocabulary)) =>
   tags.flatMap((tag) =>
@@ -73,10 +75,8 @@ function buildLexicon(language, spelling) {
       .filter(({ phrase, tag }) => phrase.length > (tag === "month" ? 3 : 4) || other === "en")
       .forEach((entry) => add(entry, true));
   }
-  return { root, stems, correctable, spelling, words: new Map() };
+  return { root, stems, correctable, spelling, id: lexicons.size };
 }
-
-const lexicons = new Map();
 
 /** Where accents tell words apart they are matched exactly, unless the writer typed none. */
 export function lexiconFor(language, pieces) {
@@ -110,8 +110,10 @@ function listTellingWords() {
 export function votesOf(pieces) {
   tellingWords ??= listTellingWords();
   const votes = CODES.map(() => 0);
-  for (const { key } of pieces)
-    tellingWords.get(key)?.forEach((language) => (votes[language] += 1));
+  for (const { word } of pieces) {
+    word.languages ??= tellingWords.get(word.key) ?? [];
+    for (const language of word.languages) votes[language] += 1;
+  }
   return votes;
 }
 
@@ -141,17 +143,23 @@ export function isTypoOf(typed, word) {
   return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
 }
 
-/** A word's own tags with those of any stem that it has. Common words recur, so they are kept. */
-function meaningOfWord(lexicon, word, own) {
-  let meaning = lexicon.words.get(word);
-  if (meaning === undefined) {
-    const stem = own?.neutral ? null : stemTags(lexicon, word);
-    if (own) delete stem?.likelyPerson;
-    meaning = own || stem ? meaningOf({ ...stem, ...own }) : null;
-    if (lexicon.words.size >= MOST_WORDS_KEPT) lexicon.words.clear();
-    if (word.length < 30) lexicon.words.set(word, meaning);
-  }
-  return meaning;
+/** A word's `meaning` with that of any stem, the `phrases` that it starts, and what it may be `meant` for. */
+function newEntry(lexicon, piece) {
+  const word = piece[lexicon.spelling];
+  const { tags: own, next: phrases = null } = lexicon.root.get(word) ?? {};
+  const isWord = piece.shape === "word";
+  const stem = isWord && !own?.neutral ? stemTags(lexicon, word) : null;
+  if (own) delete stem?.likelyPerson;
+  const meant =
+    isWord &&
+    !own &&
+    word.length > 3 &&
+    lexicon.correctable.find(({ name }) => isTypoOf(word, name));
+  return {
+    phrases,
+    meaning: own || stem ? meaningOf(amend(stem, own)) : null,
+    meant: meant ? meaningOf(meant.tags) : null,
+  };
 }
 
 function meaningOfPhrase({ root, spelling }, { tags }, pieces) {
@@ -166,25 +174,22 @@ const isFigure = (piece) => piece?.shape === "digits";
 
 /** The longest entry that starts at a piece, as `{ last, meaning }`, or null. */
 export function lookUp(lexicon, pieces, first) {
-  const spell = (piece) => (lexicon.spelling === "key" ? piece.key : piece.lower);
+  const entry = (pieces[first].word.entries[lexicon.id] ??= newEntry(lexicon, pieces[first]));
   let found = null;
   let last = first;
-  let branches = lexicon.root;
-  for (let index = first; branches && index < pieces.length; index = nextPiece(pieces, index)) {
-    const node = branches.get(spell(pieces[index]));
+  for (let index = first, branches = entry.phrases; branches;) {
+    index = nextPiece(pieces, index);
+    if (index >= pieces.length) break;
+    const node = branches.get(lexicon.spelling === "key" ? pieces[index].key : pieces[index].lower);
     if (node?.tags) [found, last] = [node, index];
     branches = node?.next;
   }
-  if (last > first || pieces[first].shape !== "word") {
-    if (found) found.meaning ??= meaningOfPhrase(lexicon, found, pieces.slice(first, last + 1));
-    return found && { last, meaning: found.meaning };
+  if (found) {
+    found.meaning ??= meaningOfPhrase(lexicon, found, pieces.slice(first, last + 1));
+    return { last, meaning: found.meaning };
   }
-  const word = spell(pieces[first]);
-  const besideFigure =
-    !found &&
-    word.length > 3 &&
-    [first - 2, first - 1, first + 1].some((at) => at >= 0 && isFigure(pieces[at]));
-  const meant = besideFigure && lexicon.correctable.find(({ name }) => isTypoOf(word, name));
-  const meaning = meant ? meaningOf(meant.tags) : meaningOfWord(lexicon, word, found?.tags);
+  const isSlip =
+    entry.meant && [first - 2, first - 1, first + 1].some((at) => at >= 0 && isFigure(pieces[at]));
+  const meaning = isSlip ? entry.meant : entry.meaning;
   return meaning && { last, meaning };
 }

@@ -1,13 +1,28 @@
 // How the later stages look around a token. Every look is bounded, which keeps reading linear.
 
-import { hasAny } from "./tagSets.js";
+import { has, hasAny, numberOf } from "./tagSets.js";
 
 const WIDEST = 30;
 
 /** What a field's value is made of. */
 export const FACTS = ["number", "place", "month", "numericDate", "pair"];
+export const UNITS = ["people", "member", "child", "leader", "couple", "room", "roomWord", "star"];
+export const SPANS = ["night", "day", "week"];
 
-export const is = (token, ...tags) => !!token && hasAny(token.bits, tags);
+export function is(token, ...tags) {
+  if (!token) return false;
+  const { bits } = token;
+  for (let index = 0; index < tags.length; index += 1) {
+    if (has(bits, numberOf(tags[index]))) return true;
+  }
+  return false;
+}
+
+/** `is` with its tags looked up once, for a question that is put to every token. */
+export function hasTag(...tags) {
+  const numbers = tags.map(numberOf);
+  return (token) => !!token && hasAny(token.bits, numbers);
+}
 
 export const isName = (token) =>
   is(token, "unknown", "likelyPerson") && /^\p{Lu}\p{Ll}/u.test(token.raw);
@@ -33,26 +48,38 @@ export const clauseAfter = (token, most = WIDEST) =>
 
 /** The tokens of a sentence, or of several, that have one of the tags. */
 export function tokensWith(sentences, ...tags) {
+  const numbers = tags.map(numberOf);
   const found = [];
-  for (const { bits, tokens } of sentences.tokens ? [sentences] : sentences) {
-    if (hasAny(bits, tags))
-      for (const token of tokens) if (hasAny(token.bits, tags)) found.push(token);
+  for (const { bits, tokens } of Array.isArray(sentences) ? sentences : [sentences]) {
+    if (hasAny(bits, numbers))
+      for (const token of tokens) if (hasAny(token.bits, numbers)) found.push(token);
   }
   return found;
 }
 
-export const anyIs = (tokens, ...tags) =>
-  tokens.some((token) => !!token && hasAny(token.bits, tags));
+/** The index of the first token that has, or lacks, one of the tags. */
+function indexOf(tokens, tags, wanted) {
+  if (tokens.length === 0) return -1;
+  const numbers = tags.map(numberOf);
+  for (let index = 0; index < tokens.length; index += 1) {
+    if ((!!tokens[index] && hasAny(tokens[index].bits, numbers)) === wanted) return index;
+  }
+  return -1;
+}
+
+export const anyIs = (tokens, ...tags) => indexOf(tokens, tags, true) >= 0;
 
 /** The tokens up to, but without, the first that has one of the tags. */
 export function until(tokens, ...tags) {
-  const stop = tokens.findIndex(({ bits }) => hasAny(bits, tags));
+  const stop = indexOf(tokens, tags, true);
   return stop < 0 ? tokens : tokens.slice(0, stop);
 }
 
 /** The first of the tokens that has none of the tags. */
-export const firstBut = (tokens, ...tags) =>
-  tokens.find((token) => !token || !hasAny(token.bits, tags));
+export function firstBut(tokens, ...tags) {
+  const index = indexOf(tokens, tags, false);
+  return index < 0 ? undefined : tokens[index];
+}
 
 /** Whether a sentence or a clause holds one of the tags. */
 export const holds = is;

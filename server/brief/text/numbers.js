@@ -1,22 +1,21 @@
 // Stage 2d: turn figures and number words into numbers, and set money, times and codes apart.
-import { is } from "./nearby.js";
+import { amend } from "../records.js";
+import { ageAt } from "./ages.js";
+import { hasTag, is, SPANS, UNITS } from "./nearby.js";
 import { reread } from "./tagSets.js";
-
-export const UNITS = ["people", "member", "child", "leader", "couple", "room", "roomWord", "star"];
-export const SPANS = ["night", "day", "week"];
 
 /** "twenty-four", "quatre-vingt-dix", "two dozen", "a hundred and ten". */
 function numberInWords(tokens, first) {
   let [hundreds, rest, last] = [0, 0, -1];
   for (let index = first; index < first + 9 && tokens[index]; index += 1) {
-    const { numeral, multiplier, one } = tokens[index].tags;
+    const { numeral, multiplier } = tokens[index].tags;
     const room = rest === 0 ? 100 : rest % 10 > 0 ? 0 : rest >= 60 ? 20 : 10;
     if (multiplier >= 100) [hundreds, rest] = [(rest || 1) * multiplier, 0];
     else if (multiplier && rest < 10 && (rest > 0 || multiplier > 10))
       rest = (rest || 1) * multiplier;
     else if (numeral >= 100 && last < 0) hundreds = numeral;
     else if (numeral < room) rest += numeral;
-    else if (one && last < 0 && is(tokens[index + 1], "multiplier")) continue;
+    else if (last < 0 && is(tokens[index], "one") && is(tokens[index + 1], "multiplier")) continue;
     else if (last === index - 1 && last >= 0 && is(tokens[index], "numeralJoin")) continue;
     else break;
     // In "twenty four-star rooms" and "thirty and two guides" the second number is its own.
@@ -88,15 +87,21 @@ const isCodePrefix = (word) =>
     ...SPANS,
   );
 
+const isNumberWord = hasTag("numeral", "multiplier", "one");
+
 function readFigures(tokens) {
   const read = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
+    if ((token.shape === "word" || token.shape === "mark") && !isNumberWord(token)) {
+      read.push(token);
+      continue;
+    }
     const previous = read.at(-1);
-    const words = is(token, "numeral", "multiplier", "one") && numberInWords(tokens, index);
+    const words = isNumberWord(token) && numberInWords(tokens, index);
     if (words && !(is(token, "month") && is(previous, "number", "ordinal"))) {
-      const alone = words.last === index ? token.tags : {};
-      read.push(reread(token, { ...alone, number: words.value }, tokens[words.last]));
+      const alone = words.last === index ? token.meaning.given : {};
+      read.push(reread(token, amend(alone, { number: words.value }), tokens[words.last]));
       // Formal writers say it twice: "five (5) star".
       const [open, again, close] = tokens.slice(words.last + 1, words.last + 4);
       const isEchoed = open?.key === "(" && close?.key === ")" && Number(again.raw) === words.value;
@@ -111,42 +116,6 @@ function readFigures(tokens) {
   return read;
 }
 
-/** How many tokens describe an age: "Year 10 and 11 pupils", "under-16 players", "15-year-olds". */
-function ageGroupLength(tokens, first) {
-  let index = first + 1;
-  while (index < first + 5 && is(tokens[index], "number", "pair", "dash", "and")) index += 1;
-  if (is(tokens[first], "ageGroup")) {
-    if (tokens[index]?.key === "s" && tokens[index].glued) return index - first + 1;
-    const hasFigure = is(tokens[index - 1], "number", "pair");
-    return hasFigure &&
-      is(tokens[index], ...UNITS, "likelyPeople", "unknown") &&
-      is(tokens[first - 1], "number")
-      ? index - first
-      : 0;
-  }
-  const isAge = is(tokens[index], "yearOlds") && !is(tokens[first + 1], "number");
-  return isAge ? index - first + 1 : 0;
-}
-
-/** How many tokens after "aged" give the ages: "16 and 17", "between 60 and 75". */
-function agesLength(tokens, aged) {
-  let length = 0;
-  for (let index = aged + 1; index < aged + 20; index += 1) {
-    const [token, next] = [tokens[index], tokens[index + 1]];
-    const counts =
-      length > 0 && is(next, ...UNITS, ...SPANS, "likelyPeople", "month", "unknown", "describing");
-    if (is(token, "number") && !counts) length = index - aged;
-    else if (!is(token, "and", "comma", "to", "between", "from", "or", "about")) break;
-    // What follows a comma is an age only while the ages are children's.
-    if (
-      is(token, "comma") &&
-      !(next?.tags.number < 18 && is(tokens[index + 2], "comma", "and", "close"))
-    )
-      break;
-  }
-  return length;
-}
-
 /** "May" beside a figure, or with a capital, is no verb, and must not make its sentence a maybe. */
 function isMonthAt(tokens, index) {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
@@ -155,25 +124,24 @@ function isMonthAt(tokens, index) {
   return token.raw !== token.lower || is(previous, "number", "ordinalMark") || is(next, "number");
 }
 
+const mayJoin = hasTag("number", "pair", "monthWord", "month", "ageGroup", "aged");
+
 /** Joins what belongs to a number: "3rd", "5." in German, "tháng 6", "35/40" before a unit. */
 function attach(tokens, language) {
   const read = [];
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    const ageLength = is(token, "ageGroup", "number") ? ageGroupLength(tokens, index) : 0;
-    if (ageLength > 0) {
-      index += ageLength - 1;
-      const isNoun = is(tokens[index], "yearOlds") || tokens[index].key === "s";
-      read.push(reread(token, isNoun ? { member: true } : { describing: true }, tokens[index]));
+    if (!mayJoin(token)) {
+      read.push(token);
       continue;
     }
-    const ages = is(token, "aged") ? agesLength(tokens, index) : 0;
-    if (ages > 0) {
-      index += ages;
-      read.push(reread(token, { describing: true }, tokens[index]));
+    const age = ageAt(tokens, index);
+    if (age) {
+      index = age.last;
+      read.push(reread(token, age.tags, tokens[index]));
       continue;
     }
-    if (token.tags.maybe && isMonthAt(tokens, index)) reread(token, { month: token.tags.month });
+    if (is(token, "maybe") && isMonthAt(tokens, index)) reread(token, { month: token.tags.month });
     if (!is(token, "number", "pair", "monthWord")) {
       read.push(token);
       continue;
@@ -201,7 +169,7 @@ function attach(tokens, language) {
       read.push(reread(token, { ordinal: number }, goesOn ? next : token));
       index += goesOn ? 1 : 0;
     } else if (is(token, "pair") && dotted && goesOn) {
-      read.push(reread(token, token.tags, next));
+      read.push(reread(token, { pair: true }, next));
       index += 1;
     } else if (is(token, "pair") && isSlashRange(token, next)) {
       const [low, high] = token.raw.split("/").map(Number);

@@ -1,8 +1,9 @@
 // Where options are laid out, only the one chosen is the trip. Until then, only what they share is.
-import { after, anyIs, clauseBefore, holds, is, until } from "./nearby.js";
+import { after, anyIs, clauseBefore, hasTag, holds, is, until } from "./nearby.js";
 
 const MOST_OPTIONS = 9;
 
+const isOption = hasTag("option");
 const letterRank = ({ raw }) =>
   /^[A-Db-d]$/.test(raw) ? raw.toLowerCase().charCodeAt(0) - 96 : undefined;
 const rankOf = (token) => token && (token.tags.number ?? letterRank(token));
@@ -33,11 +34,13 @@ function trimLast(offers) {
 
 function findOffers(sentences) {
   const offers = [];
+  const mayOffer = (sentence) => holds(sentence, "option") || offeredRank(sentence.tokens[0]);
+  if (!sentences.some(mayOffer)) return offers;
   let open = null;
   for (const sentence of sentences) {
     if (sentence.paragraph !== sentence.previous?.paragraph) open = null;
     for (const token of sentence.tokens) {
-      const rank = (token.opensLine || token.tags.option) && offeredRank(token);
+      const rank = (token.opensLine || isOption(token)) && offeredRank(token);
       if (rank) open = rank === offers.length + 1 && rank <= MOST_OPTIONS ? { tokens: [] } : null;
       if (rank && open) offers.push(open);
       open?.tokens.push(token);

@@ -37,6 +37,15 @@ export function placeIndex(places) {
   return indexes.get(places);
 }
 
+/** Whether a name or an airport code begins with this word, which remembers the answer. */
+export function beginsPlace(index, { word }) {
+  if (word.placeIndex !== index) {
+    word.placeIndex = index;
+    word.beginsPlace = index.beginnings.has(word.key) || index.airports.has(word.raw.toUpperCase());
+  }
+  return word.beginsPlace;
+}
+
 /** The next word of a name, passing over a hyphen, an apostrophe or the dot in "St.Malo". */
 function nextWord(pieces, index) {
   const next = nextPiece(pieces, index);
@@ -71,7 +80,7 @@ export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKn
   let index = first;
   for (let words = 1; words <= MOST_WORDS && pieces[index]?.shape === "word"; words += 1) {
     key += pieces[index].key;
-    const mayBeName = words > 1 ? beginnings.has(key) : key.length <= 3;
+    const mayBeName = (words > 1 || key.length <= 3) && beginnings.has(key);
     if (!mayBeName && isKnown(index)) return null;
     const match =
       key.length >= SHORTEST_TYPO &&

@@ -11,12 +11,16 @@ const FIGURES = [
   ["pair", /\d\d?[./]\d\d?(?!\d)/y],
   ["digits", /\d+/y],
 ];
-const PLAIN_WORD = [["word", /[a-zA-Z]+(?![a-zA-Z\u00aa-\u1fff])/y]];
-const OTHERS = [
+const MARKS = [["mark", /->|=>|(?<=\d)\.{3}(?=\d)|\.{4,}|_{3,}|-{3,}|\n|[^\s\ufe0f\u20e3]/uy]];
+const WORDS = [
+  ["word", /[a-zA-Z]+(?![a-zA-Z\u00aa-\u1fff])/y],
   ["word", /[\p{L}\p{M}]+/uy],
-  ["mark", /->|=>|(?<=\d)\.{3}(?=\d)|\.{4,}|_{3,}|-{3,}|\n|[^\s\ufe0f\u20e3]/uy],
+  ...MARKS,
 ];
-const WORDS = [...PLAIN_WORD, ...OTHERS];
+const MOST_WORDS_KEPT = 30_000;
+// A longer slice of a string would keep the whole email in memory.
+const LONGEST_WORD_KEPT = 12;
+const words = new Map();
 const SAME_MARK = new Map(
   Object.entries({ "’": "'", "‘": "'", "´": "'", "–": "-", "—": "-", "‑": "-", "−": "-" }),
 );
@@ -27,16 +31,32 @@ function plainMark(raw) {
   return SAME_MARK.get(raw) ?? raw;
 }
 
+/** Common words recur, so each is folded once, and carries what the lexicons make of it. */
+function wordFor(raw, shape) {
+  let word = words.get(raw);
+  if (word === undefined) {
+    const lower = shape === "mark" ? plainMark(raw) : raw.toLowerCase();
+    const isPlain = shape !== "word" || /^[a-z]+$/.test(lower);
+    const key = isPlain ? lower : foldText(lower).replaceAll("ß", "ss");
+    word = { raw, lower, key, languages: null, entries: [], placeIndex: null, beginsPlace: false };
+    if (words.size >= MOST_WORDS_KEPT) words.clear();
+    if (raw.length <= LONGEST_WORD_KEPT) words.set(raw, word);
+  }
+  return word;
+}
+
 // Later stages fill in the rest. Making every field here keeps all tokens one shape, and quick.
-const newToken = (shape, raw, lower, key, start, glued) => ({
+const newToken = (shape, word, start, glued) => ({
   shape,
-  raw,
-  lower,
-  key,
+  word,
+  raw: word.raw,
+  lower: word.lower,
+  key: word.key,
   start,
-  end: start + raw.length,
+  end: start + word.raw.length,
   glued,
   tags: null,
+  meaning: null,
   bits: null,
   sentence: null,
   clause: null,
@@ -51,15 +71,11 @@ const newToken = (shape, raw, lower, key, start, glued) => ({
 
 function pieceAt(text, start, glued) {
   const code = text.charCodeAt(start);
-  const forms = code >= 48 && code <= 57 ? FIGURES : code >= 65 && code <= 122 ? WORDS : OTHERS;
-  for (const form of forms) {
-    const [shape, pattern] = form;
+  const forms = code >= 48 && code <= 57 ? FIGURES : code >= 65 ? WORDS : MARKS;
+  for (const [shape, pattern] of forms) {
     pattern.lastIndex = start;
     if (!pattern.test(text)) continue;
-    const raw = text.slice(start, pattern.lastIndex);
-    const lower = shape === "mark" ? plainMark(raw) : raw.toLowerCase();
-    const key = form === OTHERS[0] ? foldText(lower).replaceAll("ß", "ss") : lower;
-    return newToken(shape, raw, lower, key, start, glued);
+    return newToken(shape, wordFor(text.slice(start, pattern.lastIndex), shape), start, glued);
   }
   return null;
 }

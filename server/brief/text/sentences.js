@@ -1,11 +1,12 @@
 // Stage 2: a message becomes sentences and clauses of tagged tokens.
+import { gather } from "../records.js";
 import { joinAnswers } from "./forms.js";
 import { languageOf, lexiconFor, lookUp, votesOf } from "./lexicon.js";
-import { is } from "./nearby.js";
+import { hasTag, is } from "./nearby.js";
 import { readNumbers } from "./numbers.js";
-import { findMistypedPlace, findPlace } from "./placeNames.js";
+import { beginsPlace, findMistypedPlace, findPlace } from "./placeNames.js";
 import { scan, unwrap } from "./scan.js";
-import { addAll, emptySet, meaningOf } from "./tagSets.js";
+import { addAll, emptySet, meaningOf, setMeaning } from "./tagSets.js";
 
 /** Longer ones are cut, so that work within a sentence stays bounded. */
 const LONGEST_SENTENCE = 150;
@@ -16,13 +17,16 @@ const NO_MEANING = meaningOf({});
 function meaningAt(pieces, index, lexicon, places) {
   const phrase = lookUp(lexicon, pieces, index);
   if (pieces[index].shape !== "word") return phrase;
+  const mayBePlace = beginsPlace(places, pieces[index]);
+  if (phrase && !mayBePlace) return phrase;
   const isKnown = (at) => (at === index ? phrase : lookUp(lexicon, pieces, at)) !== null;
   const place =
-    findPlace(places, pieces, index) ?? findMistypedPlace(places, pieces, index, isKnown);
+    (mayBePlace && findPlace(places, pieces, index)) ||
+    findMistypedPlace(places, pieces, index, isKnown);
   if (!place || phrase?.last > place.last) return phrase;
   // "my son" is also the name of a sight, which is written with capitals.
   const isPlainWords =
-    phrase?.meaning.tags.neutral && pieces[phrase.last].raw === pieces[phrase.last].lower;
+    is(phrase?.meaning, "neutral") && pieces[phrase.last].raw === pieces[phrase.last].lower;
   return isPlainWords ? phrase : { last: place.last, meaning: meaningOf(place.tags) };
 }
 
@@ -35,12 +39,9 @@ function tagPieces(pieces, lexicon, places) {
       index > 0 && pieces[index - 1] !== tokens.at(-1) && lookUp(lexicon, pieces, index - 1);
     const overlaps = shared?.last > index && !is(tokens.at(-1), "place", "neutral");
     const found = overlaps ? shared : meaningAt(pieces, index, lexicon, places);
-    const { tags, bits } = found?.meaning ?? (token.shape === "word" ? UNKNOWN_WORD : NO_MEANING);
+    const meaning = found?.meaning ?? (token.shape === "word" ? UNKNOWN_WORD : NO_MEANING);
     index = found?.last ?? index;
-    token.tags = tags;
-    token.bits = bits;
-    token.end = pieces[index].end;
-    tokens.push(token);
+    tokens.push(setMeaning(token, meaning, pieces[index]));
   }
   return tokens;
 }
@@ -68,8 +69,12 @@ function isIdle(token, previous, next) {
   return is(previous, "abbreviation") || (isShort && goesOn && !numberedSentence);
 }
 
+const isStop = hasTag("stop");
+const isComma = hasTag("comma");
+const opensClause = hasTag("pause", "contrast", "because", "open", "close");
+
 const endsSentence = (token, next) =>
-  token.key === "\n" || (is(token, "stop") && !(next?.glued && /^[\d,)]/.test(next.key)));
+  token.key === "\n" || (isStop(token) && !(next?.glued && /^[\d,)]/.test(next.key)));
 
 /** A comma inside a list of places, or before a year, does not end the clause. */
 function startsClause(token, previous, next) {
@@ -77,7 +82,7 @@ function startsClause(token, previous, next) {
     const isRange = is(next, "number", "ordinal", "pair", "numericDate", "month", "weekday");
     return !isRange && !(is(previous, "place") && is(next, "place")) && token.shape === "mark";
   }
-  if (!is(token, "comma")) return is(token, "pause", "contrast", "because", "open", "close");
+  if (!isComma(token)) return opensClause(token);
   const inList = is(previous, "place") && is(next, "place") && !is(previous.previous, "and");
   return !inList && !is(next, "year") && !is(previous, "weekday");
 }
@@ -88,18 +93,19 @@ function group(tokens, { source, paragraph, language, isReply }) {
   let startsLine = true;
   tokens.forEach((token, index) => {
     const next = tokens[index + 1];
-    if (isIdle(token, tokens[index - 1], next)) return;
+    const written = index > 0 ? tokens[index - 1] : undefined;
+    if (isIdle(token, written, next)) return;
     if (endsSentence(token, next)) {
       sentence = undefined;
       startsLine = token.key === "\n";
       return;
     }
     const followsBracket =
-      tokens[index - 1]?.key === ")" && is(tokens[index - 2], "stop") && token.raw !== token.lower;
+      written?.key === ")" && is(tokens[index - 2], "stop") && token.raw !== token.lower;
     if (followsBracket || sentence?.tokens.length >= LONGEST_SENTENCE) sentence = undefined;
     const previous = sentence?.tokens.at(-1);
     if (!sentence) {
-      const isBullet = startsLine && is(tokens[index - 1], "bullet");
+      const isBullet = startsLine && is(written, "bullet");
       sentence = {
         source,
         paragraph,
@@ -121,37 +127,34 @@ function group(tokens, { source, paragraph, language, isReply }) {
       clause = { tokens: [], bits: emptySet() };
       sentence.clauses.push(clause);
     }
-    token.opensLine =
-      index === 0 ||
-      tokens[index - 1].key === "\n" ||
-      (is(tokens[index - 1], "bullet") && !previous);
+    token.opensLine = !written || written.key === "\n" || (!previous && is(written, "bullet"));
     token.sentence = sentence;
     token.clause = clause;
     token.placeInClause = clause.tokens.push(token) - 1;
     token.previous = previous;
     if (previous) previous.next = token;
     sentence.tokens.push(token);
-    addAll(clause.bits, token.bits);
-    addAll(sentence.bits, token.bits);
+    addAll(clause.bits, token.meaning.tagNumbers);
+    addAll(sentence.bits, token.meaning.tagNumbers);
   });
   return sentences;
 }
 
 /**
- * A token is `{ raw, key, start, end, tags, previous, next, clause, sentence }`, where `tags` maps
- * each meaning that the vocabulary gives it to a value, such as `{ month: 3 }`.
+ * A token is `{ raw, key, start, end, tags, previous, next, clause, sentence }`. Ask `is` whether
+ * it has a tag, and `tags` for a tag's value, such as `tags.month`.
  */
 export function readSentences({ text, isReply }, places) {
   const paragraphs = text
     .split(/\n{2,}/)
     .map(unwrap)
-    .map((source) => ({ source, pieces: scan(source) }));
+    .map((source, paragraph) => ({ source, paragraph, pieces: scan(source) }));
   const votes = paragraphs.map(({ pieces }) => votesOf(pieces));
   const allVotes = votes.reduce((totals, more) =>
     totals.map((total, index) => total + more[index]),
   );
   const usual = languageOf(allVotes, "en", 1);
-  const sentences = paragraphs.flatMap(({ source, pieces }, paragraph) => {
+  const sentences = gather(paragraphs, ({ source, paragraph, pieces }) => {
     const language = languageOf(votes[paragraph], usual, 3);
     const tagged = tagPieces(pieces, lexiconFor(language, pieces), places);
     return group(joinAnswers(readNumbers(tagged, language)), {

@@ -1,4 +1,5 @@
 // Days counted from another date: "the day before", "two days after", "on the Tuesday after".
+import { amend } from "../../records.js";
 import { anyIs, clauseBefore, is, tokensWith, until } from "../../text/nearby.js";
 
 /** `{ first, days }` or `{ first, weekday, days }`, where a weekday is sought in that direction. */
@@ -39,15 +40,14 @@ export function withAnchoredDays(sentences, mentions) {
       (mention) => precedes(mention) && (mention.from.month || mention.to?.month),
     );
     if (!anchor) continue;
-    const edge =
-      offset.days > 0 ? { ...anchor.from, ...anchor.to } : { ...anchor.to, ...anchor.from };
+    const edge = offset.days > 0 ? amend(anchor.from, anchor.to) : amend(anchor.to, anchor.from);
     const { first } = offset;
     [first, first.next, cue].forEach((token) => token?.start <= cue.start && (token.inDate = true));
     all = all.filter((mention) => mention.first !== first);
     all = all.toSpliced(all.findLastIndex(precedes) + 1, 0, {
       first,
       last: cue,
-      from: { ...edge, offset },
+      from: amend(edge, { offset }),
     });
   }
   return all;

@@ -1,10 +1,14 @@
 // Places a day as written on the calendar: its year, its month, and the order of the two figures.
 import { addDays, nightsBetween, weekdayOf } from "../../../../core/days.js";
 import { MAX_TOUR_DAYS } from "../../../../core/limits.js";
+import { amend } from "../../records.js";
+
+const twoDigits = (figure) => (figure < 10 ? `0${figure}` : figure);
 
 function toDay(year, month, day) {
   const date = new Date(Date.UTC(year, month - 1, day));
-  return date.getUTCDate() === day && year < 2100 ? date.toISOString().slice(0, 10) : null;
+  if (date.getUTCDate() !== day || year >= 2100 || year < 1900) return null;
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(day)}`;
 }
 
 /** The same day of a later or earlier month, or null when that month is too short. */
@@ -15,7 +19,7 @@ export function monthsLater(date, months) {
 
 function inOrder(point, monthFirst) {
   const swaps = point.swappable && (point.month > 12 || (monthFirst && point.day <= 12));
-  return swaps ? { ...point, day: point.month, month: point.day } : point;
+  return swaps ? amend(point, { day: point.month, month: point.day }) : point;
 }
 
 function offsetFrom(anchor, { days, weekday }) {
@@ -26,18 +30,21 @@ function offsetFrom(anchor, { days, weekday }) {
 /** The first day, from `earliest` on, that fits what was written. */
 export function dayFrom(written, earliest, monthFirst) {
   if (written.offset) {
-    const anchor = dayFrom({ ...written, offset: null }, earliest, monthFirst);
+    const anchor = dayFrom(amend(written, { offset: null }), earliest, monthFirst);
     return anchor && offsetFrom(anchor, written.offset);
   }
   const { year, month, day, weekday } = inOrder(written, monthFirst);
   if (month > 12) return null;
   if (year && month) return toDay(year, month, day);
   if (!day) return addDays(earliest, (weekday - weekdayOf(earliest) + 7) % 7 || 7);
-  const [fromYear, fromMonth] = earliest.split("-").map(Number);
-  const tries = [0, 1, 2].map((step) =>
-    month ? toDay(fromYear + step, month, day) : toDay(fromYear, fromMonth + step, day),
-  );
-  return tries.find((tried) => tried && tried >= earliest) ?? null;
+  const [fromYear, fromMonth] = [Number(earliest.slice(0, 4)), Number(earliest.slice(5, 7))];
+  for (let step = 0; step < 3; step += 1) {
+    const tried = month
+      ? toDay(fromYear + step, month, day)
+      : toDay(fromYear, fromMonth + step, day);
+    if (tried && tried >= earliest) return tried;
+  }
+  return null;
 }
 
 export const isTourLength = (start, end) =>
@@ -51,10 +58,13 @@ function rangeFrom({ from, to }, earliest, monthFirst) {
     return { start, end: start && dayFrom(to, start, monthFirst) };
   }
   const { month } = inOrder(from, monthFirst);
-  const end = dayFrom(to.month ? to : { ...to, month }, earliest, monthFirst);
+  const end = dayFrom(to.month ? to : amend(to, { month }), earliest, monthFirst);
   if (!end) return { start: null, end };
-  const starts = [27, 30, 300].map((back) => dayFrom(from, addDays(end, -back), monthFirst));
-  return { start: starts.find((start) => start && start <= end) ?? null, end };
+  for (const back of [27, 30, 300]) {
+    const start = dayFrom(from, addDays(end, -back), monthFirst);
+    if (start && start <= end) return { start, end };
+  }
+  return { start: null, end };
 }
 
 const hasMonth = ({ from, to }) => from.month || to?.month;
@@ -75,7 +85,7 @@ export function placeOnCalendar(
   const withYear = startOf(
     mentions.find(({ from, to }) => (from.year || to?.year) && !from.isRelative),
   );
-  const withMonth = startOf(mentions.find(hasMonth));
+  const withMonth = mentions.every(hasMonth) ? null : startOf(mentions.find(hasMonth));
   let anchor = null;
 
   const nearAnchor = (mention) => {
@@ -97,7 +107,7 @@ export function placeOnCalendar(
   const placed = mentions.map((mention) => {
     const days = hasMonth(mention) ? nearAnchor(mention) : inSameMonth(mention);
     if (hasMonth(mention) || mention.role === "listed" || !anchor) anchor = days.start ?? anchor;
-    return { ...mention, ...days };
+    return amend(mention, days);
   });
   // Today's date, written out, is the letter's own.
   const isLetterDate = ({ from, to, start }) =>

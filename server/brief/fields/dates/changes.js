@@ -1,5 +1,6 @@
 // A reply with no date of its own may still move, stretch or withdraw the known ones.
 import { addDays, nightsBetween } from "../../../../core/days.js";
+import { amend } from "../../records.js";
 import { anyIs, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { dayFrom, isTourLength, monthsLater } from "./calendar.js";
 import { moveAt, moveOf, statementAround } from "./moves.js";
@@ -66,7 +67,7 @@ function findMoves({ sentences, durations }, known) {
         !isOfOnePerson({ first }) &&
         !(move.start && is(first.previous, "place")),
     )
-    .map(([move, first, last]) => ({ ...move, words: quote(first, last) }));
+    .map(([move, first, last]) => amend(move, { words: quote(first, last) }));
 }
 
 function moved(known, moves, sentences) {
@@ -78,7 +79,7 @@ function moved(known, moves, sentences) {
   const start = addDays(known.start, shift || total("start"));
   const end = known.end && addDays(known.end, endDays);
   const evidence = [...known.evidence, ...distinct.map(({ words }) => words)].slice(-5);
-  return { ...known, start, end: isTourLength(start, end) ? end : null, evidence };
+  return amend(known, { start, end: isTourLength(start, end) ? end : null, evidence });
 }
 
 /** "Scrap those dates", "March no longer works", "we have to move the dates". */
@@ -132,9 +133,9 @@ export function reviseDates(known, message, setting, length) {
   if (isWithdrawn && !keeps(sentences, "datesWord")) return null;
   if (length && !(known.end && length.isSum) && restatesLength(length, known)) {
     const evidence = [...known.evidence.slice(-4), ...length.evidence];
-    return { ...known, end: addDays(known.start, length.nights), evidence };
+    return amend(known, { end: addDays(known.start, length.nights), evidence });
   }
-  return sentences.some(changesLength) ? { ...known, end: null } : known;
+  return sentences.some(changesLength) ? amend(known, { end: null }) : known;
 }
 
 /** "Make it ten nights" is the trip's length, and "it has been ten days" is not. */

@@ -1,5 +1,6 @@
 // The tour's dates are kept only if the message's other dates and lengths agree with them.
 import { addDays, nightsBetween } from "../../../../core/days.js";
+import { amend } from "../../records.js";
 import { after, anyIs, before, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { monthsLater } from "./calendar.js";
 import { statementAround } from "./moves.js";
@@ -42,7 +43,7 @@ function inMonth({ start, end, ...rest }, token) {
   const day = start && monthsLater(start, token.tags.month - Number(start.slice(5, 7)));
   if (!day || (end && end.slice(0, 7) !== start.slice(0, 7))) return null;
   const evidence = [...rest.evidence, quote(token)];
-  return { ...rest, start: day, end: end && addDays(day, nightsBetween(start, end)), evidence };
+  return amend(rest, { start: day, end: end && addDays(day, nightsBetween(start, end)), evidence });
 }
 
 /** "Sales start on 1 February. The tour is in October." */
@@ -85,5 +86,7 @@ export function withoutDoubts(dates, { opening, closing, placed }, { sentences, 
     );
   });
   const lastsLonger = length?.nights > nightsBetween(start, end) + 2;
-  return (leavesLater && !closing?.first.corrects) || lastsLonger ? { ...dates, end: null } : dates;
+  return (leavesLater && !closing?.first.corrects) || lastsLonger
+    ? amend(dates, { end: null })
+    : dates;
 }

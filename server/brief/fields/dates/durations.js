@@ -1,4 +1,5 @@
 // How long the trip lasts: "7D6N", "ten days", "a week", or nights listed place by place.
+import { amend } from "../../records.js";
 import { isGivenUp } from "../../text/context.js";
 import {
   after,
@@ -11,10 +12,11 @@ import {
   holds,
   is,
   quote,
+  SPANS,
   tokensWith,
   until,
 } from "../../text/nearby.js";
-import { amountAt, SPANS } from "../../text/numbers.js";
+import { amountAt } from "../../text/numbers.js";
 import { moveOf } from "./moves.js";
 
 const NOT_THE_STAY = ["event", "paperwork", "spare", "dayTrip", "notice"];
@@ -90,14 +92,15 @@ function durationAt(first, placeComesFirst) {
     is(unit, "day") !== is(second.next, "day")
   ) {
     const both = { last: second.next, nights: Math.min(high, second.tags.number), isWhole: true };
-    return { ...duration, ...both, place: placeOf(first, second.next, placeComesFirst) };
+    return amend(duration, { place: placeOf(first, second.next, placeComesFirst), ...both });
   }
-  return { ...duration, inDays, place: placeOf(first, last, placeComesFirst) };
+  return amend(duration, { inDays, place: placeOf(first, last, placeComesFirst) });
 }
 
 /** Each is `{ first, last, nights, place? }`, where `place` is the token that it is spent in. */
 export function findDurations(sentence) {
   const durations = [];
+  if (!holds(sentence, ...SPANS, "daysLong")) return durations;
   for (const token of tokensWith(sentence, "number", "one", "daysLong")) {
     if (token.aside || token.inDate) continue;
     if (token.start < durations.at(-1)?.last.end) continue;
@@ -168,7 +171,9 @@ function sumOfLegs(durations, wanted) {
   if (legs.length < stays && !(hasList && legs.length === 1 && legs[0].nights >= stays))
     return null;
   const nights = legs.reduce((total, leg) => total + (leg.inDays ? leg.count : leg.nights), 0);
-  return { ...toLength(legs, nights - (legs.every(({ inDays }) => inDays) ? 1 : 0)), isSum: true };
+  return amend(toLength(legs, nights - (legs.every(({ inDays }) => inDays) ? 1 : 0)), {
+    isSum: true,
+  });
 }
 
 const isNotALeg = (duration) =>

@@ -1,5 +1,6 @@
 // Reconciles a message's dates and lengths with what older messages said.
 import { addDays, nightsBetween } from "../../../../core/days.js";
+import { amend } from "../../records.js";
 import { after, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { dayFrom, isTourLength, placeOnCalendar } from "./calendar.js";
 import { keepsEnd, reviseDates } from "./changes.js";
@@ -39,7 +40,7 @@ function surroundings({ sentences, mentions, today }) {
   );
   const nextYear = Number(today.slice(0, 4)) + 1;
   const years = loose.map(
-    (token) => datesTheTrip(token) && (token.tags.nextYear ? nextYear : token.tags.year),
+    (token) => datesTheTrip(token) && (is(token, "nextYear") ? nextYear : token.tags.year),
   );
   const isNextYear = years.includes(nextYear) && !years.includes(nextYear - 1);
   const earliest = isNextYear ? `${nextYear}-01-01` : addDays(today, 1);
@@ -81,7 +82,10 @@ function readEitherOrder(mentions, setting, length, known) {
     .filter((point) => point?.swappable);
   const proven = figures.some(({ month }) => month > 12) && !figures.some(({ day }) => day > 12);
   const read = (monthFirst) => {
-    const placed = placeOnCalendar(mentions, { ...setting, knownStart: known?.start, monthFirst });
+    const placed = placeOnCalendar(
+      mentions,
+      amend(setting, { knownStart: known?.start, monthFirst }),
+    );
     const { opening, closing } = findSpan(placed, length, known);
     const nights = opening && closing ? nightsBetween(opening.start, lastDay(closing)) : Infinity;
     return { opening, closing, placed, nights, monthFirst };
@@ -132,7 +136,7 @@ export function readDates(message, known) {
   const { opening, closing } = span;
   if ((!opening && !closing) || isLegOf(known, span, message)) {
     if (known?.start) return reviseDates(known, message, setting, length);
-    return length ? { ...known, nights: length.nights, evidence: [] } : known;
+    return length ? amend(known, { nights: length.nights, evidence: [] }) : known;
   }
 
   const nights = nightsToCount(span, message, length, known);

@@ -1,4 +1,5 @@
 // Finds days and ranges of days as written, before any year or order of day and month is decided.
+import { amend } from "../../records.js";
 import {
   after,
   anyIs,
@@ -6,12 +7,14 @@ import {
   between,
   clauseBefore,
   firstBut,
+  hasTag,
   holds,
   is,
+  SPANS,
   tokensWith,
+  UNITS,
   until,
 } from "../../text/nearby.js";
-import { SPANS, UNITS } from "../../text/numbers.js";
 import { relativeDayAt } from "./relativeDays.js";
 
 const OPENS_DATE = [
@@ -29,6 +32,8 @@ const OPENS_DATE = [
 const COUNTED = [...UNITS, ...SPANS, "thing", "likelyPeople", "vehicle", "diet"];
 const AROUND_LINK = ["weekday", "dayWord", "comma", "open", "close", "time", "filler"];
 
+const isArticle = hasTag("one");
+
 const dayOf = (token) => {
   const day = token?.tags.ordinal ?? token?.tags.number;
   return day >= 1 && day <= 31 ? day : undefined;
@@ -44,7 +49,7 @@ const isMonth = (token) =>
 function withYear(point, thisYear) {
   const token = firstBut(after(point.last, 3), "comma", "of", "yearWord", "slash", "apostrophe");
   const dashed = is(token, "dash") && token.glued && point.last.glued ? token.next : token;
-  if (is(dashed, "year")) return { ...point, year: dashed.tags.year, last: dashed };
+  if (is(dashed, "year")) return amend(point, { year: dashed.tags.year, last: dashed });
   const short = 2000 + dashed?.tags.number;
   const isShortYear =
     short >= thisYear - 3 &&
@@ -53,21 +58,21 @@ function withYear(point, thisYear) {
     !countsSomething(dashed) &&
     !is(dashed.next, "month", "unknown", "plus", "ofUs");
   const canTakeIt = isShortYear && (is(point.last, "month") || is(dashed.previous, "apostrophe"));
-  return canTakeIt ? { ...point, year: short, last: dashed } : point;
+  return canTakeIt ? amend(point, { year: short, last: dashed }) : point;
 }
 
 function numericPoint(token, earlier) {
   const parts = token.raw.split(/\D/).map(Number);
   const point = { first: token, last: token };
-  if (parts[0] > 1900) return { ...point, year: parts[0], month: parts[1], day: parts[2] };
+  if (parts[0] > 1900) return amend(point, { year: parts[0], month: parts[1], day: parts[2] });
   // "2027.09.14~09.21" keeps its order to the end.
   if (parts.length === 2 && /^\d{4}/.test(earlier?.first.raw))
-    return { ...point, month: parts[0], day: parts[1] };
+    return amend(point, { month: parts[0], day: parts[1] });
   if (holds(token.sentence, "monthFirst")) [parts[0], parts[1]] = [parts[1], parts[0]];
   const [day, month, year] = parts;
   if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || token.raw === "24/7") return null;
   if (!year && month > 12 && token.raw.includes(".")) return null;
-  return { ...point, day, month, year: year < 100 ? 2000 + year : year, swappable: true };
+  return amend(point, { day, month, year: year < 100 ? 2000 + year : year, swappable: true });
 }
 
 function pointAt(token, { today, thisYear }, earlier) {
@@ -185,6 +190,7 @@ export function findDateMentions(sentence, today) {
   const points = [];
   for (const token of tokensWith(sentence, ...OPENS_DATE)) {
     if (token.start < points.at(-1)?.last.end) continue;
+    if (isArticle(token) && !holds(sentence, "fromNow")) continue;
     const point = pointAt(token, clock, points.at(-1));
     if (point) points.push(point);
   }

@@ -1,11 +1,13 @@
 // "Next Friday", "in two weeks": chrono-node reads these, a few words at a time.
 import { createRequire } from "node:module";
 import { addDays } from "../../../../core/days.js";
-import { after, anyIs, before, firstBut, is, quote } from "../../text/nearby.js";
+import { after, anyIs, before, firstBut, hasTag, is, quote } from "../../text/nearby.js";
 import { dayFrom, monthsLater } from "./calendar.js";
 
 // A locale is loaded when first needed, since most briefs have no such words.
 const load = createRequire(import.meta.url);
+
+const mayBeRelative = hasTag("relativeDay", "fromNow", "fromToday", "weekday");
 
 function pointOn(date, first, last) {
   const [year, month, day] = date.split("-").map(Number);
@@ -40,6 +42,7 @@ function weekdayOfMonth(token, today) {
 
 /** The day that relative words at this token mean. A weekday alone is left for the caller. */
 export function relativeDayAt(token, today) {
+  if (!mayBeRelative(token.sentence)) return null;
   if (is(token, "relativeDay"))
     return pointOn(addDays(today, token.tags.relativeDay), token, token);
   const [unit, since] = after(token, 2);

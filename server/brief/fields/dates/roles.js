@@ -1,4 +1,5 @@
 // Judges what each date in a message is for: the tour, its first or last day, or something else.
+import { amend } from "../../records.js";
 import { isGivenUp } from "../../text/context.js";
 import {
   after,
@@ -10,9 +11,9 @@ import {
   holds,
   is,
   isName,
+  SPANS,
   until,
 } from "../../text/nearby.js";
-import { SPANS } from "../../text/numbers.js";
 
 const TRAVELLING = ["goHome", "arrive", "depart"];
 const ROLES = [...TRAVELLING, "paperwork", "occasion", "event", "tripWord"];
@@ -173,7 +174,7 @@ export function judgeDates(mentions) {
   const judged = kept.map((mention) => {
     const role = mention.to ? roleOfRange(mention) : roleOfDay(mention);
     const inList = (listed.length > 2 || areFlights) && opensLine(mention) && mention.from.day;
-    return { ...mention, role: inList && role !== "goHome" ? "listed" : role };
+    return amend(mention, { role: inList && role !== "goHome" ? "listed" : role });
   });
   // "From 16 July, sorry, 16 August": the correction stands for what it corrects.
   judged.forEach((mention, index) => {

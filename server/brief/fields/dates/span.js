@@ -1,7 +1,6 @@
 // Picks, among a message's dates, the one that opens the tour and the one that closes it.
 import { nightsBetween } from "../../../../core/days.js";
-import { after, anyIs, before, clauseBefore, holds, is, isName } from "../../text/nearby.js";
-import { SPANS } from "../../text/numbers.js";
+import { after, anyIs, before, clauseBefore, holds, is, isName, SPANS } from "../../text/nearby.js";
 import { isTourLength } from "./calendar.js";
 
 const DAYS_AROUND = 20;
@@ -134,9 +133,10 @@ function spanOfDays(days, length, known) {
   const hasNeighbour = (day) =>
     days.some((other) => other !== day && daysApart(day.start, other.start) < 15);
   const byRole = {
-    ...Object.fromEntries(
-      ["arrive", "depart", "goHome", "event"].map((role) => [role, current(role)]),
-    ),
+    arrive: current("arrive"),
+    depart: current("depart"),
+    goHome: current("goHome"),
+    event: current("event"),
     listed: days.filter((day) => day.role === "listed" && hasNeighbour(day)),
     plain: current("plain")
       .filter(
@@ -238,7 +238,7 @@ export function findSpan(placed, length, known) {
   const days = likeliestCluster(
     placed.filter((day) => !day.to && !isLandingAtHome(day, placed) && !isLeavingHome(day, placed)),
   );
-  const byDays = spanOfDays(days, length, known);
+  const byDays = days.length > 0 ? spanOfDays(days, length, known) : {};
   const outranks = (range) =>
     range.role === "tour" &&
     (isCorrection(range) ||

@@ -1,4 +1,5 @@
 // Changes to a known head count: "three pulled out", "up by six", "my brother is joining".
+import { amend } from "../../records.js";
 import {
   after,
   anyIs,
@@ -8,10 +9,10 @@ import {
   firstBut,
   holds,
   is,
+  SPANS,
   tokensWith,
   until,
 } from "../../text/nearby.js";
-import { SPANS } from "../../text/numbers.js";
 import { isNamed } from "./headCounts.js";
 import { describesPart } from "./links.js";
 import { headsOf, personsAfter, personsBefore, personsFrom } from "./persons.js";
@@ -152,7 +153,7 @@ export function recounts(known, parties, sentences) {
       (holds(party.first.sentence, "correction", "change", "insteadOf") ||
         party.size > part.size * 0.7);
     return isNew && !describesPart(party)
-      ? [{ ...party, size: party.size - part.size, change: 1 }]
+      ? [amend(party, { size: party.size - part.size, change: 1 })]
       : [];
   });
   const leftAtHome = tokensWith(sentences, "member", "child", "leader").flatMap((noun) => {

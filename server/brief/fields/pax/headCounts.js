@@ -1,4 +1,5 @@
 // Finds every count of people: "24 guests", "party of 12", "Adults: 18", "9 couples", "5 twins".
+import { amend } from "../../records.js";
 import { isGivenUp } from "../../text/context.js";
 import {
   after,
@@ -46,6 +47,7 @@ function isCountedByArticle(article, noun) {
 
 function countAt(first) {
   const isArticle = !is(first, "number");
+  if (isArticle && !after(first, 4).some(kindOf)) return null;
   const { low, high, last: end } = isArticle ? { low: 1, high: 1, last: first } : amountAt(first);
   const last = (high < 10 && wholeAfter(end)) || end;
   if (high > 7 && standsForPeople(first, last)) {
@@ -86,27 +88,27 @@ function countAt(first) {
     is(trailer, "ofUs", "total") ||
     isTotalled(first) ||
     includesPeople(trailer);
-  const count = { ...figure, announced, isTotal, travels: is(verb, "ofUs") };
+  const count = amend(figure, { announced, isTotal, travels: is(verb, "ofUs") });
   // In "ADT 20 CHD 4" each noun comes before its figure.
   const ownsLabel =
     kindOf(label) && label === first.previous && !label.glued && is(noun?.next, "number");
-  if (ownsLabel) return sized({ ...count, first: label, last }, label);
+  if (ownsLabel) return sized(amend(count, { first: label, last }), label);
   if (kindOf(noun)) return sized(count, noun);
   if (announced) {
-    const whole = { ...count, first: label?.sentence === first.sentence ? label : first };
+    const whole = amend(count, { first: label?.sentence === first.sentence ? label : first });
     // "Eight company visits in all" is a total, but nothing says that it is one of people.
     if (noun && !label && !is(noun, "likelyPeople") && !count.travels)
-      return { ...figure, kind: "unsure" };
-    return noun ? { ...whole, kind: "member" } : sized(whole, label);
+      return amend(figure, { kind: "unsure" });
+    return noun ? amend(whole, { kind: "member" }) : sized(whole, label);
   }
-  if (is(noun, "likelyPeople")) return { ...count, kind: "member", isGuessed: true };
-  return { ...count, kind: noun || (high > 9 && mayBeGroup(first, last)) ? "unsure" : "bare" };
+  if (is(noun, "likelyPeople")) return amend(count, { kind: "member", isGuessed: true });
+  return amend(count, { kind: noun || (high > 9 && mayBeGroup(first, last)) ? "unsure" : "bare" });
 }
 
 function sized(count, noun) {
   const kind = kindOf(noun) ?? "people";
   const each = kind === "couple" ? (noun.tags.setOf ?? 2) : (noun?.tags.room ?? 1);
-  return { ...count, kind, noun, size: count.size * each };
+  return amend(count, { kind, noun, size: count.size * each });
 }
 
 /** A room for 200, 2 guests per room, the 5 of them who are vegan: not the size of the group. */
@@ -147,7 +149,7 @@ export function findHeadCounts(sentence) {
     // "From 30 to 38 people" reads as a range, whose upper end is the new number.
     const givenUp = !count.isRange && !holds(token.clause, "uncounted") && isGivenUp(count.first);
     const figure = count.factor ? count.first : token;
-    counts.push({ ...count, figure, givenUp, isFormer: token.aside === "formerly" });
+    counts.push(amend(count, { figure, givenUp, isFormer: token.aside === "formerly" }));
   }
   return counts;
 }

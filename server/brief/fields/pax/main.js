@@ -1,5 +1,6 @@
 // Picks, among a message's parties, the one that is the group.
 import { MAX_PAX } from "../../../../core/limits.js";
+import { amend } from "../../records.js";
 import { anyIs, before, clauseBefore, holds, is, isName, until } from "../../text/nearby.js";
 import { describesBody, isOwnedBody, narrows } from "./links.js";
 
@@ -100,8 +101,8 @@ export function withNarrowing(parties) {
       !narrows(wider, party)
     )
       return;
-    narrowed[index] = { ...wider, isFormer: true };
-    narrowed[index + 1] = { ...party, strength: 3, kind: party.noun ? party.kind : "member" };
+    narrowed[index] = amend(wider, { isFormer: true });
+    narrowed[index + 1] = amend(party, { strength: 3, kind: party.noun ? party.kind : "member" });
   });
   return narrowed;
 }

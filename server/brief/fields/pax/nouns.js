@@ -1,6 +1,5 @@
 // What a figure counts, from the words after it.
-import { after, firstBut, is } from "../../text/nearby.js";
-import { SPANS } from "../../text/numbers.js";
+import { after, firstBut, hasTag, is, SPANS } from "../../text/nearby.js";
 
 export const KINDS = ["couple", "leader", "child", "people", "member", "room"];
 const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
@@ -10,7 +9,12 @@ const ENDS_NOUN = `deadline coming verb number place and or to with at from fill
   insteadOf arrive depart dropOut joined per each hotel weekday correction
   alsoComing`.split(/\s+/);
 
-export const kindOf = (token) => KINDS.find((kind) => is(token, kind));
+const hasKind = hasTag(...KINDS);
+const endsNoun = hasTag(...ENDS_NOUN);
+const isNotPeople = hasTag(...NOT_PEOPLE);
+
+export const kindOf = (token) =>
+  hasKind(token) ? KINDS.find((kind) => is(token, kind)) : undefined;
 
 /** The marks in "24 lively, well-read guests". */
 const joinsAdjectives = ({ key, glued, previous, next }) =>
@@ -35,13 +39,10 @@ export function nounAfter(last) {
     if (kindOf(token)) noun = token;
     else if (noun) break;
     else if (is(token, "roomWord") && is(token.next, "room")) continue;
-    else if (is(token, ...NOT_PEOPLE)) return guess ? { noun: guess } : { isThing: true };
+    else if (isNotPeople(token)) return guess ? { noun: guess } : { isThing: true };
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
-    else if (
-      token.shape === "word" &&
-      (is(token, "of", "our", "more") || !is(token, ...ENDS_NOUN))
-    ) {
+    else if (token.shape === "word" && (is(token, "of", "our", "more") || !endsNoun(token))) {
       const isPlural = is(token, "likelyPeople") || (is(token, "unknown") && /s$/.test(token.key));
       const isOne = is(token, "likelyPerson") && last.tags.number === 1;
       if ((isPlural || isOne) && !is(guess, "likelyPeople")) guess = token;

@@ -1,4 +1,5 @@
 // Adds head counts up into parties: "18 adults, 7 children and their teacher" is one party of 26.
+import { amend } from "../../records.js";
 import { after, anyIs, before, between, firstBut, holds, is, until } from "../../text/nearby.js";
 import { findHeadCounts, isNamed } from "./headCounts.js";
 import { changeOf } from "./changes.js";
@@ -92,15 +93,14 @@ function toParty({ counts, inBreakdown }) {
   const { last } = counts.findLast(
     (count) => count.last.sentence.source === head.first.sentence.source,
   );
-  return {
-    ...head,
+  return amend(head, {
     last,
     counts,
     size,
     isFinal,
     hasPersons: others > 0,
     strength: strengthOf(counts),
-  };
+  });
 }
 
 /** Guides, drivers and coaches are ours to hire, unless they are listed among the travellers. */
@@ -137,7 +137,9 @@ function place(count, previous, groups) {
   const link = previous && !count.change && linkBetween(previous, count);
   if (!link) return groups.push({ counts: [count], parts: [] });
   if (link === "each")
-    return group.counts.push({ ...count, size: count.size * (previous.factor ?? previous.size) });
+    return group.counts.push(
+      amend(count, { size: count.size * (previous.factor ?? previous.size) }),
+    );
   const gap = between(previous.last, count.first) ?? [];
   const fits = headsOf(group.parts) + count.size <= headsOf(group.counts);
   const isPart = fits && (link === "within" || (group.inBreakdown && !anyIs(gap, "close")));
@@ -153,7 +155,7 @@ export function findParties(sentences) {
   let previous = null;
   for (const found of firstCounts(sentences)) {
     if (found.givenUp || isHired(found, previous)) continue;
-    const count = { ...found, change: saysTotal(found) ? 0 : changeOf(found) };
+    const count = amend(found, { change: saysTotal(found) ? 0 : changeOf(found) });
     if (previous) previous.next = count;
     place(count, previous, groups);
     previous = count;

@@ -1,4 +1,5 @@
 // People who are named and not counted: "me", "their teacher", "Reverend Holt and his wife".
+import { amend } from "../../records.js";
 import { after, anyIs, before, is, isName } from "../../text/nearby.js";
 
 const ROLES = ["leader", "spouse", "relative", "someoneElse"];
@@ -67,7 +68,7 @@ export function personsFrom(start, nextCount) {
       (person.isBareName || isTitle(token)) &&
       is(token.previous, "comma") &&
       isRole(persons.at(-1)?.last);
-    persons.push(namesRole ? { ...person, size: 0 } : person);
+    persons.push(namesRole ? amend(person, { size: 0 }) : person);
     const bracket =
       is(person.last.next, "open") && after(person.last, 6).find((word) => is(word, "close"));
     const onward = after(bracket || person.last, 3);

@@ -1,4 +1,5 @@
 // Counts that multiply: "2 coaches x 27 pax", "three classes of 24", "5 families, four people each".
+import { amend } from "../../records.js";
 import { after, anyIs, before, is } from "../../text/nearby.js";
 
 const MOST_SETS = 20;
@@ -29,5 +30,11 @@ export function multiplied(count) {
         (anyIs(link.slice(0, 2), "of", "groupOf") && !anyIs(link, "total", "forWhom", "comma"))));
   if (!isProduct || factor > MOST_SETS) return count;
   const kind = count.kind === "member" || count.kind === "child" ? count.kind : "people";
-  return { ...count, first: earlier[at], size: count.size * factor, kind, announced: true, factor };
+  return amend(count, {
+    first: earlier[at],
+    size: count.size * factor,
+    kind,
+    announced: true,
+    factor,
+  });
 }

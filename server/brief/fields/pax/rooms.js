@@ -1,7 +1,5 @@
 // Rooms whose guests are spelt out: "13 rooms, all twin", "2 family rooms (2 adults 2 kids each)".
-import { after, anyIs, firstBut, is } from "../../text/nearby.js";
-
-import { SPANS } from "../../text/numbers.js";
+import { after, anyIs, firstBut, is, SPANS } from "../../text/nearby.js";
 
 const LARGEST_ROOM = 8;
 const BEFORE_GUESTS = ["open", "comma", "of", "forWhom", "with", "each", "capacity", "times"];

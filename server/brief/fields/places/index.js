@@ -1,4 +1,5 @@
 // Judges each place that a message names: wanted, ruled out, or no part of the trip.
+import { amend, gather } from "../../records.js";
 import {
   after,
   anyIs,
@@ -202,11 +203,10 @@ function judgePlaces(sentence) {
 
 /** A blank is better than a wrong place, so a doubtful one is left for the agent to add. */
 export function findPlaces(sentences) {
-  const places = sentences.flatMap((sentence) =>
-    judgePlaces(sentence).map((place, _, all) => ({
-      ...place,
-      isDoubtful: place.status === "wanted" && isDoubtful(place.token, all),
-    })),
+  const places = gather(sentences, (sentence) =>
+    judgePlaces(sentence).map((place, _, all) =>
+      amend(place, { isDoubtful: place.status === "wanted" && isDoubtful(place.token, all) }),
+    ),
   );
   const sure = new Set(
     places
@@ -215,7 +215,7 @@ export function findPlaces(sentences) {
   );
   return places.map((place) =>
     place.isDoubtful && sure.size > 0 && !sure.has(place.name)
-      ? { ...place, status: "doubtful" }
+      ? amend(place, { status: "doubtful" })
       : place,
   );
 }

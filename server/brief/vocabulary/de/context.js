@@ -91,4 +91,5 @@ export default {
   compared: "schwankten zwischen, zur wahl",
   anotherGroup: "andere gruppe, neue anfrage, neue gruppe, weitere gruppe, separate anfrage",
   rated: "bewertung*, bewertet",
+  forwards: "siehe unten, weitergeleitet",
 };

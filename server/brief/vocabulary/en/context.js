@@ -311,4 +311,6 @@ export default {
   rated: "rated, reviews, tripadvisor",
   nuisance: `crowds, traffic, queues, heat, noise, stops, starts, stairs, steps, walking, meals,
     lunch, dinner`,
+  forwards: `see below, details below, forwarding, fwd, fyi, email below, note below,
+    brief below, her email, his email, their email`,
 };

@@ -86,4 +86,5 @@ export default {
   anotherGroup: `otro grupo, otro viaje, nuevo grupo, nueva solicitud, nueva petición,
     otra solicitud`,
   rated: "reseñas, valoración",
+  forwards: "abajo, reenvío",
 };

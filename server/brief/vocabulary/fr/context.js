@@ -97,4 +97,5 @@ export default {
   anotherGroup: `autre groupe, autre dossier, nouvelle demande, nouveau groupe, nouveau dossier,
     autre demande`,
   rated: "noté, avis",
+  forwards: "ci-dessous, transfère",
 };

@@ -52,4 +52,5 @@ export default {
   anotherGroup: "đoàn khác, đoàn mới, yêu cầu mới",
   compared: "cân nhắc giữa, phân vân giữa, so sánh",
   neutral: "chúng tôi, mọi người, sơ bộ",
+  forwards: "bên dưới",
 };
