@@ -11,9 +11,11 @@ import {
 
 export const DEPOSIT_PCT = 30;
 
+export const netOf = (gross, discountPct) => percentOf(gross, 100 - discountPct);
+
 /** What a booking freezes. The net is rounded and the discount is what remains, so they add up. */
 export function priceBooking(grossPrice, discountPct) {
-  const netPrice = percentOf(grossPrice, 100 - discountPct);
+  const netPrice = netOf(grossPrice, discountPct);
   return {
     grossPrice: toAmount(grossPrice),
     discountPct,

@@ -13,11 +13,10 @@ import { addUser, emailInvitation, lockUser } from "./users.js";
 
 const STARTING_MARKUP_PCT = 15;
 
-const presentPartner = (row) => ({
-  ...row,
-  ...TIERS[row.tier],
-  logoUrl: row.logoFileId && `/partners/${row.id}/logo?v=${row.logoFileId}`,
-});
+const presentPartner = (row) =>
+  Object.assign(row, TIERS[row.tier], {
+    logoUrl: row.logoFileId && `/partners/${row.id}/logo?v=${row.logoFileId}`,
+  });
 
 const partnerById = compiled((db, { id }) =>
   db.selectFrom("partners").selectAll().where("id", "=", id),

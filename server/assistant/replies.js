@@ -3,7 +3,6 @@
 import { getUser } from "../accounts/users.js";
 import { postMessage } from "../chat/messages.js";
 import { transact } from "../platform/transact.js";
-import { answerQuestion } from "./answering.js";
 
 const REMEMBERED_MS = 30 * 60_000;
 const REMEMBERED_MESSAGES = 4;
@@ -35,6 +34,8 @@ async function recentTexts(ctx, { threadId, senderId, seq, createdAt }) {
 export async function replyTo(ctx, question) {
   const { id, threadId, senderId } = question;
   const [viewer, texts] = [await getUser(ctx, senderId), await recentTexts(ctx, question)];
+  // Loaded on first use, so that the server starts sooner.
+  const { answerQuestion } = await import("./answering.js");
   const reply = await answerQuestion(ctx, viewer, texts).catch((err) => {
     ctx.log.error({ err }, "The assistant failed");
     return BROKEN;

@@ -2,8 +2,8 @@ import { EVENTS } from "../../core/events.js";
 import { insertRow } from "../platform/compiled.js";
 import { newId } from "../platform/database.js";
 import { notFound } from "../platform/errors.js";
-import { readPage } from "../platform/paging.js";
-import { findInScope, inScope, isOps } from "../platform/scope.js";
+import { readPage, readSortedPage } from "../platform/paging.js";
+import { findInScope, inScope, isOps, partnerIdsOf } from "../platform/scope.js";
 import { transact } from "../platform/transact.js";
 
 const PREVIEW_CHARS = 140;
@@ -11,7 +11,7 @@ const PREVIEW_CHARS = 140;
 // A manager's unread marks are kept under the partner's id, so they follow a reassignment.
 const readerIdsOf = (viewer) => (eb) =>
   isOps(viewer)
-    ? eb.selectFrom("partners").select("partners.id").where(inScope(viewer, "partners.id"))
+    ? partnerIdsOf(viewer)(eb)
     : eb.selectFrom("users").select("users.id").where("users.id", "=", viewer.id);
 
 /** Without `bookingId`, it is the partner's Ask AI thread. Returns the id. */
@@ -59,13 +59,16 @@ const presentThread = ({ senderType, senderName, body, lastMessageAt, ...thread 
 
 /** The latest conversation first, but a partner's Ask AI thread leads. */
 export function listThreads(ctx, viewer, { unread, ...page }) {
-  const threads = visibleThreads(ctx, viewer).$if(Boolean(unread), (all) =>
-    all.where("threads.id", "in", (eb) =>
-      eb.selectFrom("unreads").select("threadId").where("readerId", "in", readerIdsOf(viewer)),
-    ),
-  );
   const keys = [...(isOps(viewer) ? [] : ["pinned"]), "lastMessageAt", "threads.id"];
-  return readPage(threads, page, { keys, direction: "desc", present: presentThread });
+  const order = { keys, direction: "desc", present: presentThread };
+  if (!unread) return readPage(visibleThreads(ctx, viewer), page, order);
+  const waiting = ctx.db
+    .selectFrom("unreads")
+    .innerJoin("threads", "threads.id", "unreads.threadId")
+    .select(keys)
+    .where("readerId", "in", readerIdsOf(viewer));
+  const selectRows = (ids) => visibleThreads(ctx, viewer).where("threads.id", "in", ids);
+  return readSortedPage(waiting, selectRows, page, order);
 }
 
 export async function getThread(ctx, viewer, id) {

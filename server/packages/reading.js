@@ -1,6 +1,6 @@
 import { centsToAmount, CURRENCY } from "../../core/money.js";
 import { staysOf } from "../../core/packages.js";
-import { pricePackage } from "../../core/prices.js";
+import { netOf } from "../../core/prices.js";
 import { getPartner } from "../accounts/partners.js";
 import { compiled } from "../platform/compiled.js";
 import { notFound } from "../platform/errors.js";
@@ -12,16 +12,15 @@ export const discountFor = async (ctx, viewer) =>
 
 export function presentCard(row, discountPct) {
   const pricePerPax = centsToAmount(row.priceCents);
-  return {
-    ...row,
+  return Object.assign(row, {
     active: Boolean(row.active),
     cities: JSON.parse(row.cities),
     pricePerPax,
     currency: CURRENCY,
     discountPct,
-    netPerPax: pricePackage({ pricePerPax, pax: 1, discountPct }).netPrice,
+    netPerPax: netOf(pricePerPax, discountPct),
     coverUrl: row.coverFileId && `/packages/${row.id}/cover?v=${row.coverFileId}`,
-  };
+  });
 }
 
 const packageById = compiled((db, { id }) =>

@@ -37,7 +37,8 @@ function writeCursor(row, keys) {
 function selectPage(query, { keys, direction = "asc" }, rowCount, after) {
   const sorted = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
   const beyond = direction === "asc" ? ">" : "<";
-  const page = sorted.limit(rowCount);
+  // SQLite plans a query afresh whenever a bare parameter in its limit is bound.
+  const page = sorted.limit((eb) => eb.cast(eb.val(rowCount), "integer"));
   return after ? page.where((eb) => eb(eb.refTuple(...keys), beyond, eb.tuple(...after))) : page;
 }
 
@@ -57,6 +58,18 @@ async function fetchPage({ limit = DEFAULT_PAGE_SIZE, cursor }, order, fetchRows
  */
 export const readPage = (query, page, order) =>
   fetchPage(page, order, (rowCount, after) => selectPage(query, order, rowCount, after).execute());
+
+/**
+ * `readPage` for an order that no index has. Only `keyQuery` is sorted, and `selectRows(ids)` then
+ * reads the page's rows. The last key is the `id`.
+ */
+export async function readSortedPage(keyQuery, selectRows, page, { present, ...order }) {
+  const sorted = await readPage(keyQuery, page, order);
+  const ids = sorted.items.map(({ id }) => id);
+  const rows = ids.length > 0 ? await selectRows(ids).execute() : [];
+  const byId = new Map(rows.map((row) => [row.id, present(row)]));
+  return { ...sorted, items: ids.flatMap((id) => byId.get(id) ?? []) };
+}
 
 /** `readPage` for a busy list: `build(db, viewer)` runs once for each role, as in `compiled`. */
 export function compiledPage(build, order) {

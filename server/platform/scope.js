@@ -19,6 +19,9 @@ export const inScope =
     return eb(manager, "=", viewer.id);
   };
 
+export const partnerIdsOf = (viewer) => (eb) =>
+  eb.selectFrom("partners").select("partners.id").where(inScope(viewer, "partners.id"));
+
 const rowInScope = compiled((db, { id, viewerId, partnerId }, table, role) =>
   db
     .selectFrom(table)

@@ -59,6 +59,8 @@ export function sqliteDialect(file) {
   const database = new Database(file);
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
+  // 16 MB of log, in which the busiest pages repeat, so that a checkpoint has fewer to copy.
+  database.pragma("wal_autocheckpoint = 4000");
   database.pragma("foreign_keys = ON");
   database.pragma("temp_store = MEMORY");
   cacheStatements(database);

@@ -1,5 +1,6 @@
 const IDLE_MS = 120_000;
-const MAX_HEAP_MB = 512;
+// A small nursery: left to itself, V8 grows each thread's to 48 MB.
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
 
 /**
  * Threads that run the default export of `file`. They start on demand and end when idle.
@@ -16,7 +17,7 @@ export function threadPool({ file, size, timeoutMs, tooSlow }) {
       maxThreads: size,
       idleTimeout: IDLE_MS,
       recordTiming: false,
-      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+      resourceLimits: HEAP_LIMITS,
     });
     return threads.on("error", (err) => log.error({ err }, "A thread failed"));
   }

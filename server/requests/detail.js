@@ -18,7 +18,7 @@ export async function getRequest(ctx, viewer, id) {
     .where("rfqs.id", "=", id)
     .executeTakeFirst();
   if (!row) throw notFound("request");
-  const card = presentCard(row);
+  const card = presentCard({ ...row });
   const details = await loadDetails(ctx, id);
   return {
     ...card,

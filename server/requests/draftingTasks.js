@@ -1,5 +1,4 @@
 // What a drafting thread runs. It is given plain data, and touches no database.
-import { readWishes } from "../brief/index.js";
 import {
   blankDraft,
   draftChoices,
@@ -11,7 +10,11 @@ import {
 
 const TASKS = {
   start: () => null,
-  readWishes: ({ text, today, catalogue }) => readWishes({ text, today, places: catalogue.places }),
+  // The app sends wishes already read, so most threads never need the reader.
+  async readWishes({ text, today, catalogue }) {
+    const { readWishes } = await import("../brief/index.js");
+    return readWishes({ text, today, places: catalogue.places });
+  },
   planDraft,
   priceDraft,
   blankDraft,
@@ -23,12 +26,12 @@ const TASKS = {
 let known = {};
 
 /** An error loses its class between threads, so a refusal travels as `{ refusal }`. */
-export default function runDraftingTask({ task, input, catalogueJson }) {
+export default async function runDraftingTask({ task, input, catalogueJson }) {
   if (known.json !== catalogueJson) {
     known = { json: catalogueJson, catalogue: JSON.parse(catalogueJson) };
   }
   try {
-    return { result: TASKS[task]({ ...input, catalogue: known.catalogue }) };
+    return { result: await TASKS[task]({ ...input, catalogue: known.catalogue }) };
   } catch (error) {
     if (error instanceof DraftRefusal) return { refusal: error.message };
     throw error;

@@ -2,8 +2,8 @@ import { sql } from "kysely";
 import { centsToAmount } from "../../core/money.js";
 import { AUTOMATIC_STAGES, CLOSED_STAGES, PIPELINE_STAGES } from "../../core/requestStages.js";
 import { TIERS } from "../../core/tiers.js";
-import { readPage } from "../platform/paging.js";
-import { inScope } from "../platform/scope.js";
+import { readPage, readSortedPage } from "../platform/paging.js";
+import { inScope, partnerIdsOf } from "../platform/scope.js";
 import { hasWords } from "../platform/search.js";
 import { referenceOf } from "./brief.js";
 
@@ -25,14 +25,21 @@ export const visibleRequests = (ctx, viewer) =>
 
 const amountOf = (cents) => (cents === null ? null : centsToAmount(cents));
 
-export const presentCard = ({ draftSummary, ...row }) => ({
-  ...row,
-  reference: referenceOf(row.id),
-  destinations: JSON.parse(row.destinations),
-  flagged: row.flagged === 1,
-  totalNet: amountOf(row.totalNetCents),
-  pricePerGuest: amountOf(row.pricePerGuestCents),
-});
+// Onto the row itself, because spreading one this wide is several times slower.
+export const presentCard = (row) =>
+  Object.assign(row, {
+    reference: referenceOf(row.id),
+    destinations: JSON.parse(row.destinations),
+    flagged: row.flagged === 1,
+    totalNet: amountOf(row.totalNetCents),
+    pricePerGuest: amountOf(row.pricePerGuestCents),
+    draftSummary: undefined,
+  });
+
+function presentForReview(row) {
+  const draft = JSON.parse(row.draftSummary);
+  return Object.assign(presentCard(row), { draft });
+}
 
 /** Newest first. */
 export function listRequests(ctx, viewer, { inProgress, stage, search, ...page }) {
@@ -47,23 +54,19 @@ export function listRequests(ctx, viewer, { inProgress, stage, search, ...page }
 }
 
 /** Requests in review, or with `flagged` those that are stuck before it: by tier, then by SLA. */
-export async function listQueue(ctx, viewer, { flagged = false, ...page }) {
-  // No index has this order, so only the keys are sorted and the page's rows are read after.
+export function listQueue(ctx, viewer, { flagged = false, ...page }) {
   const waiting = requestsWithPartner(ctx)
     .select(["rfqs.id", "slaDueAt", tierOrder.as("tierOrder")])
-    .where(inScope(viewer, "partners.id"))
+    .where("partnerId", "in", partnerIdsOf(viewer))
     .where("stage", "in", flagged ? AUTOMATIC_STAGES : ["review"])
     .where("flagged", "=", Number(flagged));
-  const { items: ids, nextCursor } = await readPage(
+  return readSortedPage(
     ctx.db.selectFrom(waiting.as("waiting")).selectAll(),
+    (ids) => visibleRequests(ctx, viewer).where("rfqs.id", "in", ids),
     page,
-    { keys: ["tierOrder", "slaDueAt", "id"], present: ({ id }) => id },
+    {
+      keys: ["tierOrder", "slaDueAt", "id"],
+      present: presentForReview,
+    },
   );
-  const rows = ids.length
-    ? await visibleRequests(ctx, viewer).where("rfqs.id", "in", ids).execute()
-    : [];
-  const items = rows
-    .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-    .map((row) => ({ ...presentCard(row), draft: JSON.parse(row.draftSummary) }));
-  return { items, nextCursor };
 }

@@ -33,6 +33,8 @@ export async function up(db) {
   await indexOn(db, "rfqs", "partnerId", "createdAt", "id", "stage").execute();
   await indexOn(db, "rfqs", "createdAt", "id", "partnerId", "stage", "searchText").execute();
   await indexOn(db, "rfqs", "stage", "createdAt", "id", "partnerId").execute();
+  // The queue is sorted from this index alone.
+  await indexOn(db, "rfqs", "partnerId", "stage", "flagged", "slaDueAt", "id").execute();
   await indexOn(db, "rfqs", "workFrom").where("workFrom", "is not", null).execute();
 
   // What is too large for a list's rows.
