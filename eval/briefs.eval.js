@@ -37,6 +37,6 @@ for (const { id, found, expect, verdicts } of judged.flatMap(([, results]) => re
 }
 if (!fresh) {
   console.log(
-    "The reader was improved on these emails. See docs/briefs.md for its scores on unseen ones.",
+    "The reader was improved on these emails. See docs/figures.md for its scores on unseen ones.",
   );
 }

@@ -14,6 +14,7 @@ export const readCases = (file) =>
 export const keptSets = () =>
   readdirSync(new URL(".", import.meta.url))
     .filter((file) => file.endsWith(".jsonl"))
+    .sort(new Intl.Collator("en", { numeric: true }).compare)
     .map((file) => ({ name: file, cases: readCases(new URL(file, import.meta.url)) }));
 
 /** "right", "blank" (something was left out) or "wrong" (something false was filled in). */

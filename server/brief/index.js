@@ -11,7 +11,8 @@ import { readDates } from "./fields/dates/index.js";
 import { findDurations } from "./fields/dates/durations.js";
 import { findTiers, readHotelTier } from "./fields/hotelTier.js";
 import { readPax } from "./fields/pax/index.js";
-import { findPlaces, readPlaces } from "./fields/places/index.js";
+import { readPlaces } from "./fields/places/index.js";
+import { findPlaces } from "./fields/places/mentions.js";
 import { readFreePlaces, readSingles } from "./fields/rooming.js";
 import { findUnknownPlaces } from "./fields/places/unknown.js";
 import { collectWishes } from "./fields/wishes.js";
@@ -22,6 +23,7 @@ import { readSentences } from "./text/sentences.js";
 import { splitThread } from "./text/thread.js";
 
 const LETTER_SENTENCES = 6;
+const NOTHING_KNOWN = { places: { wanted: [], refused: [] } };
 const CANDIDATES = ["sentences", "mentions", "durations", "places", "tiers"];
 
 function findCandidates({ text, today, places }) {
@@ -44,18 +46,15 @@ function findCandidates({ text, today, places }) {
 }
 
 function reconcile(messages, today) {
-  return messages.reduce(
-    (known, message) => {
-      const places = readPlaces(message.places, known.places);
-      return {
-        places,
-        pax: readPax(message.sentences, known.pax),
-        dates: readDates(amend(message, { wanted: places.wanted, today }), known.dates),
-        tier: readHotelTier(message, known.tier),
-      };
-    },
-    { places: { wanted: [], refused: [] } },
-  );
+  return messages.reduce((known, message) => {
+    const places = readPlaces(message, known.places);
+    return {
+      places,
+      pax: readPax(message.sentences, known.pax),
+      dates: readDates(amend(message, { wanted: places.wanted, today }), known.dates),
+      tier: readHotelTier(message, known.tier),
+    };
+  }, NOTHING_KNOWN);
 }
 
 /** One day, or a count in a long letter, with nothing else about a trip is about something else. */

@@ -10,6 +10,7 @@ import {
   clauseAfter,
   clauseBefore,
   firstBut,
+  hasTag,
   holds,
   is,
   quote,
@@ -18,6 +19,8 @@ import {
   until,
 } from "../text/nearby.js";
 import { amountAt } from "../text/numbers.js";
+
+const mayNameTier = hasTag("star", "grade", "hotel", "tierLabel");
 
 function starsAt(first) {
   if (is(first, "starSign") && !is(first.previous, "starSign", "number")) {
@@ -111,6 +114,12 @@ function gradeAt(token) {
 /** Each is `{ first, last, tier, place?, forBoat }`. */
 export function findTiers(sentence) {
   const tiers = [];
+  if (
+    !mayNameTier(sentence) &&
+    !mayNameTier(sentence.previous) &&
+    !(sentence.isReply && sentence.tokens.length === 1)
+  )
+    return tiers;
   for (const token of tokensWith(sentence, "number", "starSign", "grade")) {
     if (token.aside || token.start < tiers.at(-1)?.last.end) continue;
     const found = starsAt(token) ?? gradeAt(token);

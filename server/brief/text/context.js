@@ -1,4 +1,5 @@
 // Stage 3: mark the words that are not about this trip (`aside`) and those that correct it.
+import { gather } from "../records.js";
 import {
   after,
   anyIs,
@@ -6,6 +7,7 @@ import {
   clauseBefore,
   FACTS,
   firstBut,
+  hasTag,
   holds,
   is,
   tokensWith,
@@ -13,6 +15,8 @@ import {
 import { markOptionsNotChosen } from "./options.js";
 
 const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
+
+const mayOpenAside = hasTag("year", "pastTense", "didAlready", "earlierOne", ...ASIDES);
 
 function asideOf(token, thisYear) {
   const { sentence, clause, tags } = token;
@@ -96,14 +100,7 @@ function markSentence(sentence, thisYear) {
     !holds(previous, ...FACTS) &&
     (previous.paragraph === sentence.paragraph || previous.tokens.length < 8);
   let corrects = Boolean(goesOn) || isAnnounced;
-  for (const token of tokensWith(
-    sentence,
-    "year",
-    "pastTense",
-    "didAlready",
-    "earlierOne",
-    ...ASIDES,
-  )) {
+  for (const token of mayOpenAside(sentence) ? tokens.filter(mayOpenAside) : []) {
     const reason = token.aside ? null : asideOf(token, thisYear);
     if (reason) markAside(token, reason);
   }
@@ -179,10 +176,11 @@ export function sinceNewRequest(messages) {
 /** Takes each message's sentences, oldest message first. */
 export function markContext(messages, today) {
   const thisYear = Number(today.slice(0, 4));
-  messages.flat().forEach((sentence) => markSentence(sentence, thisYear));
+  const sentences = gather(messages, (own) => own);
+  sentences.forEach((sentence) => markSentence(sentence, thisYear));
   messages.forEach(recallOnlyRequest);
   messages.forEach(markOldBusiness);
-  recallRepeatedFacts(messages.flat());
+  recallRepeatedFacts(sentences);
   markOptionsNotChosen(messages);
 }
 

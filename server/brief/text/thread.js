@@ -19,6 +19,7 @@ const FULL_NAME = /^(?:\p{Lu}[\p{L}'’.-]{0,20} ?){1,4}(?:$|[|,])/u;
 const FIRM = new RegExp(`\\b(?:${anyOf("company")})\\b`);
 const HEAD_COUNT = new RegExp(`\\d ?(?:pax|${anyOf("people").replaceAll("*", "")})\\b`);
 const LONGEST_MARKER = 240;
+const MOST_SUBJECTS = 3;
 
 function toLine(raw) {
   const marks = QUOTE_MARKS.exec(raw)?.[0] ?? "";
@@ -95,7 +96,7 @@ export function splitThread(text) {
     const read = lines.slice(index, index + (markerLength || 1));
     const subject = read.find(({ key }) => SUBJECT.test(key));
     const topic = subject?.text.replace(/^[^:]*:(?:\s*\p{L}{2,3} ?:)*/u, "").trim();
-    if (topic && !subjects.includes(topic)) subjects.push(topic);
+    if (topic && subjects.length < MOST_SUBJECTS && !subjects.includes(topic)) subjects.push(topic);
     index += read.length;
     if (markerLength) {
       // Where the old message is quoted, unquoted lines below it still belong to the reply.
@@ -111,11 +112,5 @@ export function splitThread(text) {
   const messages = bodies
     .filter((body) => body.trim())
     .map((body, index) => ({ text: body, isReply: index > 0 }));
-  return [
-    ...subjects
-      .slice(0, 3)
-      .reverse()
-      .map((subject) => ({ text: subject })),
-    ...messages,
-  ];
+  return [...subjects.reverse().map((subject) => ({ text: subject })), ...messages];
 }

@@ -4,7 +4,7 @@ import { amend } from "../../records.js";
 import { after, anyIs, before, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { monthsLater } from "./calendar.js";
 import { statementAround } from "./moves.js";
-import { lastDay, tripWeight } from "./span.js";
+import { lastDay, tripWeight } from "./weights.js";
 
 const NEAR_DAYS = 12;
 const ABOUT_ONE_DATE = ["arrive", "depart", "goHome", "event", "paperwork"];

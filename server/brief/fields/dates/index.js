@@ -1,25 +1,18 @@
 // Reconciles a message's dates and lengths with what older messages said.
 import { addDays, nightsBetween } from "../../../../core/days.js";
-import { amend } from "../../records.js";
-import { after, holds, is, quote, tokensWith } from "../../text/nearby.js";
-import { dayFrom, isTourLength, placeOnCalendar } from "./calendar.js";
+import { amend, gather } from "../../records.js";
+import { holds, is, quote, tokensWith } from "../../text/nearby.js";
+import { isTourLength, placeOnCalendar } from "./calendar.js";
 import { keepsEnd, reviseDates } from "./changes.js";
 import { withoutDoubts } from "./doubts.js";
 import { judgeDates } from "./roles.js";
-import { readLength } from "./durations.js";
-import { findSpan, lastDay } from "./span.js";
+import { readLength } from "./length.js";
+import { findSetting } from "./setting.js";
+import { findSpan } from "./span.js";
+import { lastDay } from "./weights.js";
 
 const MOST_MENTIONS = 120;
 const UNLIKELY_NIGHTS = 28;
-
-/** "This is for 2028", but not "if it goes well we will be back next year". */
-const datesTheTrip = ({ sentence, clause, previous, next }) =>
-  !holds(sentence, "maybe") &&
-  !is(next, "linkVerb") &&
-  (is(previous, "forWhom") ||
-    sentence.tokens.length < 9 ||
-    holds(clause, "tripWord", "journey", "month") ||
-    sentence.tokens.some(({ inDate }) => inDate));
 
 /** A reply has other business too, so a lone day moves the tour only when it says that it does. */
 const movesTheTrip = ({ first, to, role }) =>
@@ -33,53 +26,14 @@ const movesTheTrip = ({ first, to, role }) =>
     holds(first.sentence, "us", "tripWord", "flight", "people", "arrive", "goHome", "depart") &&
     !holds(first.clause, "paperwork"));
 
-/** "In March, from the 3rd to the 9th" and "for 2028" say apart what the days leave out. */
-function surroundings({ sentences, mentions, today }) {
-  const loose = tokensWith(sentences, "year", "nextYear", "month", "nextMonth").filter(
-    (token) => !token.aside && !token.inDate,
-  );
-  const nextYear = Number(today.slice(0, 4)) + 1;
-  const years = loose.map(
-    (token) => datesTheTrip(token) && (is(token, "nextYear") ? nextYear : token.tags.year),
-  );
-  const isNextYear = years.includes(nextYear) && !years.includes(nextYear - 1);
-  const earliest = isNextYear ? `${nextYear}-01-01` : addDays(today, 1);
-  const months = loose.filter(
-    (token) =>
-      is(token, "month", "nextMonth") &&
-      token.raw !== "may" &&
-      !is(token.previous, "title", "greeting"),
-  );
-  const monthToken =
-    months.find((token) => after(token, 4).some(({ inDate }) => inDate)) ?? months[0];
-  const yearToken = isNextYear ? loose[years.indexOf(nextYear)] : undefined;
-  if (!monthToken) {
-    // "Her birthday is on 12 March, so we arrive on the 9th."
-    const { from } =
-      mentions.find(({ first }) => !first.aside && holds(first.clause, "occasion")) ?? {};
-    const occasion = from?.month && dayFrom(from, earliest);
-    return {
-      today,
-      earliest,
-      yearToken,
-      occasion,
-      monthStart: occasion ? addDays(occasion, -20) : earliest,
-    };
-  }
-  const from = is(monthToken, "month") ? `${earliest.slice(0, 7)}-01` : earliest;
-  return {
-    today,
-    earliest,
-    monthToken,
-    monthStart: dayFrom({ day: 1, month: monthToken.tags.month }, from),
-  };
-}
+const nightsOf = ({ opening, closing }) =>
+  opening && closing ? nightsBetween(opening.start, lastDay(closing)) : Infinity;
 
 /** Figures are read day first, unless only month first gives a tour of a sensible length. */
 function readEitherOrder(mentions, setting, length, known) {
-  const figures = mentions
-    .flatMap(({ from, to }) => [from, to])
-    .filter((point) => point?.swappable);
+  const figures = gather(mentions, ({ from, to }) => [from, to]).filter(
+    (point) => point?.swappable,
+  );
   const proven = figures.some(({ month }) => month > 12) && !figures.some(({ day }) => day > 12);
   const read = (monthFirst) => {
     const placed = placeOnCalendar(
@@ -87,12 +41,11 @@ function readEitherOrder(mentions, setting, length, known) {
       amend(setting, { knownStart: known?.start, monthFirst }),
     );
     const { opening, closing } = findSpan(placed, length, known);
-    const nights = opening && closing ? nightsBetween(opening.start, lastDay(closing)) : Infinity;
-    return { opening, closing, placed, nights, monthFirst };
+    return { opening, closing, placed, monthFirst };
   };
   const usual = read(proven);
-  const other = figures.length > 1 && usual.nights >= UNLIKELY_NIGHTS && read(!proven);
-  return other && other.nights < usual.nights ? other : usual;
+  const other = figures.length > 1 && nightsOf(usual) >= UNLIKELY_NIGHTS && read(!proven);
+  return other && nightsOf(other) < nightsOf(usual) ? other : usual;
 }
 
 /** "Could Sapa be 12-14 May?" places one stop within the known dates. */
@@ -122,7 +75,7 @@ function nightsToCount({ opening }, { sentences, wanted }, length, known) {
 /** `{ start, end, evidence, guess }` after this message, given what older messages said. */
 export function readDates(message, known) {
   const { sentences, mentions, durations, wanted } = message;
-  const setting = surroundings(message);
+  const setting = findSetting(message);
   const length = readLength(sentences, durations, wanted);
   const span = readEitherOrder(
     judgeDates(mentions.slice(0, MOST_MENTIONS)).filter(

@@ -11,24 +11,14 @@ import {
   holds,
   is,
   SPANS,
-  tokensWith,
   UNITS,
   until,
 } from "../../text/nearby.js";
 import { relativeDayAt } from "./relativeDays.js";
 
-const OPENS_DATE = [
-  "number",
-  "ordinal",
-  "one",
-  "pair",
-  "numericDate",
-  "month",
-  "weekday",
-  "feast",
-  "relativeDay",
-  "fromToday",
-];
+const mayOpenDate = hasTag(
+  ..."number ordinal one pair numericDate month weekday feast relativeDay fromToday".split(" "),
+);
 const COUNTED = [...UNITS, ...SPANS, "thing", "likelyPeople", "vehicle", "diet"];
 const AROUND_LINK = ["weekday", "dayWord", "comma", "open", "close", "time", "filler"];
 
@@ -172,7 +162,7 @@ const isMarkedDay = ({ first }) =>
     (is(first.previous, "toDay") &&
       holds(first.clause, "arrive", "depart", "goHome", "tripWord", "extend"))) &&
     first.shape === "digits" &&
-    !is(first.next, "unknown", "someone") &&
+    !is(first.next, "unknown", "someone", "dropOut", "more") &&
     // English says "the 25th" of a day, so "the 25" needs "on" or "until" before it.
     (first.previous.key !== "the" ||
       is(first.previous.previous, "at", "to", "from", "arrive", "depart", "goHome")) &&
@@ -186,9 +176,10 @@ const isMarkedDay = ({ first }) =>
  * or it has only a `weekday`, to be placed after the start.
  */
 export function findDateMentions(sentence, today) {
+  if (!mayOpenDate(sentence)) return [];
   const clock = { today, thisYear: Number(today.slice(0, 4)) };
   const points = [];
-  for (const token of tokensWith(sentence, ...OPENS_DATE)) {
+  for (const token of sentence.tokens.filter(mayOpenDate)) {
     if (token.start < points.at(-1)?.last.end) continue;
     if (isArticle(token) && !holds(sentence, "fromNow")) continue;
     const point = pointAt(token, clock, points.at(-1));

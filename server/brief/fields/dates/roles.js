@@ -74,6 +74,25 @@ function roleWithoutTravel({ first, last }, cued, lead) {
   return cued === "event" ? "event" : "plain";
 }
 
+/** "Return to Hanoi from Sapa" is a journey within the tour. */
+const returnsToPlace = (first) =>
+  holds(first.clause, "from") &&
+  upToDate(clauseBefore(first, 8)).some(
+    (token) => is(token, "goHome") && is(token.next, "to") && is(token.next.next, "place"),
+  );
+
+/** "Moved to 16 July", "they don't come until 6 September". */
+const startsThen = ({ clause }, cued, earlier) =>
+  (holds(clause, "later", "earlier", "moved") && !TRAVELLING.includes(cued)) ||
+  (anyIs(earlier.slice(0, 4), "not") && ["arrive", "tripWord"].includes(cued));
+
+/** "They finish in Laos on 11 November and fly to Hanoi." */
+const endsElsewhere = ({ last }, earlier) =>
+  earlier.some(
+    (word) =>
+      is(word, "goHome") && !is(word, "home") && is(word.next, "inward") && isName(word.next.next),
+  ) && anyIs(after(last), "place");
+
 function roleOfDay(mention) {
   const { first } = mention;
   const lead = before(first, 4).find((token) => !is(token, ...SMALL_WORDS) && token.key !== "on");
@@ -83,32 +102,11 @@ function roleOfDay(mention) {
   const cueIsNear = travels && anyIs(earlier.slice(0, 5), cued);
   const isDeadline = is(lead, "deadline") && !is(lead, "to") && !cueIsNear;
   const isAboutPapers = travels && !cueIsNear && anyIs(clauseBefore(first, 8), "paperwork");
-  // "Return to Hanoi from Sapa" is a journey within the tour.
-  const staysInCountry =
-    cued === "goHome" &&
-    first.sentence.language !== "vi" &&
-    upToDate(clauseBefore(first, 8)).some(
-      (token) => is(token, "goHome") && is(token.next, "to") && is(token.next.next, "place"),
-    ) &&
-    holds(first.clause, "from");
+  const staysInCountry = cued === "goHome" && returnsToPlace(first);
   if (isDeadline || isAboutPapers || staysInCountry || isOfFewPeople(first)) return "other";
+  if (is(lead, "to") && startsThen(first, cued, earlier)) return "arrive";
+  if (cued === "goHome" && endsElsewhere(mention, earlier)) return "arrive";
   // "Until" ends a stay or a wait, and only the rest of the message tells which.
-  if (is(lead, "to") && holds(first.clause, "later", "earlier", "moved") && !travels)
-    return "arrive";
-  // "They don't come until 6 September."
-  if (is(lead, "to") && anyIs(earlier.slice(0, 4), "not") && ["arrive", "tripWord"].includes(cued))
-    return "arrive";
-  // "They finish in Laos on 11 November and fly to Hanoi."
-  const endsElsewhere =
-    cued === "goHome" &&
-    earlier.some(
-      (word) =>
-        is(word, "goHome") &&
-        !is(word, "home") &&
-        is(word.next, "inward") &&
-        isName(word.next.next),
-    );
-  if (endsElsewhere && anyIs(after(mention.last), "place")) return "arrive";
   const runsTo =
     is(lead, "to") && !is(lead, "dash") && cued !== "paperwork" && !anyIs(earlier, "change");
   if (runsTo) return travels || is(first.previous, "colon") ? "goHome" : "until";

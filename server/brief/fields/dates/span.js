@@ -1,28 +1,12 @@
 // Picks, among a message's dates, the one that opens the tour and the one that closes it.
 import { nightsBetween } from "../../../../core/days.js";
 import { after, anyIs, before, clauseBefore, holds, is, isName, SPANS } from "../../text/nearby.js";
-import { isTourLength } from "./calendar.js";
+import { spanOfDays } from "./singleDays.js";
+import { daysApart, earliestOf, isCorrection, lastDay, latestOf, tripWeight } from "./weights.js";
 
 const DAYS_AROUND = 20;
 const CLUSTER_DAYS = 35;
 const LEAVING = ["goHome", "depart"];
-
-export const lastDay = ({ start, end }) => end ?? start;
-
-const daysApart = (one, other) => Math.abs(nightsBetween(one, other));
-const isCorrection = ({ first }) => first.corrects;
-const earliestOf = (list) => list.reduce((a, b) => (b.start < a.start ? b : a), list[0]);
-const latestOf = (list) => list.reduce((a, b) => (lastDay(b) > lastDay(a) ? b : a), list[0]);
-
-/** How much of what surrounds a date is about a group's trip. */
-export const tripWeight = ({ first: { clause, sentence } }) =>
-  [
-    holds(clause, "place"),
-    holds(clause, "tripWord", "arrive") && !holds(clause, "paperwork", "occasion"),
-    holds(sentence, "place"),
-    holds(clause, "ourPart"),
-    holds(sentence, "people", "member", "ofUs", "groupOf"),
-  ].filter(Boolean).length;
 
 /** Null when the client has not yet chosen between several. */
 function mainRange(ranges) {
@@ -50,7 +34,7 @@ function spanOfRanges(ranges, days) {
       (holds(first.clause, "place", "event") || !holds(main.first.clause, "place")),
   );
   let [opening, closing] = [main, main];
-  for (const leg of [...legs, ...legs.toReversed()]) {
+  for (const leg of ranges.length > 1 ? [...legs, ...legs.toReversed()] : []) {
     if (daysApart(leg.start, closing.end) <= 1 && leg.end > closing.end) closing = leg;
     if (daysApart(leg.end, opening.start) <= 1 && leg.start < opening.start) opening = leg;
   }
@@ -79,119 +63,9 @@ function spanOfRanges(ranges, days) {
   return { opening: arrival ?? opening, closing: leaving ?? closing };
 }
 
-/** "Everyone gathers on Saturday 20 February and scatters on Sunday 28th." */
-const isOneStay = (day, next) =>
-  next?.first.sentence === day.first.sentence &&
-  holds(day.first.sentence, "and") &&
-  !holds(day.first.sentence, "paperwork", "or", "self") &&
-  isTourLength(day.start, next.start);
-
-/** "Departure" opens a tour when it is from home, and closes one that already has a start. */
-function openingDay({ arrive, listed, depart, goHome, plain, event }, length, known) {
-  // A cruise may start elsewhere long before its guests arrive at one of the tour's places.
-  const here = earliestOf(arrive.filter(({ first }) => holds(first.sentence, "place")));
-  const isOwn = ({ first, start }) =>
-    !here ||
-    holds(first.sentence, "place", "ourPart") ||
-    length?.sentence === first.sentence ||
-    daysApart(start, here.start) < 7;
-  const arrival = earliestOf([...arrive.filter(isOwn), ...listed]);
-  if (arrival || (length?.endsOnDate && !known)) return arrival;
-  const [setsOut] = depart;
-  const isAlone = depart.length + goHome.length === 1;
-  const movesEnd =
-    isAlone && known?.start < setsOut?.start && !holds(setsOut.first.sentence, "change");
-  const followsPlain =
-    plain.length > 0 && goHome.length === 0 && isTourLength(plain[0].start, setsOut?.start);
-  const leavesPlace =
-    isAlone &&
-    setsOut &&
-    holds(setsOut.first.clause, "place") &&
-    holds(setsOut.first.clause, "from");
-  if (setsOut && (length || !(movesEnd || leavesPlace)) && !followsPlain) return setsOut;
-  const isOfTrip = ({ first }) =>
-    ((length || setsOut || goHome[0]) &&
-      (first.sentence.tokens.length < 9 ||
-        [length?.sentence, setsOut?.first.sentence, goHome[0]?.first.sentence].includes(
-          first.sentence,
-        ) ||
-        holds(first.clause, "us", "flight"))) ||
-    holds(first.sentence, "place", "people", "tripWord", "change");
-  return (
-    plain.findLast(isCorrection) ??
-    plain.find(isOfTrip) ??
-    plain.find((day, index) => isOneStay(day, plain[index + 1])) ??
-    event.find(({ first }) => length || holds(first.sentence, "sameDay", "dayTrip"))
-  );
-}
-
-function spanOfDays(days, length, known) {
-  const current = (role) => {
-    const all = days.filter((day) => day.role === role);
-    return all.some(isCorrection) ? all.filter(isCorrection) : all;
-  };
-  const hasNeighbour = (day) =>
-    days.some((other) => other !== day && daysApart(day.start, other.start) < 15);
-  const byRole = {
-    arrive: current("arrive"),
-    depart: current("depart"),
-    goHome: current("goHome"),
-    event: current("event"),
-    listed: days.filter((day) => day.role === "listed" && hasNeighbour(day)),
-    plain: current("plain")
-      .filter(
-        ({ from, first }) =>
-          (length ||
-            from.month ||
-            days.some(
-              ({ first: other }) => other !== first && other.sentence === first.sentence,
-            )) &&
-          (length || !from.isRelative),
-      )
-      .filter(({ from }) => from.day),
-  };
-  const opening = openingDay(byRole, length, known);
-  const follows = (day) =>
-    !opening || (day.start > opening.start && isTourLength(opening.start, day.start));
-  const inSameBreath = ({ first }) =>
-    length?.sentence !== first.sentence &&
-    first.sentence === opening?.first.sentence &&
-    !holds(first.sentence, "or");
-  const anchors =
-    length?.endsOnDate && !opening ? [...byRole.plain, ...byRole.event].slice(0, 1) : [];
-  const sure = [...anchors, ...byRole.goHome, ...byRole.depart, ...byRole.listed].filter(follows);
-  const unsure =
-    opening || known?.start
-      ? [
-          ...current("until").filter(
-            ({ first }) =>
-              first.sentence === opening?.first.sentence ||
-              holds(first.sentence, "place", "tripWord", "extend", "correction"),
-          ),
-          ...byRole.plain.filter(inSameBreath),
-        ]
-      : [];
-  const closing = latestOf(sure.length > 0 ? sure : unsure.filter(follows));
-  // A flight to the next city also "departs", so a stated length outweighs a nearer departure.
-  const isInternal =
-    opening &&
-    closing &&
-    closing.role === "depart" &&
-    length?.nights > daysApart(opening.start, closing.start) + 1;
-  const isUnrelated =
-    length &&
-    !length.isSum &&
-    closing?.first.sentence !== opening?.first.sentence &&
-    opening &&
-    closing &&
-    tripWeight(closing) === 0 &&
-    !isCorrection(closing) &&
-    daysApart(opening.start, closing.start) > length.nights + 2;
-  return { opening, closing: isInternal || isUnrelated ? undefined : closing };
-}
-
 /** Other things "start" too. The tour's days lie close together, and among words about the trip. */
 function likeliestCluster(days) {
+  if (days.length < 2) return days;
   const weightOf = ({ role, first, last }) =>
     (role === "plain" || role === "event" ? 0 : 2) +
     tripWeight({ first }) +
@@ -238,7 +112,7 @@ export function findSpan(placed, length, known) {
   const days = likeliestCluster(
     placed.filter((day) => !day.to && !isLandingAtHome(day, placed) && !isLeavingHome(day, placed)),
   );
-  const byDays = days.length > 0 ? spanOfDays(days, length, known) : {};
+  const byDays = spanOfDays(days, length, known);
   const outranks = (range) =>
     range.role === "tour" &&
     (isCorrection(range) ||

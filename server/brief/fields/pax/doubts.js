@@ -10,10 +10,11 @@ import {
   is,
   tokensWith,
 } from "../../text/nearby.js";
-import { revisesPax } from "./changes.js";
+
 import { isNamed } from "./headCounts.js";
 import { describesBody, describesPart, isOwnedBody } from "./links.js";
 import { isAskedFor, isBackground, isPartOf } from "./main.js";
+import { revisesPax } from "./replies.js";
 
 const OF_GROUP = ["us", "ofUs", "people", "member", "expects", "sold", "correction"];
 const OF_THINGS = ["money", "thing", "age", "perHead", "occasion", "reference"];

@@ -34,20 +34,28 @@ function namedAfter({ last, size, kind, next }) {
     (token) => token.sentence !== next?.first.sentence || token.start < next.first.start,
   );
   const bringsOne = tail.slice(0, 8).some((token, index) => {
+    if (!is(token, "bringsOne", "spouses")) return false;
     const lead = tail.slice(Math.max(index - 3, 0), index);
     const link = lead.findLast(
       (word) => !is(word, "our", "dayWord", "unknown", "one", "describing", "reaches", "verb"),
     );
     const brought = is(link, "plus", "and", "with", "alsoComing", "each");
-    return (
-      (is(token, "bringsOne") || (brought && is(token, "spouses"))) && !anyIs(lead, "maybe", "not")
-    );
+    return (brought || is(token, "bringsOne")) && !anyIs(lead, "maybe", "not");
   });
   const rest = bringsOne
     ? tail.slice(tail.findLastIndex((token) => is(token, "bringsOne", "spouses")) + 1)
     : tail;
   if (["member", "couple", "child", "leader"].includes(kind) && endsWithStranger(tail)) return 1;
   return (bringsOne ? size : 0) + headsOf(personsAfter(rest, next?.first));
+}
+
+/** The people named beside a party's counts. Those who leave, and parts of a group, bring none. */
+function namedAround(counts, inBreakdown) {
+  const [head] = counts;
+  const isPart = is(head.last.next, "including") || is(head.first.previous, "including");
+  if (isPart || head.change < 0 || (head.change && holds(head.first.clause, "bringsOne"))) return 0;
+  const open = inBreakdown ? counts.slice(0, -1) : counts;
+  return open.reduce((heads, count) => heads + namedAfter(count), namedBefore(head));
 }
 
 /** From 3, a sure count of people, down to 0, a figure that nothing ties to the trip. */
@@ -74,21 +82,11 @@ function toParty({ counts, inBreakdown }) {
   const whole = headsOf(counts);
   // "42 people, 36 students and 6 teachers" says the same thing twice.
   const repeats = rest.length > 1 && [head, rest.at(-1)].some(({ size }) => size * 2 === whole);
-  const stated = counts.findLast((count) => saysTotal(count) && count.kind !== "unsure");
+  const stated = counts.findLast(({ isTotal }) => isTotal);
   const isFinal = stated && (stated !== head || rest.length === 0 || stated.size === headsOf(rest));
   const isClosed =
     repeats || (isFinal && (rest.length > 0 || !anyIs(after(head.last, 4), "plus", "alsoComing")));
-  const followers = counts
-    .slice(0, inBreakdown ? -1 : undefined)
-    .reduce((heads, count) => heads + namedAfter(count), 0);
-  const others =
-    isClosed ||
-    head.change < 0 ||
-    (head.change && holds(head.first.clause, "bringsOne")) ||
-    is(head.last.next, "including") ||
-    is(head.first.previous, "including")
-      ? 0
-      : namedBefore(head) + followers;
+  const others = isClosed ? 0 : namedAround(counts, inBreakdown);
   const size = (isFinal ? stated.size : repeats ? whole / 2 : whole) + others;
   const { last } = counts.findLast(
     (count) => count.last.sentence.source === head.first.sentence.source,
@@ -153,9 +151,10 @@ function place(count, previous, groups) {
 export function findParties(sentences) {
   const groups = [];
   let previous = null;
-  for (const found of firstCounts(sentences)) {
-    if (found.givenUp || isHired(found, previous)) continue;
-    const count = amend(found, { change: saysTotal(found) ? 0 : changeOf(found) });
+  for (const count of firstCounts(sentences)) {
+    if (count.givenUp || isHired(count, previous)) continue;
+    count.isTotal = saysTotal(count);
+    count.change = count.isTotal ? 0 : changeOf(count);
     if (previous) previous.next = count;
     place(count, previous, groups);
     previous = count;

@@ -1,6 +1,6 @@
 // Counts that multiply: "2 coaches x 27 pax", "three classes of 24", "5 families, four people each".
 import { amend } from "../../records.js";
-import { after, anyIs, before, is } from "../../text/nearby.js";
+import { after, anyIs, before, holds, is } from "../../text/nearby.js";
 
 const MOST_SETS = 20;
 
@@ -14,6 +14,7 @@ const namesSet = (token) =>
 
 /** The count as it is, or times the number of sets before it, which is then its `factor`. */
 export function multiplied(count) {
+  if (!holds(count.first.sentence, "times", "each", "per", "of", "groupOf")) return count;
   const number = after(count.first, 3).find((token) => is(token, "number"));
   const figure = is(count.first, "number") ? count.first : (number ?? count.first);
   const earlier = before(figure, 8);

@@ -6,41 +6,32 @@ import {
   clauseAfter,
   clauseBefore,
   firstBut,
+  hasTag,
   holds,
   is,
-  tokensWith,
   until,
 } from "../../text/nearby.js";
 
-const ASKS = ["present", "wish", "add", "instead", "settled", "swap", "mustSee"];
-const PLANS = [
-  "arrive",
-  "depart",
-  "goHome",
-  "then",
-  "star",
-  "month",
-  "pair",
-  "numericDate",
-  "dayTrip",
-  "people",
-];
-const HINTS = [
-  "night",
-  "day",
-  "week",
-  "tripWord",
-  "interest",
-  "event",
-  "boat",
-  "hotel",
-  "choose",
-  "only",
-  "correction",
-  "routeWord",
-  "programType",
-];
+const ASKS = "present wish add instead settled swap mustSee".split(" ");
+const PLANS = `arrive depart goHome then star month pair numericDate dayTrip people night day week
+  tripWord interest event boat hotel choose only correction routeWord programType`.split(/\s+/);
 const SHORT_SENTENCE = 7;
+
+const tellsOfTrip = hasTag(...ASKS, ...PLANS);
+const hasRefusal = hasTag(
+  "not",
+  "cannot",
+  "drop",
+  "dropped",
+  "droppedIt",
+  "tooMuch",
+  "past",
+  "pastTense",
+);
+
+const isPastVerb = (token) =>
+  is(token, "pastTense", "pastVerb") ||
+  (token.key.endsWith("ed") && is(token, "unknown", "mustSee"));
 
 /** In "avoid the crowds in Halong" and "in Hue we need no guide", something else is refused. */
 const isSetting = ({ previous, clause, sentence }) =>
@@ -49,91 +40,77 @@ const isSetting = ({ previous, clause, sentence }) =>
   !holds(clause, "pastTense") &&
   !holds(sentence, "dropped", "droppedIt", "past");
 
+const isPlainlyWanted = (place) =>
+  holds(place.clause, "add", "instead", "only", "settled", "swap", "arrive", "didAlready") ||
+  (holds(place.clause, "mustSee") && !anyIs(clauseBefore(place), "pastTense")) ||
+  (anyIs(clauseBefore(place), "not") && holds(place.clause, "drop", "cannot"));
+
+/** "Halong, lovely as it is, does not fit". */
+const isDeniedSubject = (place) =>
+  is(place.next, "comma") &&
+  !firstBut(before(place), "dayWord", "placeWord", "of") &&
+  !holds(place.sentence, "number") &&
+  anyIs(until(after(place), "open"), "not");
+
 /** Words of refusal or of the past stand near the place, but no rule tied them to anything. */
-function hasLooseRefusal(token, all) {
-  const { clause, sentence } = token;
-  if (
-    holds(clause, "add", "instead", "only", "settled", "swap", "arrive", "didAlready") ||
-    (holds(clause, "mustSee") && !holds(clause, "pastTense")) ||
-    (anyIs(clauseBefore(token), "not") && holds(clause, "drop", "cannot")) ||
-    isSetting(token) ||
-    all.some((place) => place.status !== "wanted")
-  )
-    return false;
+function hasLooseRefusal(place, all) {
+  const { clause, sentence } = place;
+  if (!hasRefusal(sentence) || all.some(({ status }) => status !== "wanted")) return false;
+  if (isPlainlyWanted(place) || isSetting(place)) return false;
+  const startsWithNobody = is(clause.tokens[0], "never") && is(clause.tokens[0], "not");
   return (
-    anyIs(until(clauseBefore(token), "and", "present"), "not", "cannot") ||
-    (is(clause.tokens[0], "never") && is(clause.tokens[0], "not")) ||
-    anyIs(until(clauseAfter(token), "and", "with", "place"), "not") ||
+    startsWithNobody ||
+    anyIs(until(clauseBefore(place), "and", "present"), "not", "cannot") ||
+    anyIs(until(clauseAfter(place), "and", "with", "place"), "not") ||
     holds(clause, "drop", "pastTense") ||
-    (all.length === 1 &&
-      !firstBut(before(token), "dayWord", "placeWord", "of") &&
-      is(token.next, "comma") &&
-      anyIs(until(after(token), "number", "open"), "not") &&
-      !holds(sentence, "number")) ||
+    (all.length === 1 && isDeniedSubject(place)) ||
     (holds(sentence, "dropped", "droppedIt", "tooMuch", "past") && !holds(clause, "correction"))
   );
 }
 
 /** "We were going to do Nha Trang but it's too busy": one place, a past verb, and then a "but". */
-const isTakenBack = (token, all) =>
-  all.length === 1 && clauseBefore(token).some(isPastVerb) && anyIs(after(token, 4), "but");
+const isTakenBack = (place, all) =>
+  all.length === 1 && anyIs(after(place, 4), "but") && clauseBefore(place).some(isPastVerb);
 
-/** "Con Dao, because Nha Trang's reefs are poor", "our fixer in Hanoi will see to it". */
-function isRemark(token, all) {
-  const [at, role, owner] = before(token, 3);
-  if (
-    is(at, "because") &&
-    !is(at, "maybe", "question") &&
-    is(token.next, "linkVerb") &&
-    !holds(token.clause, ...ASKS)
-  )
-    return true;
-  const isSomebodys =
-    is(at, "inward") &&
-    is(role, "unknown", "likelyPerson", "relative") &&
-    is(owner, "our") &&
-    !owner.previous &&
-    is(token.next, "verb");
+/** "Con Dao, because Nha Trang's reefs are poor". */
+const isReason = ({ previous, next, clause }) =>
+  is(previous, "because") &&
+  !is(previous, "maybe", "question") &&
+  is(next, "linkVerb") &&
+  !holds(clause, ...ASKS);
+
+/** "Our fixer in Hanoi will see to it". */
+function locatesSomeone(place, all) {
+  const [owner, role, at] = place.sentence.tokens;
   return (
     all.length === 1 &&
-    (isSomebodys || (holds(token.sentence, "transit") && holds(token.sentence, "only")))
+    at === place.previous &&
+    is(owner, "our") &&
+    is(role, "unknown", "likelyPerson", "relative") &&
+    is(at, "inward") &&
+    is(place.next, "verb")
   );
 }
 
-const isPastVerb = (token) =>
-  is(token, "pastTense", "pastVerb") ||
-  (is(token, "unknown", "mustSee") && token.key.endsWith("ed"));
-
-/** "They loved Hoi An and want to go back". */
-export function isAskedAgain(token) {
-  const later = after(token);
-  const cue = later.find((word) => is(word, "thereAgain"));
-  const lead = cue && until(before(cue), "place");
-  return (
-    !!cue &&
-    anyIs([cue, ...lead], ...ASKS) &&
-    !anyIs(lead, "not", "cannot") &&
-    !anyIs(clauseAfter(cue, 3), "place", "to", "number")
-  );
-}
+/** "Saigon is only where they change planes". */
+const isOnlyOnTheWay = ({ sentence }, all) =>
+  all.length === 1 && holds(sentence, "transit") && holds(sentence, "only");
 
 /** "My father served near Da Nang": a story, with no request between it and the place. */
-function isInStory(token) {
-  const told = [
-    ...until(before(token), ...ASKS, "then", "contrast"),
-    ...until(clauseAfter(token), ...ASKS),
-  ];
-  const isPersonal = anyIs(told, "self", "relative", "spouse");
+function isInStory(place) {
+  const { sentence, clause } = place;
+  if (!holds(sentence, "story", "self", "relative", "spouse") || holds(clause, ...ASKS, "star"))
+    return false;
+  if (
+    anyIs(clauseBefore(place, 4), "dayTrip", "night") ||
+    clause.tokens.some(({ inDate }) => inDate)
+  )
+    return false;
+  const told = [...until(before(place), ...ASKS, "then", "contrast"), ...clauseAfter(place)];
   // "I have sketched out two nights in Hanoi" tells of the plan.
-  const isPlanned =
-    holds(token.sentence, "night") && holds(token.sentence, "presentTense", "auxiliary");
-  const isStory = anyIs(told, "story") || (isPersonal && told.some(isPastVerb) && !isPlanned);
-  return (
-    isStory &&
-    !holds(token.clause, ...ASKS, "star") &&
-    !anyIs(clauseBefore(token, 4), "dayTrip", "night") &&
-    !token.clause.tokens.some(({ inDate }) => inDate)
-  );
+  const isPlanned = holds(sentence, "night") && holds(sentence, "presentTense", "auxiliary");
+  const isPersonal = anyIs(told, "self", "relative", "spouse") && told.some(isPastVerb);
+  return anyIs(told, "story") || (isPersonal && !isPlanned);
 }
 
 const continuesRoute = (sentence) =>
@@ -144,18 +121,44 @@ const continuesRoute = (sentence) =>
   !holds(sentence, "pastTense", "pastVerb", "office", "paperwork");
 
 /** A client names the trip's places in a list, or beside a request, a date or something to do. */
-const isAboutTrip = (sentence) =>
-  sentence.isBullet ||
-  sentence.tokens.length < SHORT_SENTENCE ||
-  holds(sentence, ...ASKS, ...PLANS, ...HINTS) ||
-  tokensWith(sentence, "place").length > 1 ||
-  continuesRoute(sentence);
+const standsApart = ({ sentence }, all) =>
+  all.length === 1 &&
+  !sentence.isBullet &&
+  sentence.tokens.length >= SHORT_SENTENCE &&
+  !tellsOfTrip(sentence) &&
+  !continuesRoute(sentence);
+
+/** "A golden hue". */
+const isCommonNoun = (place, all) =>
+  all.length === 1 &&
+  place.raw === place.lower &&
+  !place.next &&
+  is(place.previous, "unknown") &&
+  is(place.previous.previous, "one");
+
+const DOUBTS = [
+  hasLooseRefusal,
+  isTakenBack,
+  isReason,
+  locatesSomeone,
+  isOnlyOnTheWay,
+  isInStory,
+  standsApart,
+  isCommonNoun,
+];
+
+/** "They loved Hoi An and want to go back". */
+export function isAskedAgain(place) {
+  const cue = after(place).find((word) => is(word, "thereAgain"));
+  if (!cue) return false;
+  const lead = until(before(cue), "place");
+  return (
+    anyIs([cue, ...lead], ...ASKS) &&
+    !anyIs(lead, "not", "cannot") &&
+    !anyIs(clauseAfter(cue, 3), "place", "to", "number")
+  );
+}
 
 /** `all` are the judged places of the token's sentence. */
-export const isDoubtful = (token, all) =>
-  !isAskedAgain(token) &&
-  (hasLooseRefusal(token, all) ||
-    isTakenBack(token, all) ||
-    isRemark(token, all) ||
-    isInStory(token) ||
-    !isAboutTrip(token.sentence));
+export const isDoubtful = (place, all) =>
+  DOUBTS.some((applies) => applies(place, all)) && !isAskedAgain(place);

@@ -24,4 +24,5 @@ export default {
   flexible: "flexibel, verschiebbar",
   moved: "verschieb*, verschoben, verlegt",
   newPlan: "neue route, neuer plan, neues programm",
+  routePart: "station, etappe, norden, süden",
 };

@@ -46,4 +46,5 @@ export default {
   newPlan: `new plan, new route, new itinerary, new programme, new program, revised route,
     revised itinerary, revised plan, route is now, itinerary is now, plan is now, route becomes,
     final route, final itinerary, start again, from scratch`,
+  routePart: "stop, leg, north, south, centre, mountains, island",
 };

@@ -23,4 +23,5 @@ export default {
   yet: "todavía, aún",
   flexible: "flexibles",
   newPlan: "nueva ruta, nuevo itinerario, nuevo plan, la ruta queda",
+  routePart: "etapa, parada, norte, sur",
 };

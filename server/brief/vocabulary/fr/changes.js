@@ -24,4 +24,5 @@ export default {
   flexible: "flexibles, modifiables",
   moved: "déplac*",
   newPlan: "nouveau programme, nouvel itinéraire, nouveau parcours, se concentre sur, se limite à",
+  routePart: "étape, nord, sud",
 };

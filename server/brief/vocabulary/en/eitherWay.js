@@ -1,0 +1,2 @@
+/** People type "don't" with and without its apostrophe. */
+export const eitherWay = (list) => `${list}, ${list.replaceAll("'", "")}`;
