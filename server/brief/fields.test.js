@@ -291,5 +291,6 @@ describe("hotel tier", () => {
     [reply("Please drop the hotels by one star."), 3],
     [reply("Bitte eine Kategorie höher bei den Hotels."), 5],
     [reply("They want cheaper hotels."), null],
+    [reply("4 star is too expensive for them."), null],
   ]);
 });

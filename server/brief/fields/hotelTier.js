@@ -176,7 +176,9 @@ function stepIn(clause) {
 /** The known tier after a reply that names no stars. Null when it changes by an unknown step. */
 function stepped(known, sentences) {
   const clause = sentences.flatMap(({ clauses }) => clauses).find((one) => stepIn(one) !== null);
-  if (!clause) return known;
+  const isRefused = ({ previous, clause: own }) =>
+    previous?.tags.number === known.value && holds(own, "tooMuch", "dropped");
+  if (!clause) return tokensWith(sentences, "star").some(isRefused) ? null : known;
   const value = known.value + stepIn(clause);
   const evidence = [...known.evidence, quoteAll(clause)];
   return value !== known.value && HOTEL_TIERS.includes(value) ? { value, evidence } : null;

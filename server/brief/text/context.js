@@ -88,6 +88,14 @@ function markAside(cue, reason) {
   }
 }
 
+/** "Thirty two, no, thirty four". */
+const isSecondTry = (token) =>
+  is(token, "no") &&
+  is(token.previous, "comma", "dash") &&
+  is(token.previous.previous, "number") &&
+  is(firstBut(after(token, 2), "comma"), "number") &&
+  !anyIs(after(token, 3), "star");
+
 function markSentence(sentence, thisYear) {
   const { previous, tokens } = sentence;
   // "Wait, no." corrects with the sentence that follows it.
@@ -107,8 +115,8 @@ function markSentence(sentence, thisYear) {
   // The items of a list share the standing of its heading.
   const inherited = sentence.heading?.tokens.at(-1).aside;
   if (inherited) tokens.forEach((token) => (token.aside = inherited));
-  for (const token of corrects || holds(sentence, "correction") ? tokens : []) {
-    corrects ||= is(token, "correction");
+  for (const token of corrects || holds(sentence, "correction", "no") ? tokens : []) {
+    corrects ||= is(token, "correction") || isSecondTry(token);
     token.corrects = corrects;
   }
   sentence.endsInPast = tokens.at(-1).aside === "past" && !holds(sentence, "present");
@@ -187,6 +195,7 @@ export function markContext(messages, today) {
 /** "22 instead of 26", "not 5 star", "up from 30": the value at this token is the one given up. */
 export function isGivenUp(first) {
   const lead = before(first, 6).find((token) => !is(token, "filler", "dayWord", "weekday"));
+  if (isSecondTry(lead)) return false;
   // "Not 20 nights and 14 people" gives up both.
   const partner = is(lead, "and") && before(lead, 2)[1];
   if (

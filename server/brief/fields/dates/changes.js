@@ -96,8 +96,17 @@ const withdrawsDates = (clause) =>
 
 /** "They now want to travel in October", "it will be the autumn instead". */
 const namesNewTime = ({ clause }) =>
-  holds(clause, "change", "later", "earlier", "instead", "correction", "tripWord", "choose") &&
-  !holds(clause, "paperwork", "maybe");
+  holds(
+    clause,
+    "change",
+    "later",
+    "earlier",
+    "instead",
+    "correction",
+    "tripWord",
+    "choose",
+    "same",
+  ) && !holds(clause, "paperwork", "maybe");
 
 /** The known start, in the month or the year that the reply names. */
 function startAgain(known, { monthToken, monthStart, earliest }) {

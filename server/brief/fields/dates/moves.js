@@ -34,7 +34,10 @@ export function moveAt(first, days) {
     const added = shortens ? -days : days;
     return anyIs(around, "atStart") ? { start: -added, end: 0 } : { start: 0, end: added };
   }
-  const arrives = anyIs(around, "arrive");
+  // German ends the clause with the half of the verb that tells arriving from leaving.
+  const particle = around.at(-1);
+  if (sign && is(particle, "departParticle") && days < 7) return { start: 0, end: sign * days };
+  const arrives = anyIs(around, "arrive") || is(particle, "arriveParticle");
   // In Spanish one word means both "earlier" and "before".
   const shift = (sign || (arrives && anyIs(around, "atStart") ? -1 : 0)) * days;
   if (!shift) return null;

@@ -82,6 +82,7 @@ export function changeOf(count) {
   const earlier = until(before(first, 3), "number", "comma", "and");
   const later = predicateOf(count);
   const said = size < FEW ? later : until(later, "and");
-  if (said.some(isLeaving) || anyIs(earlier.slice(0, 2), "lose")) return -1;
+  if (said.some(isLeaving) || anyIs(isNamed(count) ? earlier : earlier.slice(0, 2), "lose"))
+    return -1;
   return isAddition(count, earlier, later) ? 1 : 0;
 }

@@ -17,6 +17,7 @@ import {
   includesPeople,
   isTotalled,
   labelBefore,
+  labelsSomethingElse,
   mayBeGroup,
   standsForPeople,
   sumsUp,
@@ -56,13 +57,7 @@ function countAt(first) {
   const rooms = roomsAt(first, last, high);
   if (rooms) return rooms;
   const { noun, isThing } = nounAfter(last);
-  const isLabelled =
-    is(first.previous, "age", "dayNumber", "option", "roomWord") ||
-    (!noun &&
-      is(first.previous, "colon", "dash") &&
-      is(first.previous.previous, "roomWord", "night", "day", "age", "thing") &&
-      !is(first.previous.previous.previous, "number"));
-  if (isThing || (isLabelled && !is(first.previous.previous, "each"))) return null;
+  if (isThing || labelsSomethingElse(first, noun)) return null;
   const figure = { first, last: noun ?? last, size: high, isRange: low !== high };
   if (isArticle) return noun && isCountedByArticle(first, noun) ? sized(figure, noun) : null;
 

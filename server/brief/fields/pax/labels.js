@@ -43,6 +43,15 @@ export function labelBefore(first) {
   return above.tokens.find((token) => is(token, "countLabel", "people"));
 }
 
+/** "Aged 70", "day 12", "Nights: 14". */
+export function labelsSomethingElse(figure, noun) {
+  const [mark, label, earlier] = before(figure, 3);
+  if (is(mark, "age", "dayNumber", "option", "roomWord")) return !is(label, "each");
+  const isOther =
+    is(label, "roomWord", "night", "day", "age", "thing") && !is(earlier, "number", "room");
+  return !noun && is(mark, "colon", "dash") && isOther;
+}
+
 /** "39 seats sold" and "so 23 beds" count people, and "a coach with 45 seats" does not. */
 export const standsForPeople = (first, last) =>
   is(last.next, "berth") &&
@@ -52,6 +61,9 @@ export const standsForPeople = (first, last) =>
 /** "24 quilters, so 25 with me". */
 export const sumsUp = (first) =>
   (is(first.previous, "leaves") ||
+    (is(first.previous, "open") &&
+      is(first.next, "with") &&
+      !is(first.next.next, "number", "unknown", "member", "spouses", "child")) ||
     (is(first.previous, "everyone") &&
       is(first.next, "arrive", "depart", "goHome", "verb", "ofUs")) ||
     (is(first.previous, "thatIs") &&

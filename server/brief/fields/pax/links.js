@@ -109,7 +109,10 @@ function addsUp(left, right, gap) {
   if (isPlus) return right.kind !== "bare" || gap.length < 3;
   if (anyIs(until(clauseAfter(right.last, 3), "including"), "alsoComing")) return true;
   const [link, owner] = after(right.last, 2);
-  if (is(link, "from", "of") && is(owner, "own") && is(gap.at(-1), "and")) return true;
+  const isSent = is(link, "from")
+    ? is(owner, "own", "dayWord") && !owner.next?.inDate
+    : is(link, "of") && is(owner, "own");
+  if (isSent && is(gap.at(-1), "and")) return true;
   if (isFromSomewhere(left) && isFromSomewhere(right)) return anyIs(gap, "and", "comma");
   if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return false;
   if (

@@ -144,7 +144,7 @@ export function pickMain(parties, known) {
     ({ first, size, strength }) =>
       first.corrects &&
       size > best.size / 2 &&
-      (strength > 2 || anyIs(before(first, 3), "correction")),
+      (strength > 2 || anyIs(before(first, 3), "correction", "no")),
   );
   return corrected ?? best;
 }

@@ -30,6 +30,10 @@ function opensListOfThings(figure) {
   return is(noun, "thing") && is(noun.previous.previous, "and", "or");
 }
 
+const isUnknownPlural = (token) =>
+  is(token, "unknown") &&
+  (token.sentence.language === "de" ? /(?:^\p{Lu}.*e[nr]?|s)$/u : /s$/i).test(token.raw);
+
 /** The noun after a number, passing over a few describing words: "24 very keen retired golfers". */
 export function nounAfter(last) {
   if (opensListOfThings(last)) return { isThing: true };
@@ -43,7 +47,7 @@ export function nounAfter(last) {
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
     else if (token.shape === "word" && (is(token, "of", "our", "more") || !endsNoun(token))) {
-      const isPlural = is(token, "likelyPeople") || (is(token, "unknown") && /s$/.test(token.key));
+      const isPlural = is(token, "likelyPeople") || isUnknownPlural(token);
       const isOne = is(token, "likelyPerson") && last.tags.number === 1;
       if ((isPlural || isOne) && !is(guess, "likelyPeople")) guess = token;
       if (guess && is(token, "of")) break;

@@ -29,7 +29,12 @@ function personAt(first) {
     (word) => isRole(word) || isTitle(word) || !is(word, ...BEFORE_ROLE),
   );
   if (isRole(head) || isTitle(head)) {
-    const last = withNames(head);
+    // "The director of music".
+    const hasField =
+      is(head.next, "of") &&
+      is(head.next.next, "unknown") &&
+      is(head.next.next.next, "and", "comma");
+    const last = hasField ? head.next.next : withNames(head);
     return is(last.next, "apostrophe") ? null : { first, last, size: 1 };
   }
   // German gives every noun a capital, so there a name alone cannot be told.

@@ -59,4 +59,6 @@ export default {
   journey: "reise, *reise, reisen, reisende, pax, hotels, hotel, gruppe, termin, incentive",
   noSooner: "frühestens, nicht vor",
   outbound: "hinflug",
+  departParticle: "ab",
+  arriveParticle: "an",
 };

@@ -78,7 +78,9 @@ export default {
     vollzahler, zahlende, gewinner, pilger, leser, sänger*, golfer, einzelreisende,
     alleinreisende, partner, *mitglieder, *mitarbeiter, *partner, führungskräfte, händler,
     landfrauen, ärzte, begleitungen, angehörige, angehörigen, musiker, bläser, spieler, sportler,
-    eltern, buchungen, motorradfahrer, radfahrer, radler, wanderer`,
+    eltern, buchungen, motorradfahrer, radfahrer, radler, wanderer, beschäftigte*, angestellte*,
+    landwirte, jäger, rentner*, azubis, auszubildende*, absolvent*, vereinsmitglieder*,
+    gewinner*, begleitende`,
   likelyPeople:
     "*innen, *ler, *ner, *rer, *ter, *ker, *ger, *isten, *enten, *ende, *leute, *freunde",
   child: "kinder, kindern, kind, jugendliche, jugendlichen, babys, baby, kleinkind*",

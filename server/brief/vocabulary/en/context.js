@@ -107,7 +107,7 @@ export default {
     doesn't mind, no objection, no shopping, no more than, can't wait to, not too long,
     no longer than, not just, out of date, up to date, to date, well travelled, well traveled,
     widely travelled, much travelled, a crime not to, a shame not to, rude not to, once they,
-    once we, at once, once again, once more, your reviews, alternative school`,
+    once we, at once, once again, once more, your reviews, alternative school, him`,
   sharing: "sharing, share, to a room, in each, per room",
   forWhom: "for",
   sameDay: `same day, same evening, day trip only, no overnight, just the day, one day only,
@@ -223,4 +223,5 @@ export default {
   rated: "rated, reviews, tripadvisor",
   forwards: `see below, details below, forwarding, fwd, fyi, email below, note below,
     brief below, her email, his email, their email`,
+  no: "no",
 };

@@ -58,7 +58,7 @@ export default {
   clock: "am, o'clock, a.m, p.m",
   currency: "pounds, bucks, quid, dong, baht, ringgit, rupees, lakh, million",
   reference: "flight no, invoice, booking no, suite, floor, gate, box, handicap",
-  age: "aged, age, ages, under, year, years, turns, turning, turned, grade",
+  age: "aged, age, ages, under, year, years, turns, turning, turned, grade, turn",
   thing: `hour, hours, minutes, mins, years, year, yrs, yo, months, month, percent, seats, seat,
     seater, quotes, options, proposals, cities, places, stops, destinations, meals, dinners,
     lunches, breakfasts, rounds, holes, courses, dives, flights, bags, bikes, tables, votes,

@@ -54,7 +54,7 @@ export default {
   about: `environ, env, une, à peu près, près de, autour de, au moins, au plus, jusqu'à, donc, bien,
     plus que, exactement, estimé, prévu, définitif`,
   abbreviation: "env, pers, tél",
-  age: "âgés de, âge, âges",
+  age: "âgés de, âge, âges, fêtons nos, fête ses, fêtent leurs",
   thing: `ans, an, heures, heure, mois, places, villes, repas, étapes, vols, départs, options,
     hôtels, lits, fois, dîners, déjeuners, propositions, visites, sièges, degrés, kilomètres,
     mètres, minutes, kilos`,
