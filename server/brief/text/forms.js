@@ -58,7 +58,8 @@ const isQuestion = (words) =>
 const isLabel = (words) =>
   words.length <= LONGEST_LABEL &&
   anyIs(words, ...LABELS) &&
-  !anyIs(words, ...FACTS, "ordinal", "one", "stop", "colon", "comma");
+  !anyIs(words, ...FACTS, "ordinal", "one", "stop", "colon", "comma") &&
+  !is(words[0], "bullet");
 
 /** Whether an empty box stands before the token. */
 export const isUnticked = ({ previous }) =>

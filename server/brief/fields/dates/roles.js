@@ -28,13 +28,11 @@ const roleIn = (tokens) => {
   const [nearest, next] = tokens.filter((token) => is(token, ...ROLES));
   // In "end date" and "the tour starts", the other word is the one that tells.
   const cue = is(nearest, "tripWord") && is(next, ...TRAVELLING) ? next : nearest;
-  // In "term ends" and "registration opens" it is not the group that does so.
-  const subject =
-    (is(cue?.previous, "occasion", "paperwork") ||
-      (is(cue?.previous, "goHome") && is(cue.previous, "flight"))) &&
-    !is(cue, "depart")
-      ? cue.previous
-      : cue;
+  // In "term ends" and "the deposit will reach you" it is not the group that does so.
+  const doer = is(cue?.previous, "auxiliary") ? cue.previous.previous : cue?.previous;
+  const isOtherDoer =
+    is(doer, "occasion", "paperwork") || (is(doer, "goHome") && is(doer, "flight"));
+  const subject = isOtherDoer && !is(cue, "depart") ? doer : cue;
   return ROLES.find((role) => is(subject, role));
 };
 

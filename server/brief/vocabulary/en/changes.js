@@ -45,6 +45,6 @@ export default {
   goes: "go, going, goes, went",
   newPlan: `new plan, new route, new itinerary, new programme, new program, revised route,
     revised itinerary, revised plan, route is now, itinerary is now, plan is now, route becomes,
-    final route, final itinerary, start again, from scratch`,
+    final route, final itinerary, from scratch`,
   routePart: "stop, leg, north, south, centre, mountains, island",
 };

@@ -7,7 +7,7 @@ export default {
     better than, unlike, away from, less touristy than, cheaper than, different from,
     alternative to, no thanks to, not included, everything but, everywhere but, all but, barring,
     save for, never mind, no way, didn't, wasn't, weren't, shan't, hate, hates, dislike,
-    dislikes, refuse, refuses, nobody, none, no one, spare us, no point, zero interest`),
+    dislikes, refuse, refuses, nobody, none, no one, spare us, no point, zero interest, have no`),
   cannot: eitherWay("can't, cannot, can not, couldn't, mustn't, unable"),
   nor: "nor",
   drop: `drop, dropping, dropped, skip, skipping, skipped, remove, removing, removed, avoid,

@@ -50,7 +50,8 @@ export default {
     that, even, put, book, quote, again, please, either, at, have, looking, trip, stop, care,
     fancy, necessarily, require, offer, propose, suggest, send, planned, after, us to, entirely,
     also, following, afford, manage, make, stretch, stretch to, accept, consider, the morning of,
-    the evening of, the afternoon of, the night of`,
+    the evening of, the afternoon of, the night of, to go, to return, go back, going back,
+    wants to, needs to, has to`,
 
   // Wishes
   wish: `would like, 'd like, would love, 'd love, want, wants, need, needs, must, require, requires,

@@ -54,7 +54,7 @@ export default {
   abbreviation: "aprox, sr, sra, hab, pers",
   currency: "dólares, pesos, mxn",
   dollar: "dólares",
-  age: "edad, edades, cumplimos, cumple, cumplen, cumplo, mayores de, menores de",
+  age: "edad, edades, cumplimos, cumple, cumplen, cumplo",
   thing: `años, horas, meses, ciudades, vuelos, hoteles, comidas, cenas, opciones, camas,
     salidas, veces, grados, kilómetros, metros, minutos, kilos`,
 

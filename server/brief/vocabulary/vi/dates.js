@@ -22,7 +22,7 @@ export default {
   to: "đến, tới, đến hết, sang, lên, xuống, thành",
   from: "từ",
   arrive: `khởi hành, bắt đầu, nhận phòng, xuất phát, ngày đi, đi, ngày đến, đón, hạ cánh,
-    bay vào, bay ra, có mặt, đến nơi, tới nơi, đáp`,
+    bay vào, bay ra, có mặt, đến nơi, tới nơi, đáp, xe đón, đón ở`,
   goHome: "về, kết thúc, trả phòng, ngày về, tiễn, rời, rời đi",
   deadline: "trước, hạn, chậm nhất, hạn chót",
   paperwork:
