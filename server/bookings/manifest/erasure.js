@@ -7,7 +7,14 @@ const PASSPORTS_KEPT_DAYS = 90;
 
 export async function forgetOldPassports(ctx) {
   const keptFrom = addDays(await getToday(ctx), -PASSPORTS_KEPT_DAYS);
-  const longOver = ctx.db.selectFrom("bookings").select("id").where("endDate", "<", keptFrom);
+  // From the passports that are left, since the bookings of past years far outnumber them.
+  const longOver = ctx.db
+    .selectFrom("bookings")
+    .select("id")
+    .where("id", "in", (eb) =>
+      eb.selectFrom("travellers").select("bookingId").where("passportNo", "is not", null),
+    )
+    .where("endDate", "<", keptFrom);
   await ctx.db
     .updateTable("travellers")
     .set({ passportNo: null })

@@ -93,6 +93,8 @@ export async function up(db) {
     .addColumn("version", "integer", startsAs(1))
     .execute();
 
+  await indexOn(db, "travellers", "bookingId").where("passportNo", "is not", null).execute();
+
   await partOfBooking(db, "bookingLog")
     .addColumn("action", "text", required)
     .addColumn("actorName", "text")
