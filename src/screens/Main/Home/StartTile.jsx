@@ -7,10 +7,7 @@ import Tap from "@components/Tap";
 
 /** One of the two ways to book. The `main` one is drawn in ink. */
 const StartTile = ({ icon, title, text, main = false, onPress }) => (
-  <Tap
-    onPress={onPress}
-    style={[styles.tile, main && styles.main]}
-  >
+  <Tap onPress={onPress} style={[styles.tile, main && styles.main]}>
     <IconDisc icon={icon} size={36} fill={main ? "sun" : "paper"} />
     <View>
       <AppText variant="heading" tone={main ? "paper" : "ink"}>
