@@ -47,7 +47,9 @@ function starsAt(first) {
   const unit = firstBut(after(last, 2), "dash", "plus");
   const label = firstBut(before(first, 2), "colon");
   const labelled =
-    (is(label, "tierLabel") || (is(label, "hotel") && is(first.previous, "colon") && !unit)) &&
+    (is(label, "tierLabel") ||
+      (is(label, "starSign") && first.glued && is(label.previous, "hotel", "colon")) ||
+      (is(label, "hotel") && is(first.previous, "colon") && !unit)) &&
     !is(unit, "night", "day", "people", "room", "roomWord");
   // "No need for 5 star, 3 is fine" leaves the second "star" out.
   const leads = is(
@@ -62,8 +64,7 @@ function starsAt(first) {
     "present",
     "choose",
     "thatIs",
-    "choose",
-    "thatIs",
+    "expects",
   );
   const trails =
     !last.next ||

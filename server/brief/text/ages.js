@@ -24,7 +24,9 @@ function agesLength(tokens, aged) {
   for (let index = aged + 1; index < aged + 20; index += 1) {
     const [token, next] = [tokens[index], tokens[index + 1]];
     const counts =
-      length > 0 && is(next, ...UNITS, ...SPANS, "likelyPeople", "month", "unknown", "describing");
+      (length > 0 || is(tokens[index - 1], "linkVerb")) &&
+      is(next, ...UNITS, ...SPANS, "likelyPeople", "month", "unknown", "describing");
+    if (length === 0 && is(token, "linkVerb", "correction")) continue;
     if (is(token, "number") && !counts) length = index - aged;
     else if (!is(token, "and", "comma", "to", "between", "from", "or", "about")) break;
     // What follows a comma is an age only while the ages are children's.
@@ -37,10 +39,19 @@ function agesLength(tokens, aged) {
   return length;
 }
 
+/** How many more tokens the list has that starts at the 3 of "children (3, 5 and 11)". */
+function childAgesLength(tokens, first) {
+  if (!is(tokens[first - 1], "open") || !is(tokens[first - 2], "child")) return 0;
+  const length = agesLength(tokens, first - 1);
+  return length > 1 && is(tokens[first + length], "close") ? length - 1 : 0;
+}
+
 /** `{ last, tags }` for the age that starts at this index, or null. */
 export function ageAt(tokens, first) {
   const length = is(tokens[first], "ageGroup", "number") ? ageGroupLength(tokens, first) : 0;
-  const ages = is(tokens[first], "aged") ? agesLength(tokens, first) : 0;
+  const ages = is(tokens[first], "aged")
+    ? agesLength(tokens, first)
+    : childAgesLength(tokens, first);
   const last = first + (length > 0 ? length - 1 : ages);
   if (last === first) return null;
   const isNoun = is(tokens[last], "yearOlds") || tokens[last].key === "s";

@@ -80,7 +80,7 @@ function markAside(cue, reason) {
       return;
     if (token.clause !== cue.clause) {
       const turns = is(token, "contrast", "semicolon") || (inBrackets && is(token, "close"));
-      const isLabel = token.key === ":" && opensSentence;
+      const isLabel = token.key === ":" && (opensSentence || (!token.next && reason === "side"));
       const resumes = holds(token.clause, "present", "correction") && reason !== "side";
       if ((!runsOn && !isLabel && !inBrackets) || turns || resumes) return;
     }
@@ -112,7 +112,7 @@ function markSentence(sentence, thisYear) {
     const reason = token.aside ? null : asideOf(token, thisYear);
     if (reason) markAside(token, reason);
   }
-  // The items of a list share the standing of its heading.
+  // The items of a list, or a quoted passage, share the standing of their heading.
   const inherited = sentence.heading?.tokens.at(-1).aside;
   if (inherited) tokens.forEach((token) => (token.aside = inherited));
   for (const token of corrects || holds(sentence, "correction", "no") ? tokens : []) {

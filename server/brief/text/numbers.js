@@ -40,7 +40,13 @@ function figure(token, [earlier, previous], [next, later]) {
     return { money: (token.shape === "pair" ? Number(token.raw) : value) * scale };
   }
   if (token.shape === "amount") return { money: value };
-  if (is(next, "clock") && (next.glued || token.shape === "pair" || next.key !== "am")) {
+  if (
+    is(next, "clock") &&
+    (next.glued ||
+      token.shape === "pair" ||
+      next.key !== "am" ||
+      (value <= 12 && later?.shape !== "digits"))
+  ) {
     return { time: true };
   }
   if (token.shape === "pair") return { pair: true };
@@ -66,8 +72,9 @@ function isInCode(token, previous, next, later) {
   if (is(previous, "numbered") || (is(previous, "unknown") && /^[A-Z]{2}$/.test(previous.raw)))
     return true;
   const follows = is(previous, "code") && previous.shape === "digits" && !is(next, "dash", "to");
+  const isCountryCode = previous?.key === "+" && token.glued && !previous.glued;
   const leads =
-    (next?.shape === "digits" && /^0|^\d{3}/.test(token.raw)) ||
+    (next?.shape === "digits" && (isCountryCode || /^0|^\d{3}/.test(token.raw))) ||
     (isLongFigure(token) && is(next, "dash") && later?.raw.length > 3 && isLongFigure(later));
   return follows || (leads && !/^20\d\d$/.test(token.raw));
 }
@@ -124,7 +131,7 @@ function isMonthAt(tokens, index) {
   return token.raw !== token.lower || is(previous, "number", "ordinalMark") || is(next, "number");
 }
 
-const mayJoin = hasTag("number", "pair", "monthWord", "month", "ageGroup", "aged");
+const mayJoin = hasTag("number", "pair", "numericDate", "monthWord", "month", "ageGroup", "aged");
 
 /** Joins what belongs to a number: "3rd", "5." in German, "tháng 6", "35/40" before a unit. */
 function attach(tokens, language) {
@@ -142,7 +149,7 @@ function attach(tokens, language) {
       continue;
     }
     if (is(token, "maybe") && isMonthAt(tokens, index)) reread(token, { month: token.tags.month });
-    if (!is(token, "number", "pair", "monthWord")) {
+    if (!is(token, "number", "pair", "numericDate", "monthWord")) {
       read.push(token);
       continue;
     }
@@ -168,8 +175,12 @@ function attach(tokens, language) {
     ) {
       read.push(reread(token, { ordinal: number }, goesOn ? next : token));
       index += goesOn ? 1 : 0;
-    } else if (is(token, "pair") && dotted && goesOn) {
-      read.push(reread(token, { pair: true }, next));
+    } else if (
+      dotted &&
+      token.raw.includes(".") &&
+      (is(token, "pair") ? goesOn : is(third, "to"))
+    ) {
+      read.push(reread(token, token.meaning.given, next));
       index += 1;
     } else if (is(token, "pair") && isSlashRange(token, next)) {
       const [low, high] = token.raw.split("/").map(Number);
@@ -187,7 +198,25 @@ function isSlashRange({ raw }, next) {
   return high > low && !/\b0/.test(raw) && is(next, "month", ...UNITS, ...SPANS);
 }
 
-export const readNumbers = (tokens, language) => attach(readFigures(tokens), language);
+const mayEndDate = hasTag("number", "ordinal", "month", "year", "pair", "numericDate");
+
+/** The brackets in "22 April (Thu)" add nothing, and would part a range's two ends. */
+function withoutWeekdayNotes(tokens) {
+  const kept = [];
+  for (const token of tokens) {
+    const closesNote =
+      token.key === ")" &&
+      is(kept.at(-1), "weekday") &&
+      is(kept.at(-2), "open") &&
+      mayEndDate(kept.at(-3));
+    if (closesNote) kept.length -= 2;
+    else kept.push(token);
+  }
+  return kept;
+}
+
+export const readNumbers = (tokens, language) =>
+  withoutWeekdayNotes(attach(readFigures(tokens), language));
 
 /** The number that starts at a token, or a range such as "35-40": `{ low, high, last }`. */
 export function amountAt(token, andJoins = is(token.previous, "between")) {
@@ -196,5 +225,13 @@ export function amountAt(token, andJoins = is(token.previous, "between")) {
   const linked = is(link, "to", "or", "slash") || (is(link, "and") && andJoins);
   const high =
     linked && link.key !== "|" && !link.next?.inDate ? link.next?.tags.number : undefined;
-  return high > number ? { low, high, last: link.next } : { low, high: number, last: token };
+  const leavesTier =
+    number <= 5 &&
+    high > 5 &&
+    is(token.previous, "tierLabel", "starSign") &&
+    !link.glued &&
+    !is(token.previous.previous, "number");
+  return high > number && !leavesTier
+    ? { low, high, last: link.next }
+    : { low, high: number, last: token };
 }

@@ -4,8 +4,10 @@ import { after, anyIs, clauseBefore, hasTag, holds, is, until } from "./nearby.j
 const MOST_OPTIONS = 9;
 
 const isOption = hasTag("option");
-const letterRank = ({ raw }) =>
-  /^[A-Db-d]$/.test(raw) ? raw.toLowerCase().charCodeAt(0) - 96 : undefined;
+const letterRank = ({ raw, next }) =>
+  /^[A-Db-d]$/.test(raw) || (raw === "a" && is(next, "colon", "close"))
+    ? raw.toLowerCase().charCodeAt(0) - 96
+    : undefined;
 const rankOf = (token) => token && (token.tags.number ?? letterRank(token));
 const ordinalOf = (token) =>
   token?.tags.rank ?? (token?.shape === "word" ? token.tags.ordinal : undefined);

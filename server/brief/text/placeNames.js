@@ -25,7 +25,7 @@ function buildIndex(places) {
     }
   }
   const longNames = new Map();
-  for (const entry of [...names].filter(([key]) => key.length >= SHORTEST_TYPO)) {
+  for (const entry of [...names].filter(([key]) => key.length >= SHORTEST_TYPO - 1)) {
     const initial = entry[0][0];
     longNames.set(initial, [...(longNames.get(initial) ?? []), entry]);
   }

@@ -2,6 +2,10 @@
 import { foldText } from "../../../core/text.js";
 
 const FIGURES = [
+  // A phone number in dotted pairs.
+  ["digits", /\d\d(?:\.\d\d){4}/y],
+  ["numericDate", /20\d\d\. (?:1[0-2]|0?\d)\. [0-3]?\d(?!\d)/y],
+  ["numericDate", /[0-3]?\d(\. | \/ )(?:1[0-2]|0?\d)\1(?:20\d\d)(?!\d)/y],
   ["numericDate", /\d{4}[-/.]\d\d?[-/.]\d\d?(?!\d)/y],
   ["numericDate", /\d\d?(?:\/\d\d?\/|\.\d\d?\.|-\d\d?-)(?:20\d\d|\d\d)(?!\d)/y],
   ["time", /\d\d?[:h]\d\d(?!\d)/y],
@@ -9,6 +13,9 @@ const FIGURES = [
   // In "08JAN28/15JAN28" the slash parts two dates.
   ["digits", /(?<=\d[A-Za-z]{3})\d\d(?=\/\d\d?[A-Za-z]{3})/y],
   ["pair", /\d\d?[./]\d\d?(?!\d)/y],
+  // "14. 11." is a date only at either end of a range, since a list's items start that way too.
+  ["pair", /[0-3]?\d\. (?:1[0-2]|0?\d)(?=\. ?(?:[-–~]|\p{Ll}{2,5}) ?\d\d?\.)/uy],
+  ["pair", /(?<=\d\. ?(?:[-–~]|\p{Ll}{2,5}) ?)[0-3]?\d\. (?:1[0-2]|0?\d)(?=\.)/uy],
   ["digits", /\d+/y],
 ];
 const MARKS = [["mark", /->|=>|(?<=\d)\.{3}(?=\d)|\.{4,}|_{3,}|-{3,}|\n|[^\s\ufe0f\u20e3]/uy]];
@@ -102,22 +109,28 @@ export function nextPiece(pieces, index) {
   return joins && pieces[index].shape === "word" ? index + 2 : index + 1;
 }
 
-const LIST_ITEM = /^(?:[-*•–·>|]|\d\d?[.)] (?!\p{L}+ (?:bis|\d))|[^:.]{1,25}:(?!\d))/u;
+const BULLET = /^(?:[-*•–·>|]|\d\d?[.)] (?!\p{L}+ (?:bis|\d)))/u;
+const LIST_ITEM = new RegExp(`${BULLET.source}|^[^:.]{1,25}:(?!\\d)`, "u");
 const DATED_LINE = /^(?:\S{1,9} |\p{L})?\d/u;
 const ENDS_MID_PHRASE = /(?:,|(?:^| )\p{Ll}{1,4})$/u;
 
-/** Joins lines that a mail program broke at a fixed width. */
+/** Joins lines that a mail program broke at a fixed width. A chat's lines start with a space. */
 export function unwrap(paragraph) {
   if (!paragraph.includes("\n")) return paragraph;
   const lines = paragraph.split("\n");
   const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
-  const isProse = width >= (/[.?!:)]$/.test(paragraph.trimEnd()) ? 45 : 60) && width <= 82;
+  const isProse = width >= (/[.?!:)]$/.test(paragraph.trimEnd()) ? 45 : 54) && width <= 82;
   if (!isProse) return paragraph;
   const isList = (pattern) => lines.filter((line) => pattern.test(line)).length > lines.length / 2;
   const isTimetable = lines.length > 3 && isList(DATED_LINE);
+  // One bullet makes no list: it is the rest of "19 to\n24. Thanks" or "8 Nov\n- 19 Nov".
+  const hasOneBullet = lines.filter((line) => BULLET.test(line)).length === 1;
+  const isItem = (line, next) =>
+    LIST_ITEM.test(next) && !(hasOneBullet && BULLET.test(next) && /[\p{L}\d]$/u.test(line));
   const runsOn = (line, next) =>
+    !next.startsWith(" ") &&
     line.length + next.split(" ", 1)[0].length + 6 > width &&
-    (LIST_ITEM.test(next)
+    (isItem(line, next)
       ? !isList(LIST_ITEM) && (/^\p{Ll}/u.test(next) || ENDS_MID_PHRASE.test(line))
       : !isTimetable || !DATED_LINE.test(next));
   return lines.reduce(

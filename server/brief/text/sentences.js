@@ -47,7 +47,7 @@ function tagPieces(pieces, lexicon, places) {
 }
 
 /** Marks that carry no meaning: the hyphen in "4-star", the dot in "approx.", a list's bullet. */
-function isIdle(token, previous, next) {
+function isIdle(token, previous, next, later) {
   if (token.shape !== "mark") return false;
   if (is(token, "quoteMark")) return true;
   if (token.key === "\n") return previous?.key === ":" && !is(next, "bullet");
@@ -65,8 +65,10 @@ function isIdle(token, previous, next) {
   const isShort = is(previous, "shortened", "weekday") && previous.raw.length <= 5;
   const numberedSentence =
     is(next, "number") &&
-    (!is(previous, "shortened") || is(previous.previous, "number", "ordinal"));
-  return is(previous, "abbreviation") || (isShort && goesOn && !numberedSentence);
+    (is(previous, "shortened") ? is(previous.previous, "number", "ordinal") : !is(later, "month"));
+  if (is(previous, "abbreviation"))
+    return goesOn || !is(previous, "people") || next?.shape !== "word";
+  return isShort && goesOn && !numberedSentence;
 }
 
 const isStop = hasTag("stop");
@@ -94,7 +96,7 @@ function group(tokens, { source, paragraph, language, isReply }) {
   tokens.forEach((token, index) => {
     const next = tokens[index + 1];
     const written = index > 0 ? tokens[index - 1] : undefined;
-    if (isIdle(token, written, next)) return;
+    if (isIdle(token, written, next, tokens[index + 2])) return;
     if (endsSentence(token, next)) {
       sentence = undefined;
       startsLine = token.key === "\n";
@@ -167,8 +169,8 @@ export function readSentences({ text, isReply }, places) {
   sentences.forEach((sentence, index) => {
     sentence.previous = sentences[index - 1];
     sentence.next = sentences[index + 1];
-    const { previous, isBullet } = sentence;
-    if (isBullet)
+    const { previous, isBullet, source } = sentence;
+    if (isBullet || /^["“„«]/.test(source))
       sentence.heading = previous?.tokens.at(-1).key === ":" ? previous : previous?.heading;
   });
   return sentences;

@@ -6,7 +6,7 @@ const QUOTE_MARKS = /^(?:\s{0,3}>){1,20} ?/;
 const CHAT_STAMP =
   /^(?:\[[^\]]{0,24}\d[:.h]\d\d[^\]]{0,24}\]|[\d/., ]{0,13}\d:\d\d(?: ?[ap]m)?(?: -)?)\s(?:[^:\d]{1,30}:)?/i;
 const CONTACT = /[\w.+-]{1,64}@[\w.-]{1,64}|(?:https?:\/\/|www\.)\S{1,300}/g;
-const PHONE = /(?:\+|\b0)\d[\d ()-]{8,16}\d/;
+const PHONE = /(?:\+|\b0)\d[\d\s()-]{8,16}\d/;
 const HEADER = new RegExp(`^\\*{0,2}(${anyOf("mailHeader")})\\*{0,2} ?:`);
 const SENDER = new RegExp(`^\\*{0,2}(?:${anyOf("mailSender")})\\*{0,2} ?:`);
 const SUBJECT = new RegExp(`^\\*{0,2}(?:${anyOf("mailSubject")})\\*{0,2} ?:`);
@@ -81,7 +81,7 @@ function bodyOf(lines) {
     inPostscript = POSTSCRIPT.test(key) || (inPostscript && key !== "");
     return (index < end && !ADVERT.test(key)) || inPostscript || key === "";
   });
-  return kept.map(({ text }) => withoutContacts(text.replace(CHAT_STAMP, ""))).join("\n");
+  return kept.map(({ text }) => withoutContacts(text.replace(CHAT_STAMP, " "))).join("\n");
 }
 
 /** The messages of a thread, oldest first. A subject line counts as older than any of them. */

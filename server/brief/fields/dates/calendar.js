@@ -60,7 +60,7 @@ function rangeFrom({ from, to }, earliest, monthFirst) {
   const { month } = inOrder(from, monthFirst);
   const end = dayFrom(to.month ? to : amend(to, { month }), earliest, monthFirst);
   if (!end) return { start: null, end };
-  for (const back of [27, 30, 300]) {
+  for (const back of from.day ? [27, 30, 300] : [7]) {
     const start = dayFrom(from, addDays(end, -back), monthFirst);
     if (start && start <= end) return { start, end };
   }

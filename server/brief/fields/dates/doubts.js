@@ -4,6 +4,7 @@ import { amend } from "../../records.js";
 import { after, anyIs, before, holds, is, quote, tokensWith } from "../../text/nearby.js";
 import { monthsLater } from "./calendar.js";
 import { statementAround } from "./moves.js";
+import { isWiderJourney } from "./span.js";
 import { lastDay, tripWeight } from "./weights.js";
 
 const NEAR_DAYS = 12;
@@ -28,6 +29,7 @@ const hasRival = ({ start, end }, chosen, placed, length) =>
     (other) =>
       (other.role === "tour" ||
         (length?.sentence === other.first.sentence && length.sentence !== chosen.first.sentence)) &&
+      !isWiderJourney(other, chosen, end) &&
       (other.start < start || lastDay(other) > (end ?? start)) &&
       tripWeight(other) >= tripWeight(chosen),
   );
@@ -66,6 +68,14 @@ const isOnlyPossible = ({ first, last, to }) =>
   (anyIs(before(first, 3), "noSooner") ||
     (is(last.next, "or") && after(last, 4).some(({ inDate }) => inDate)));
 
+/** "From 1 February, invoices must quote an order number": one day, and no word of travel. */
+const isOtherBusiness = ({ first: { sentence } }) =>
+  sentence.tokens.length > 9 &&
+  !holds(
+    sentence,
+    ..."place tripWord journey arrive depart goHome flight people member star".split(" "),
+  );
+
 /** The dates less whichever is in doubt, or null when both are. */
 export function withoutDoubts(dates, { opening, closing, placed }, { sentences, length, setting }) {
   const chosen = opening ?? closing;
@@ -75,7 +85,7 @@ export function withoutDoubts(dates, { opening, closing, placed }, { sentences, 
   if (isOnlyPossible(chosen) || isInOtherMonth(dates, { opening, closing }, sentences, length))
     return null;
   const { start, end } = dates;
-  if (!start || !end) return dates;
+  if (!start || !end) return isOtherBusiness(chosen) ? null : dates;
   const leavesLater = placed.some((day) => {
     const days = nightsBetween(end, day.start);
     return (

@@ -49,7 +49,8 @@ const isOnlyPart = ({ first }) =>
   before(first, 2).some(
     (word) =>
       !word.inDate &&
-      (is(word, "atLeast", "ordinal", "lastOne") ||
+      (is(word, "atLeast", "ordinal") ||
+        (is(word, "lastOne") && !is(word.previous, "mustSee", "auxiliary", "to")) ||
         (is(word, "including") && is(word, "add", "filler"))),
   );
 

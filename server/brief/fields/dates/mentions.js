@@ -31,6 +31,16 @@ const dayOf = (token) => {
 
 const countsSomething = (token) => is(token, "number") && is(token.next, ...COUNTED);
 
+/** "29 in total", "16+5", "24 to 29 pax". */
+function opensCount(token) {
+  const { next } = token;
+  const isRange = is(next, "to") && (next.glued || !is(next, "dash")) && countsSomething(next.next);
+  return is(token, "number") && (isRange || is(next, "total") || (is(next, "plus") && next.glued));
+}
+
+/** A slash with spaces around it parts two fields, and one without them parts of a date. */
+const partsFields = (token) => is(token, "slash") && !token.glued;
+
 /** "May" is a month unless a verb follows it. */
 const isMonth = (token) =>
   is(token, "month") &&
@@ -45,14 +55,22 @@ function withYear(point, thisYear) {
     short >= thisYear - 3 &&
     short <= thisYear + 2 &&
     !is(dashed.previous, "comma") &&
+    !partsFields(dashed.previous) &&
+    !opensCount(dashed) &&
     !countsSomething(dashed) &&
     !is(dashed.next, "month", "unknown", "plus", "ofUs");
   const canTakeIt = isShortYear && (is(point.last, "month") || is(dashed.previous, "apostrophe"));
   return canTakeIt ? amend(point, { year: short, last: dashed }) : point;
 }
 
+/** "Support 24/7", but not "from 24/7". */
+const isAllHours = ({ raw, previous, next }) =>
+  raw === "24/7" &&
+  !is(previous, "from", "to", "arrive", "depart", "goHome", "dayWord", "weekday") &&
+  !(is(next, "to") && is(next.next, "pair", "numericDate"));
+
 function numericPoint(token, earlier) {
-  const parts = token.raw.split(/\D/).map(Number);
+  const parts = token.raw.split(/\D+/).map(Number);
   const point = { first: token, last: token };
   if (parts[0] > 1900) return amend(point, { year: parts[0], month: parts[1], day: parts[2] });
   // "2027.09.14~09.21" keeps its order to the end.
@@ -60,7 +78,7 @@ function numericPoint(token, earlier) {
     return amend(point, { month: parts[0], day: parts[1] });
   if (holds(token.sentence, "monthFirst")) [parts[0], parts[1]] = [parts[1], parts[0]];
   const [day, month, year] = parts;
-  if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || token.raw === "24/7") return null;
+  if (Math.min(day, month) > 12 || Math.min(day, month) < 1 || isAllHours(token)) return null;
   if (!year && month > 12 && token.raw.includes(".")) return null;
   return amend(point, { day, month, year: year < 100 ? 2000 + year : year, swappable: true });
 }
@@ -77,7 +95,7 @@ function pointAt(token, { today, thisYear }, earlier) {
       !is(token.previous, "dayWord") &&
       !is(token.previous.previous, "inward");
     const isAdded = token.previous?.key === "+" && is(token.previous.previous, "number");
-    if (!isMonth(month))
+    if (!isMonth(month) || partsFields(token.next))
       return countsSomething(token) || numbersDay || isAdded
         ? null
         : { first: token, last: token, day };
@@ -104,12 +122,30 @@ const amendsDays = ({ first }) =>
   anyIs(before(first, 3), "correction") &&
   [...before(first, 5), first.sentence.previous?.tokens.at(-1)].some((token) => token?.inDate);
 
+/** A lone figure beside a date may be anything, as in "pax 24 - 3 March" or "3 March / 24". */
+function isStrayFigure(from, to, link) {
+  const [{ first: lone }, dated] = from.month ? [to, from] : [from, to];
+  if (from.month && opensCount(lone)) return true;
+  if (is(lone, "ordinal") || link.glued || !is(link, "dash", "slash")) return false;
+  // The two days of a range stand side by side, with the month on the outside.
+  const isMonthBetween =
+    is(from.month ? dated.last : dated.first, "month") && !is(to.first.previous, "weekday");
+  const label = firstBut(before(lone, 2), "colon", "dash");
+  const isLabelled =
+    is(label, "people", "countLabel", "groupOf", "weAre", "tierLabel") &&
+    !is(label.previous, "number");
+  return is(link, "slash") || from.day >= to.day || isMonthBetween || isLabelled;
+}
+
 function areLinked(from, to) {
   const gap = between(from.last, to.first, 7);
   const isDated =
     from.month || to.month || isMarkedDay(from) || isMarkedDay(to) || amendsDays(from);
   if (!gap || !isDated) return false;
-  const links = gap.filter((token) => is(token, "to", "and") || !is(token, ...AROUND_LINK));
+  const links = gap.filter(
+    (token) =>
+      is(token, "to", "and") || !(is(token, ...AROUND_LINK) || anyIs([token, token.next], "stop")),
+  );
   if (links.length === 0 || !links.every((token) => is(token, "to", "and", "slash"))) return false;
   const opensBetween = is(
     firstBut([from.first.previous, from.first.previous?.previous], "dayWord"),
@@ -119,20 +155,7 @@ function areLinked(from, to) {
   if (links[0].key === "|" && !(from.month && to.month)) return false;
   if (is(links[0], "and") && !opensBetween && !isNextDay) return false;
 
-  if (from.month && to.month) return true;
-  // A lone figure beside a dash may be anything, as in "pax 24 - 3 March" or "3 March - 24".
-  const lone = from.month ? to : from;
-  const isPlain = !is(lone.first, "ordinal") && is(links[0], "dash");
-  const isLabelled = is(
-    firstBut([lone.first.previous, lone.first.previous?.previous], "colon"),
-    "people",
-    "countLabel",
-    "groupOf",
-  );
-  return (
-    !(isPlain && from.day >= to.day && !links[0].glued) &&
-    !(isLabelled && isPlain && !links[0].glued)
-  );
+  return (from.month && to.month) || !isStrayFigure(from, to, links[0]);
 }
 
 /** "Moved from 9 July to 16 July" gives an old start and a new one. */
@@ -194,6 +217,10 @@ export function findDateMentions(sentence, today) {
       const start = firstOfRun(points, index);
       mentions.push({ first: start.first, last: end.last, from: start, to: end });
       index += 1;
+    } else if (from.month && from.day - from.first.tags.low > 1) {
+      // "14/27 May" is one figure to the earlier stages.
+      const { first, last } = from;
+      mentions.push({ first, last, from: { first, last: first, day: first.tags.low }, to: from });
     } else if (from.month || from.weekday !== undefined || isMarkedDay(from)) {
       mentions.push({ first: from.first, last: from.last, from });
     }

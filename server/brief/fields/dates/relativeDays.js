@@ -40,6 +40,17 @@ function weekdayOfMonth(token, today) {
   return pointOn(dayFrom({ weekday: tags.weekday }, weekBefore), first, last);
 }
 
+/** "22 April, Thursday to …", but not "22 April, Thursday departure". */
+function followsItsDate(weekday) {
+  const isOwnClause = is(weekday.previous, "comma") && is(weekday.next, "depart", "goHome");
+  const last = firstBut(before(weekday, 2), "open", "comma");
+  return (
+    !isOwnClause &&
+    (is(last, "month", "year", "pair", "numericDate") ||
+      (is(last, "number", "ordinal") && is(last.previous, "month")))
+  );
+}
+
 /** The day that relative words at this token mean. A weekday alone is left for the caller. */
 export function relativeDayAt(token, today) {
   if (!mayBeRelative(token.sentence)) return null;
@@ -64,15 +75,7 @@ export function relativeDayAt(token, today) {
   const namesDate = is(follower, "ordinal", "month", "pair", "numericDate");
   if (namesDate || (is(follower, "number") && !is(follower.next, "night", "day", "people")))
     return null;
-  if (
-    is(
-      before(token, 2).find((word) => !is(word, "open")),
-      "month",
-      "year",
-      "pair",
-    )
-  )
-    return null;
+  if (followsItsDate(token)) return null;
   const point = { first: token, last: token, weekday: token.tags.weekday };
   const cue = [token.previous, token.next].find((word) => is(word, "coming", "weekAfter"));
   if (!cue) return point;

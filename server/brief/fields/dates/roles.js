@@ -32,7 +32,7 @@ const roleIn = (tokens) => {
   const doer = is(cue?.previous, "auxiliary") ? cue.previous.previous : cue?.previous;
   const isOtherDoer =
     is(doer, "occasion", "paperwork") || (is(doer, "goHome") && is(doer, "flight"));
-  const subject = isOtherDoer && !is(cue, "depart") ? doer : cue;
+  const subject = isOtherDoer && (!is(cue, "depart") || cue.key === "goes") ? doer : cue;
   return ROLES.find((role) => is(subject, role));
 };
 
@@ -91,6 +91,15 @@ const endsElsewhere = ({ last }, earlier) =>
       is(word, "goHome") && !is(word, "home") && is(word.next, "inward") && isName(word.next.next),
   ) && anyIs(after(last), "place");
 
+/** "They won't pick new dates until she sees the surgeon on 8 April." */
+const waitsToChoose = (earlier) =>
+  earlier.some(
+    (word) =>
+      is(word, "deadline") &&
+      is(word.previous, "datesWord") &&
+      anyIs(clauseBefore(word, 5), "not", "cannot"),
+  );
+
 function roleOfDay(mention) {
   const { first } = mention;
   const lead = before(first, 4).find((token) => !is(token, ...SMALL_WORDS) && token.key !== "on");
@@ -101,7 +110,14 @@ function roleOfDay(mention) {
   const isDeadline = is(lead, "deadline") && !is(lead, "to") && !cueIsNear;
   const isAboutPapers = travels && !cueIsNear && anyIs(clauseBefore(first, 8), "paperwork");
   const staysInCountry = cued === "goHome" && returnsToPlace(first);
-  if (isDeadline || isAboutPapers || staysInCountry || isOfFewPeople(first)) return "other";
+  if (
+    waitsToChoose(earlier) ||
+    isDeadline ||
+    isAboutPapers ||
+    staysInCountry ||
+    isOfFewPeople(first)
+  )
+    return "other";
   if (is(lead, "to") && startsThen(first, cued, earlier)) return "arrive";
   if (cued === "goHome" && endsElsewhere(mention, earlier)) return "arrive";
   // "Until" ends a stay or a wait, and only the rest of the message tells which.

@@ -106,6 +106,14 @@ const isLandingAtHome = (day, placed) =>
       (other.to || LEAVING.includes(other.role)) && nightsBetween(lastDay(other), day.start) === 1,
   );
 
+/** "The tour runs 2-16 November. They come in from Laos on the 6th and leave on the 12th." */
+export const isWiderJourney = (range, opening, end) =>
+  opening.role === "arrive" &&
+  opening.start > range.start &&
+  end <= range.end &&
+  !holds(range.first.sentence, "place") &&
+  clauseBefore(opening.first, 6).some((word) => is(word, "from") && isName(word.next));
+
 /** `{ opening, closing }`, each one of the `placed` mentions or undefined. */
 export function findSpan(placed, length, known) {
   const ranges = placed.filter((mention) => mention.to && !isWindow(mention, length));
@@ -115,9 +123,14 @@ export function findSpan(placed, length, known) {
   const byDays = spanOfDays(days, length, known);
   const outranks = (range) =>
     range.role === "tour" &&
+    !isWiderJourney(range, byDays.opening, byDays.closing?.start) &&
     (isCorrection(range) ||
       tripWeight(range) > tripWeight(byDays.opening) ||
       daysApart(range.start, byDays.opening.start) < DAYS_AROUND);
-  const daysWin = byDays.opening && byDays.closing && !ranges.some(outranks);
+  const lastsItsLength =
+    byDays.opening?.role === "arrive" &&
+    length?.sentence === byDays.opening.first.sentence &&
+    ranges.every((range) => tripWeight(range) === 0);
+  const daysWin = byDays.opening && (byDays.closing || lastsItsLength) && !ranges.some(outranks);
   return ranges.length === 0 || daysWin ? byDays : spanOfRanges(ranges, days);
 }

@@ -57,7 +57,10 @@ function isAddition(count, earlier, later) {
   const countsPeople =
     isNamed(count) || (kind === "bare" && !is(noun, "unknown", "interest", "event", "spare"));
   const adding = size < FEW && is(figure, "number") ? ["more", "adds", "add"] : ["more", "adds"];
-  const isAdded = countsPeople && anyIs(earlier.slice(0, 2), ...adding) && !anyIs(earlier, "plus");
+  // "30 guests, which include 4 children" adds nobody.
+  const isAmong = is(first.previous, "including", "included") && anyIs(before(first, 6), "number");
+  const isAdded =
+    !isAmong && countsPeople && anyIs(earlier.slice(0, 2), ...adding) && !anyIs(earlier, "plus");
   const saysMore =
     (is(first, "more") || later.slice(0, 3).some(isMore)) && (countsPeople || size > 1);
   const hasJoined =

@@ -64,7 +64,9 @@ function isRival(party, main) {
   if (size < main.size / 3 || size > main.size * 4 || leadsUpTo(main, party)) return false;
   if (strength > 1 && kind !== "unsure") return !is(last.next, "of");
   if (kind !== "bare" || isMeasure(party)) return false;
-  const isOfGroup = first.sentence.tokens.length < 7 || holds(first.clause, ...OF_GROUP);
+  const isOfGroup =
+    (first.sentence.tokens.length < 7 && !is(last.next, "unknown")) ||
+    holds(first.clause, ...OF_GROUP);
   const { sentence } = main.first;
   return first.sentence === sentence || (first.sentence === sentence.next && isOfGroup);
 }
@@ -133,8 +135,12 @@ function hasUnreadCompanions(main, extras, near) {
   });
 }
 
+const isOfTrip = (sentence) =>
+  sentence.tokens.length < 7 || holds(sentence, "place", "month", "star");
+
 /** A count too small for a group is more likely a piece of one, if there is any sign of the rest. */
 const isFragment = (main, parties) =>
+  (main.size < 5 && !main.announced && !isOfTrip(main.first.sentence)) ||
   anyIs(before(main.first, 2), "alsoComing", "plus", "and") ||
   main.counts.every(({ kind }) => ["leader", "child", "room"].includes(kind)) ||
   parties.some(

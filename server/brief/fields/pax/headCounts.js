@@ -57,7 +57,9 @@ function countAt(first) {
   const rooms = roomsAt(first, last, high);
   if (rooms) return rooms;
   const { noun, isThing } = nounAfter(last);
-  if (isThing || labelsSomethingElse(first, noun)) return null;
+  // With no punctuation, "group of 29 hotels 4*" runs on into the next field.
+  const runsOn = is(last.next, "hotel") && anyIs(after(last, 6), "star") && labelBefore(first);
+  if ((isThing && !runsOn) || labelsSomethingElse(first, noun)) return null;
   const figure = { first, last: noun ?? last, size: high, isRange: low !== high };
   if (isArticle) return noun && isCountedByArticle(first, noun) ? sized(figure, noun) : null;
 
@@ -77,10 +79,12 @@ function countAt(first) {
     sumsUp(first) &&
     (!noun ||
       (is(noun, "people") && !is(first.previous, "madeOf") && !anyIs(after(noun, 3), "number")));
+  // In "400 messages in the group chat" the words only describe the next noun.
+  const describesNext = is(noun, "unknown") && is(trailer?.next, "unknown");
   const announced =
     isTotal ||
     label ||
-    is(trailer, "ofUs", "total") ||
+    (is(trailer, "ofUs", "total") && !describesNext) ||
     isTotalled(first) ||
     includesPeople(trailer);
   const count = amend(figure, { announced, isTotal, travels: is(verb, "ofUs") });

@@ -20,6 +20,8 @@ export function labelBefore(first) {
     (token) => is(token, "weAre") || !is(token, ...PADDING, "to", "times", "filler"),
   );
   if (is(lead, "groupOf", "countLabel", "weAre")) return lead;
+  // The "/ pax" of "4* / pax 55" follows no price.
+  if (is(lead, "perHead") && lead.key === "/" && !holds(first.clause, "money")) return lead;
   const labelled = anyIs(
     earlier.slice(0, 2),
     "colon",
@@ -47,6 +49,8 @@ export function labelBefore(first) {
 export function labelsSomethingElse(figure, noun) {
   const [mark, label, earlier] = before(figure, 3);
   if (is(mark, "age", "dayNumber", "option", "roomWord")) return !is(label, "each");
+  if (is(mark, "starSign", "tierLabel") && figure.tags.number <= 5 && !is(label, "number"))
+    return !noun;
   const isOther =
     is(label, "roomWord", "night", "day", "age", "thing") && !is(earlier, "number", "room");
   return !noun && is(mark, "colon", "dash") && isOther;

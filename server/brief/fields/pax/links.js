@@ -25,6 +25,9 @@ function isTakenFrom({ first }) {
   return is(article, "our", "dayWord") && is(lead, "of", "outOfWhole", "outOf") && !lead.previous;
 }
 
+/** "One of our clients", "two of the teachers". */
+export const isFewOfMany = ({ figure, size }) => size < 5 && is(figure.next, "of", "someone");
+
 /** "Our club has 300 members", "a firm with 250 staff". */
 export function describesBody({ first, announced, kind }) {
   if (isTakenFrom({ first })) return true;
@@ -142,8 +145,11 @@ export function linkBetween(left, right) {
   )
     return null;
   const gap = between(left.last, right.first, 14);
-  if (!gap) return areListed(left, right) ? "adds" : null;
-  if (anyIs(gap, "including") || anyIs(clauseAfter(right.last, 2), "included")) return "within";
+  const isOfThem = is(right.figure.next, "including") && is(right.figure.next, "someone");
+  if (!gap)
+    return !isOfThem && ![left, right].some(isFewOfMany) && areListed(left, right) ? "adds" : null;
+  const isIncluded = anyIs([gap.at(-1), ...clauseAfter(right.last, 2)], "included");
+  if (isOfThem || isIncluded || anyIs(gap, "including")) return "within";
   if (isForEach(left, right, gap)) return "each";
   const lastIndex = (tag) => gap.findLastIndex((token) => is(token, tag));
   const explains =

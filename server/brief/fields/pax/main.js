@@ -2,7 +2,7 @@
 import { MAX_PAX } from "../../../../core/limits.js";
 import { amend } from "../../records.js";
 import { anyIs, before, clauseBefore, holds, is, isName, until } from "../../text/nearby.js";
-import { describesBody, isOwnedBody, narrows } from "./links.js";
+import { describesBody, isFewOfMany, isOwnedBody, narrows } from "./links.js";
 
 const OF_TRIP = ["place", "month", "pair", "numericDate", "tripWord", "ofUs", "only", "present"];
 const OF_GROUP = [
@@ -133,6 +133,7 @@ export function pickMain(parties, known) {
       !party.change &&
       !party.isFormer &&
       couldBeGroup(party, Boolean(known)) &&
+      !isFewOfMany(party) &&
       !isWholeBody(party, parties) &&
       !(known && isPartOf(known, party)),
   );

@@ -11,6 +11,7 @@ const MOST_COUNTS = 400;
 /** "Me plus 19 clients", "the bride, the groom and 21 guests", "Ann and Jo will escort 14". */
 function namedBefore({ first }) {
   const earlier = before(first, 10);
+  if (anyIs(until(earlier, "number"), "including") && is(first, "weAre", "countLabel")) return 0;
   const isHosted =
     is(earlier[0], "alsoComing") &&
     !is(earlier[0], "weAre") &&
@@ -74,7 +75,9 @@ function strengthOf([head, ...rest]) {
     return isOfTrip ? 2.5 : 1.5;
   if (isSure || isNamed(head) || (rest.length > 0 && head.size > 5)) return 3;
   if (head.kind !== "unsure") return 0;
-  return isOfTrip ? 2 : head.first === head.last || head.first.sentence.tokens.length < 8 ? 1 : 0;
+  const isAnswer =
+    head.first.sentence.tokens.length < 8 && !holds(head.first.sentence, "self", "pastTense");
+  return isOfTrip ? 2 : head.first === head.last || isAnswer ? 1 : 0;
 }
 
 function toParty({ counts, inBreakdown }) {

@@ -102,7 +102,8 @@ export function personsAfter(tail, nextCount) {
     }
     if (is(link, "with") && anyIs(after(persons.at(-1).last, 2), "escorts", "alsoComing"))
       return persons;
-    const goesOn = is(persons.at(-1).last.next, "and") || persons.length > 1;
+    const { next } = persons.at(-1).last;
+    const goesOn = is(next, "and") || persons.length > 1 || (nextCount && next?.next === nextCount);
     const isListed = is(link, "and") || (is(link, "comma") && goesOn);
     const isColleague =
       is(persons[0].last.next, "from", "of") && is(persons[0].last.next.next, "our");

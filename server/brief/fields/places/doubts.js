@@ -61,7 +61,7 @@ function hasLooseRefusal(place, all) {
   return (
     startsWithNobody ||
     anyIs(until(clauseBefore(place), "and", "present"), "not", "cannot") ||
-    anyIs(until(clauseAfter(place), "and", "with", "place"), "not") ||
+    anyIs(until(clauseAfter(place), "and", "with", "place", "star", "people"), "not") ||
     holds(clause, "drop", "pastTense") ||
     (all.length === 1 && isDeniedSubject(place)) ||
     (holds(sentence, "dropped", "droppedIt", "tooMuch", "past") && !holds(clause, "correction"))

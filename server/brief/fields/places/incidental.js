@@ -27,9 +27,11 @@ export function isAddress(list) {
 /** "88 Nguyen Hue". */
 const isStreet = ({ previous }) => isName(previous) && is(previous.previous, "number");
 
-/** "Ms Hue", "Hi Hue", or a form's "Name: Joy Hue". */
-const isPerson = ({ previous, sentence: { tokens } }) =>
-  is(previous, "title", "greeting") || (is(tokens[0], "senderLabel") && is(tokens[1], "colon"));
+/** "Ms Hue", "Mrs May Hue Tran", "Hi Hue", or a form's "Name: Joy Hue". */
+const isPerson = ({ previous, next, sentence: { tokens } }) =>
+  is(previous, "title", "greeting") ||
+  (is(previous?.previous, "title") && previous.raw !== previous.lower && isName(next)) ||
+  (is(tokens[0], "senderLabel") && is(tokens[1], "colon"));
 
 /** "Saigon Star Travel", but not "a Hanoi street food tour". */
 function isFirm({ previous, next }) {

@@ -39,8 +39,7 @@ export function isRefusedBefore(first) {
   if (!lead) return false;
   if (is(lead, "over")) return holds(lead.clause, "choose") && anyIs(before(lead, 3), "place");
   if (is(lead, "from")) return anyIs(clauseBefore(lead, 5), "change");
-  if (is(lead, "swap") && !anyIs(earlier, "colon"))
-    return !anyIs(until(earlier, "swap"), "swapFor");
+  if (is(lead, "swap")) return !anyIs(until(earlier, "swap"), "swapFor", "colon");
   if (is(lead, "except")) return !anyIs(clauseBefore(lead), "never", "not");
   if (is(lead, "nor")) return anyIs(before(lead), "not");
   if (is(lead, "dropped") && is(earlier[0], "colon") && !lead.previous) return true;
@@ -52,6 +51,8 @@ export function isRefusedBefore(first) {
   return !(is(lead, "drop") && is(firstBut(before(lead, 4), ...SMALL_WORDS), "not", "cannot"));
 }
 
+const isChosen = (place) => is(firstBut(before(place, 6), "place", "and", "dayWord"), "settled");
+
 const wordsAfter = (place) => until(clauseAfter(place, 7), "place");
 
 /** "Sapa is off the list", "Sapa would be too far". */
@@ -59,7 +60,7 @@ function isDropped(place) {
   if (!holds(place.clause, "dropped", "tooMuch")) return false;
   const near = wordsAfter(place);
   const lead = until(near, "dropped", "tooMuch");
-  return lead.length < near.length && !anyIs(lead, "not", "maybe");
+  return lead.length < near.length && !anyIs(lead, "not", "maybe") && !isChosen(place);
 }
 
 /** "Sapa no", "Sapa out", "take Sapa off", "Sapa lassen wir aus". */
@@ -95,7 +96,8 @@ const lostTheChoice = (place) =>
 function isRuledOutLater(place) {
   const { sentence } = place;
   if (!holds(sentence, "mooted", "droppedIt")) return false;
-  const wasMooted = tokensWith(sentence, "mooted").some(({ next }) => !is(next, "colon"));
+  const wasMooted =
+    !isChosen(place) && tokensWith(sentence, "mooted").some(({ next }) => !is(next, "colon"));
   const runsOn = wasMooted && sentence.next?.paragraph === sentence.paragraph;
   const onward = runsOn ? sentence.next.tokens.slice(0, 12) : [];
   const later = until([...after(place), ...onward], "place");

@@ -115,7 +115,7 @@ export default {
   berth: `seats, beds, places, spots, spaces, names, bookings, deposits, sign ups, signups,
     registrations`,
   sold: `sold, taken, filled, paid, held, blocked, reserved, in total, in all, holding, secured,
-    booked, block, bought`,
+    booked, block, bought, capped at, capping it at, cap it at, limited to, limiting it to`,
   acceptable: "fine, ok, okay, enough, plenty, will do, would do, good, please, works, sufficient",
   undecided: `either, not decided, undecided, not sure which, haven't decided, yet to decide,
     whichever, to be advised, to be confirmed, tbc, tba, tbd, up in the air, not fixed,

@@ -8,7 +8,7 @@ export default {
     julio, jul; agosto, ago; septiembre, setiembre, sep, sept; octubre, oct; noviembre, nov;
     diciembre, dic`,
   ),
-  shortened: "ene, feb, mar, abr, jun, jul, ago, sep, sept, oct, nov, dic",
+  shortened: "ene, feb, mar, abr, jun, jul, ago, sep, sept, oct, nov, dic, may",
   weekday: counting(0, "domingo; lunes; martes; miércoles; jueves; viernes; sábado"),
   feast: { "12-24": "nochebuena" },
   relativeDay: counting(1, "mañana; pasado mañana"),

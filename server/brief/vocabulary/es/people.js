@@ -123,7 +123,7 @@ export default {
   aged: "edades, de edades",
   besides: "además de, aparte de",
   us: "nosotros, ellos, tengo, tenemos",
-  expects: "esperamos, calculamos, calcular, calculen, cotizar para",
+  expects: "esperamos, calculamos, calcular, calculen, cotizar para, cotizad, coticen, cotiza",
   onTop: "aparte",
   theRest: "el resto",
   own: "propio, nuestro, su",

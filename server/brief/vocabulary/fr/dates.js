@@ -4,13 +4,13 @@ export default {
   // Dates
   month: counting(
     1,
-    `janvier, janv, jan; février, févr, fév; mars; avril, avr; mai; juin;
+    `janvier, janv, jan; février, févr, fév; mars, mar; avril, avr; mai; juin;
     juillet, juil; août; septembre, sept; octobre, oct; novembre, nov; décembre, déc`,
   ),
   shortened: "janv, févr, fév, avr, juil, sept, oct, nov, déc",
   weekday: counting(
     0,
-    "dimanche, dim; lundi, lun; mardi; mercredi; jeudi; vendredi, ven; samedi, sam",
+    "dimanche, dim; lundi, lun; mardi, mar; mercredi, mer; jeudi, jeu; vendredi, ven; samedi, sam",
   ),
   relativeDay: counting(1, "demain; après-demain"),
   coming: "prochain, ce",
