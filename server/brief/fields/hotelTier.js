@@ -105,7 +105,7 @@ function gradeAt(token) {
   const standsAlone =
     token.clause.tokens.length <= 3 &&
     !is(token.previous, "our", "not", "unknown") &&
-    !is(token.next, "unknown", "roomWord", "room");
+    !is(token.next, "unknown", "roomWord", "room", "notice");
   const fits = is(token, "twoFaced")
     ? (besideHotel || standsAlone) && !(isLabel && !is(token.previous, "colon"))
     : !is(token.next, "company");
@@ -198,7 +198,12 @@ export function readHotelTier({ tiers, sentences }, known) {
     forHotels.filter(({ tier }) => tier > 1),
     ({ inWords }) => !inWords,
   );
-  const meant = narrow(stated, ({ first }) => !holds(first.clause, "habit", "pastTense", "mooted"));
+  const meant = narrow(
+    stated,
+    ({ first, last }) =>
+      !holds(first.clause, "habit", "pastTense", "mooted") &&
+      !anyIs(until(clauseAfter(last, 3), "without", "no", "and", "with"), "not", "excess"),
+  );
   const current = narrow(meant, ({ first }) => first.corrects);
   const isTurn =
     current.length > 1 &&

@@ -11,6 +11,7 @@ import {
   holds,
   is,
   tokensWith,
+  until,
 } from "./nearby.js";
 import { markOptionsNotChosen } from "./options.js";
 
@@ -62,6 +63,9 @@ function markAside(cue, reason) {
       token.aside = reason;
     }
   }
+  // "9-16 May, or 23-30 May if that is full".
+  const other = reason === "fallback" ? until(clauseBefore(cue), "or") : [];
+  if (is(other.at(-1)?.previous, "or")) other.forEach((token) => (token.aside = reason));
   const opensSentence = before(cue, 3).length < 3;
   const runsOn =
     (opensSentence && reason !== "formerly") || holds(cue.clause, ...FACTS) || is(cue.next, "open");

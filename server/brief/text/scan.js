@@ -119,7 +119,7 @@ export function unwrap(paragraph) {
   if (!paragraph.includes("\n")) return paragraph;
   const lines = paragraph.split("\n");
   const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
-  const isProse = width >= (/[.?!:)]$/.test(paragraph.trimEnd()) ? 45 : 54) && width <= 82;
+  const isProse = width >= (/[.?!:)]$/.test(paragraph.trimEnd()) ? 45 : 60) && width <= 82;
   if (!isProse) return paragraph;
   const isList = (pattern) => lines.filter((line) => pattern.test(line)).length > lines.length / 2;
   const isTimetable = lines.length > 3 && isList(DATED_LINE);

@@ -23,7 +23,7 @@ const MOST_SUBJECTS = 3;
 
 function toLine(raw) {
   const marks = QUOTE_MARKS.exec(raw)?.[0] ?? "";
-  const text = raw.slice(marks.length).trim();
+  const text = raw.slice(marks.length).trim().replace(/ {2,}/g, " ");
   const start = text.slice(0, LONGEST_MARKER);
   const key = /^[ -~]*$/.test(start) ? start.toLowerCase() : foldText(start);
   return { text, key, depth: marks.split(">").length - 1 };

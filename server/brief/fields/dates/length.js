@@ -50,7 +50,8 @@ const isOnlyPart = ({ first }) =>
     (word) =>
       !word.inDate &&
       (is(word, "atLeast", "ordinal") ||
-        (is(word, "lastOne") && !is(word.previous, "mustSee", "auxiliary", "to")) ||
+        (is(word, "lastOne") &&
+          (word.previous?.shape !== "word" || is(word.previous, "dayWord", "our", "and"))) ||
         (is(word, "including") && is(word, "add", "filler"))),
   );
 

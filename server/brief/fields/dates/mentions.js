@@ -35,7 +35,13 @@ const countsSomething = (token) => is(token, "number") && is(token.next, ...COUN
 function opensCount(token) {
   const { next } = token;
   const isRange = is(next, "to") && (next.glued || !is(next, "dash")) && countsSomething(next.next);
-  return is(token, "number") && (isRange || is(next, "total") || (is(next, "plus") && next.glued));
+  return (
+    is(token, "number") &&
+    (isRange ||
+      is(next, "total") ||
+      (is(next, "ofUs") && is(next, "us")) ||
+      (is(next, "plus") && next.glued))
+  );
 }
 
 /** A slash with spaces around it parts two fields, and one without them parts of a date. */
@@ -132,7 +138,7 @@ function isStrayFigure(from, to, link) {
     is(from.month ? dated.last : dated.first, "month") && !is(to.first.previous, "weekday");
   const label = firstBut(before(lone, 2), "colon", "dash");
   const isLabelled =
-    is(label, "people", "countLabel", "groupOf", "weAre", "tierLabel") &&
+    is(label, "people", "countLabel", "groupOf", "weAre", "tierLabel", "starSign") &&
     !is(label.previous, "number");
   return is(link, "slash") || from.day >= to.day || isMonthBetween || isLabelled;
 }
@@ -142,10 +148,14 @@ function areLinked(from, to) {
   const isDated =
     from.month || to.month || isMarkedDay(from) || isMarkedDay(to) || amendsDays(from);
   if (!gap || !isDated) return false;
-  const links = gap.filter(
-    (token) =>
-      is(token, "to", "and") || !(is(token, ...AROUND_LINK) || anyIs([token, token.next], "stop")),
-  );
+  const noteEnd = is(gap[0], "open") ? gap.findIndex((token) => is(token, "close")) : -1;
+  const links = gap
+    .slice(noteEnd + 1)
+    .filter(
+      (token) =>
+        is(token, "to", "and") ||
+        !(is(token, ...AROUND_LINK) || anyIs([token, token.next], "stop")),
+    );
   if (links.length === 0 || !links.every((token) => is(token, "to", "and", "slash"))) return false;
   const opensBetween = is(
     firstBut([from.first.previous, from.first.previous?.previous], "dayWord"),
@@ -171,6 +181,8 @@ function firstOfRun(points, index) {
   const runs =
     earlier &&
     !earlier.month &&
+    !point.month &&
+    is(earlier.last.next, "comma", "dash", "slash") &&
     earlier.day === point.day - 1 &&
     earlier.last.next?.next === point.first;
   return runs ? firstOfRun(points, index - 1) : point;

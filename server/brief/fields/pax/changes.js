@@ -17,7 +17,7 @@ import { isNamed } from "./headCounts.js";
 const FEW = 10;
 
 const mayTellOfChange = hasTag(
-  ..."dropOut lose grown shrunk more add adds joined uncounted bringsOne".split(" "),
+  ..."dropOut lose grown shrunk more add adds joined uncounted bringsOne outward off".split(" "),
 );
 
 /** What is said of a count: the rest of its clause, and of the one that its brackets interrupt. */
@@ -62,7 +62,9 @@ function isAddition(count, earlier, later) {
   const isAdded =
     !isAmong && countsPeople && anyIs(earlier.slice(0, 2), ...adding) && !anyIs(earlier, "plus");
   const saysMore =
-    (is(first, "more") || later.slice(0, 3).some(isMore)) && (countsPeople || size > 1);
+    (is(first, "more") || later.slice(0, 3).some(isMore)) &&
+    (countsPeople || size > 1) &&
+    !(kind === "bare" && is(noun, "hotel", "interest", "event"));
   const hasJoined =
     anyIs([...own, ...earlier], "joined") &&
     (size < FEW || (first.sentence.isReply && !first.corrects));
@@ -77,6 +79,11 @@ export function changeOf(count) {
   const { first, figure, last, isRange, kind, size } = count;
   if (!mayTellOfChange(figure.sentence)) return 0;
   if (isRange || kind === "room" || is(figure.previous, "to", "leaves")) return 0;
+  // "Six out, two in", "take four off".
+  const isTerse =
+    first.sentence.isReply && size > 1 && size < FEW && clauseAfter(last, 2).length === 1;
+  if (isTerse && is(last.next, "inward", "outward", "off") && !is(last.next, "verb"))
+    return is(last.next, "inward") ? 1 : -1;
   const direction = directionOf(count);
   if (direction) return is(direction, "grown") ? 1 : -1;
   if (is(first, "weAre", "countLabel") && !is(first, "groupOf")) {

@@ -6,6 +6,7 @@ import {
   before,
   between,
   clauseAfter,
+  firstBut,
   holds,
   is,
   tokensWith,
@@ -123,9 +124,12 @@ function hasUnreadGuests(main, extras, near) {
   });
 }
 
-/** "Plus teachers", "the leader comes on top", when nobody was added for them. */
+/** "Plus teachers", "my parents and 24 others", when nobody was added for them. */
 function hasUnreadCompanions(main, extras, near) {
   if (extras.length > 0 || main.hasPersons || main.counts.length > 1) return false;
+  const [link, ...earlier] = before(main.first, 3);
+  const listed = firstBut(earlier, "comma");
+  if (is(link, "plus", "and") && is(main.first, "number") && is(listed, ...COMPANIONS)) return true;
   return tokensWith(near, "plus", "onTop", "theRest").some((cue) => {
     if (cue.aside || holds(cue.sentence, "including", "included", "not", "someone")) return false;
     if (is(cue, "theRest")) return main.kind === "room" && holds(cue.clause, "room");
@@ -177,8 +181,8 @@ export function isInDoubt(reading, known) {
   if (!main) return isRevisedUnread(reading, unused, known);
   if (main.isFinal && !describesBody(main)) return false;
   if (value < MIN_PAX && isFragment(main, parties)) return true;
-  if (value > MAX_PAX && isBackground(main) && anyIs(before(main.first), "organisation"))
-    return true;
+  const isBody = describesBody(main) || anyIs(before(main.first), "organisation");
+  if (value > MAX_PAX && isBackground(main) && isBody) return true;
   const isCorrected = (party) =>
     main.first.corrects && parties.indexOf(party) < parties.indexOf(main);
   const others = unused.filter((party) => party.size !== main.size && !isCorrected(party));

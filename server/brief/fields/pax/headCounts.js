@@ -79,12 +79,10 @@ function countAt(first) {
     sumsUp(first) &&
     (!noun ||
       (is(noun, "people") && !is(first.previous, "madeOf") && !anyIs(after(noun, 3), "number")));
-  // In "400 messages in the group chat" the words only describe the next noun.
-  const describesNext = is(noun, "unknown") && is(trailer?.next, "unknown");
   const announced =
     isTotal ||
     label ||
-    (is(trailer, "ofUs", "total") && !describesNext) ||
+    is(trailer, "ofUs", "total") ||
     isTotalled(first) ||
     includesPeople(trailer);
   const count = amend(figure, { announced, isTotal, travels: is(verb, "ofUs") });
@@ -145,8 +143,11 @@ export function findHeadCounts(sentence) {
     const count = found && multiplied(found);
     if (!count || isSomethingElse(count)) continue;
     if (count.first === counts.at(-1)?.figure) counts.pop();
+    const isChange =
+      holds(token.clause, "uncounted") ||
+      (is(token.previous, "lose") && isNamed(count) && count.size < 10);
     // "From 30 to 38 people" reads as a range, whose upper end is the new number.
-    const givenUp = !count.isRange && !holds(token.clause, "uncounted") && isGivenUp(count.first);
+    const givenUp = !count.isRange && !isChange && isGivenUp(count.first);
     const figure = count.factor ? count.first : token;
     counts.push(amend(count, { figure, givenUp, isFormer: token.aside === "formerly" }));
   }

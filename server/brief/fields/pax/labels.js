@@ -52,7 +52,7 @@ export function labelsSomethingElse(figure, noun) {
   if (is(mark, "starSign", "tierLabel") && figure.tags.number <= 5 && !is(label, "number"))
     return !noun;
   const isOther =
-    is(label, "roomWord", "night", "day", "age", "thing") && !is(earlier, "number", "room");
+    is(label, "roomWord", "night", "day", "age", "thing") && !is(earlier, "number", "room", "star");
   return !noun && is(mark, "colon", "dash") && isOther;
 }
 

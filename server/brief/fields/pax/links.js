@@ -22,7 +22,7 @@ export const saysTotal = ({ first, last, isTotal, kind }) =>
 /** "Of our 120 members, …" */
 function isTakenFrom({ first }) {
   const [article, lead] = before(first, 3).filter((word) => !is(word, "total", "about"));
-  return is(article, "our", "dayWord") && is(lead, "of", "outOfWhole", "outOf") && !lead.previous;
+  return is(article, "our", "dayWord") && is(lead, "of", "outOfWhole") && !lead.previous;
 }
 
 /** "One of our clients", "two of the teachers". */
@@ -117,6 +117,8 @@ function addsUp(left, right, gap) {
     : is(link, "of") && is(owner, "own");
   if (isSent && is(gap.at(-1), "and")) return true;
   if (isFromSomewhere(left) && isFromSomewhere(right)) return anyIs(gap, "and", "comma");
+  if (gap.length === 1 && is(gap[0], "and") && left.size > 9 && right.kind === "leader")
+    return true;
   if (right.kind === "bare" || left.kind === "bare" || is(right.first, "weAre")) return false;
   if (
     isCountedIn(left, right, gap) ||
@@ -125,7 +127,9 @@ function addsUp(left, right, gap) {
     return false;
   const endsList = gap.length < 7 && is(gap.at(-1), "and") && !anyIs(gap, "wish", "present");
   if (right.kind === "unsure" && gap.length > 2 && !endsList) return false;
-  return gap.length === 0 || anyIs(gap, "and", "with", "comma", "slash");
+  // "Three staff will take 23 pupils."
+  const leads = gap.length < 3 && left.size * 2 < right.size && anyIs(gap, "escorts", "routeWord");
+  return gap.length === 0 || leads || anyIs(gap, "and", "with", "comma", "slash");
 }
 
 /** "15 winners, each with a guest", "3 classes of 24, each with two teachers". */

@@ -109,13 +109,15 @@ export function withNarrowing(parties) {
 
 /** A count from the letter's background: an earlier trip, the usual turnout or the whole firm. */
 export function isBackground(party) {
-  const { first, size, announced } = party;
+  const { first, last, size, announced } = party;
+  // Nothing shows that "400 jokes in the group chat" are people.
+  const isSure = announced && !(is(last, "unknown") && is(first, "number"));
   const story = until(before(first), "present", "correction", "contrast", "presentTense");
   return (
     isAtEvent(party) ||
     holds(first.clause, "habit") ||
     (anyIs(story, "pastTense") && is(first.previous, "open")) ||
-    (size > MAX_PAX && !announced && !holds(first.sentence, "place", "month"))
+    (size > MAX_PAX && !isSure && !holds(first.sentence, "place", "month"))
   );
 }
 

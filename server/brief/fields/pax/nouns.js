@@ -46,7 +46,12 @@ export function nounAfter(last) {
     else if (isNotPeople(token)) return guess ? { noun: guess } : { isThing: true };
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
-    else if (token.shape === "word" && (is(token, "of", "our", "more") || !endsNoun(token))) {
+    else if (
+      token.shape === "word" &&
+      (is(token, "of", "our", "more") ||
+        (is(token, "describing") && !is(token, "ofUs")) ||
+        !endsNoun(token))
+    ) {
       const isPlural = is(token, "likelyPeople") || isUnknownPlural(token);
       const isOne = is(token, "likelyPerson") && last.tags.number === 1;
       if ((isPlural || isOne) && !is(guess, "likelyPeople")) guess = token;

@@ -24,7 +24,8 @@ function withNames(head) {
 
 /** `{ first, last, size }` for the person whose description starts at this token. */
 function personAt(first) {
-  if (is(first, "self")) return { first, last: first, size: first.tags.self };
+  if (is(first, "self") || (is(first, "writerJoins") && is(first.previous, "and")))
+    return { first, last: first, size: first.tags.self ?? 1 };
   const head = [first, ...after(first, 3)].find(
     (word) => isRole(word) || isTitle(word) || !is(word, ...BEFORE_ROLE),
   );

@@ -56,7 +56,12 @@ export const findScaling = (sentences) =>
 
 function isRevision(cue) {
   const { sentence, clause, aside } = cue;
-  if (aside || holds(clause, "maybe", "same", "unchanged", ...OTHER_FIELDS)) return false;
+  if (
+    aside ||
+    is(clause.tokens[0], "never") ||
+    holds(clause, "maybe", "same", "unchanged", ...OTHER_FIELDS)
+  )
+    return false;
   if (!is(cue, "dropOut", "joined")) {
     return (
       holds(clause, "sizeWord", "groupOf") &&

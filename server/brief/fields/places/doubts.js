@@ -56,12 +56,12 @@ const isDeniedSubject = (place) =>
 function hasLooseRefusal(place, all) {
   const { clause, sentence } = place;
   if (!hasRefusal(sentence) || all.some(({ status }) => status !== "wanted")) return false;
-  if (isPlainlyWanted(place) || isSetting(place)) return false;
+  if (isPlainlyWanted(place) || isSetting(place) || is(place.previous, "between")) return false;
   const startsWithNobody = is(clause.tokens[0], "never") && is(clause.tokens[0], "not");
   return (
     startsWithNobody ||
     anyIs(until(clauseBefore(place), "and", "present"), "not", "cannot") ||
-    anyIs(until(clauseAfter(place), "and", "with", "place", "star", "people"), "not") ||
+    anyIs(until(clauseAfter(place), "and", "with", "without", "place", "star", "people"), "not") ||
     holds(clause, "drop", "pastTense") ||
     (all.length === 1 && isDeniedSubject(place)) ||
     (holds(sentence, "dropped", "droppedIt", "tooMuch", "past") && !holds(clause, "correction"))

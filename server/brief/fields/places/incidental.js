@@ -15,13 +15,13 @@ import { SMALL_WORDS } from "./refusals.js";
 
 /** "Our office in Hanoi", but not "we would like to visit a school in Mai Chau". */
 export function isAddress(list) {
-  const [first] = list;
+  const [first, { next }] = [list[0], list.at(-1)];
   if (!holds(first.sentence, "office")) return false;
   const isVisited =
     anyIs(clauseBefore(first), "routeWord", "wish", "mustSee", "day", "night", "hotel") &&
     !holds(first.clause, "paperwork");
   const lead = firstBut(before(first, 4), ...SMALL_WORDS);
-  return (is(lead, "office") && !isVisited) || is(list.at(-1).next, "office");
+  return (is(lead, "office") && !isVisited) || (is(next, "office") && !is(next.next, "number"));
 }
 
 /** "88 Nguyen Hue". */

@@ -1,4 +1,5 @@
 // Reconciles a message's places with what older messages said.
+import { amend } from "../../records.js";
 import { anyIs, before, clauseBefore, firstBut, holds, is, tokensWith } from "../../text/nearby.js";
 
 function uniqueByName(places) {
@@ -29,6 +30,7 @@ function replacesRoute(old, wanted, refused) {
     wanted.some(({ name }) => !old.some((place) => place.name === name)) &&
     refused.length === 0 &&
     !says("add", "tagsOn") &&
+    !anyIs(before(wanted[0].token, 2), "then") &&
     (wanted.length > 1 || says("instead", "change", "swap", "drop"))
   );
 }
@@ -44,9 +46,26 @@ function withoutUnnamedStop(old, sentences) {
   return part.previous.tags.ordinal === 1 ? old.slice(1) : [];
 }
 
+/** In "substitute Hue for Sapa" and "move the Sapa nights to Hue", the known route tells which goes. */
+function withSwap(mentions, old) {
+  const isOld = ({ name }) => old.some((place) => place.name === name);
+  if (mentions.length !== 2 || mentions.filter(isOld).length !== 1) return mentions;
+  const [{ clause, aside }, second] = mentions.map(({ token }) => token);
+  const swaps =
+    clause === second.clause &&
+    is(second.previous, "swapFor") &&
+    holds(clause, "swap", "moved", "instead") &&
+    !holds(clause, "number", "not", "cannot");
+  if (!swaps || aside) return mentions;
+  return mentions.map((place) =>
+    amend(place, { status: isOld(place) ? "refused" : "wanted", isDoubtful: false }),
+  );
+}
+
 /** `{ wanted, refused }` after this message, given what older messages said. */
-export function readPlaces({ places: mentions, sentences }, known) {
+export function readPlaces({ places, sentences }, known) {
   const old = known.wanted;
+  const mentions = withSwap(places, old);
   const verdicts = verdictsOf(mentions, old.length > 0);
   const [wanted, refused] = ["wanted", "refused"].map((verdict) =>
     uniqueByName(

@@ -101,7 +101,7 @@ function isRuledOutLater(place) {
   const runsOn = wasMooted && sentence.next?.paragraph === sentence.paragraph;
   const onward = runsOn ? sentence.next.tokens.slice(0, 12) : [];
   const later = until([...after(place), ...onward], "place");
-  return anyIs(later, "droppedIt") || (wasMooted && anyIs(later, "dropped", "tooMuch", "contrast"));
+  return anyIs(later, "droppedIt") || (wasMooted && anyIs(later, "dropped", "tooMuch", "but"));
 }
 
 const REFUSALS_AFTER = [

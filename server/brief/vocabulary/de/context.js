@@ -38,6 +38,7 @@ export default {
     kein thema, muss nicht, lassen wir`,
   droppedIt: "verworfen, dagegen entschieden, für später, für ein anderes mal",
   tooMuch: "zu teuer, zu weit, zu voll, zu touristisch, zu anstrengend, zu kalt, zu viel",
+  without: "ohne",
   mooted: "überlegt, erwogen, angedacht, im gespräch",
   insteadOf: "statt, anstatt, anstelle, anstelle von",
   instead: "stattdessen, dafür, lieber",

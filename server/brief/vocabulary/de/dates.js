@@ -39,7 +39,7 @@ export default {
     kalkulation, preise, elternabend, mail, option bis`,
   occasion: "geburtstag, jubiläum, hochzeit, *ferien, ferien",
   tripWord: `reise, *reise, termin, *termin, zeitraum, *zeitraum, reisezeit, reisedatum, gruppe,
-    bleiben`,
+    bleiben, fahren`,
   spare: "frei, freie, freien, freizeit",
   notice: "innerhalb, vor, binnen",
   beforeThat: "davor, vorher, zuvor",

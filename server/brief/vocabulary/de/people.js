@@ -138,7 +138,7 @@ export default {
   outOfWhole: "der, von, unserer",
   ofUs: `angemeldet, fahren mit, reisen mit, kommen mit, mitfahren, mitreisen, mitkommen,
     nehmen teil, zugesagt, fliegen mit, haben sich angemeldet, haben zugesagt`,
-  aged: "im alter von, im alter zwischen, alter",
+  aged: "im alter von, im alter zwischen, alter, älteste, jüngste",
   besides: "außer, neben",
   us: "wir, uns",
   expects: "rechnen mit, erwarten, kalkulieren",

@@ -35,6 +35,7 @@ export default {
   droppedIt: `lo descartaron, lo descartamos, lo han descartado, lo hemos descartado,
     esta vez no, para otra vez, para otro viaje, para otra ocasión, para la próxima`,
   tooMuch: "demasiado, muy lejos, muy caro, fuera de presupuesto",
+  without: "sin",
   mooted: "pensamos, pensaron, valoramos, barajamos, pensado, pedían, querían",
   insteadOf: "en vez de, en lugar de, en vez del, en lugar del",
   instead: "en su lugar",

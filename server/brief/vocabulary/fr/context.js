@@ -43,6 +43,7 @@ export default {
     pour un prochain voyage, pour une autre fois, pour un autre voyage, pour une prochaine fois,
     pas pour cette fois, y renonçons, c'est non`,
   tooMuch: "trop, hors budget",
+  without: "sans",
   mooted: `envisagé, pensé, hésité, évoqué, hésitait, hésitaient, hésitions, voulait, voulaient,
     pensions, songé`,
   insteadOf:

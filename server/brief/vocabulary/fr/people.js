@@ -125,7 +125,7 @@ export default {
   ofUs: `inscrits, inscrites, partent, partiront, du voyage, participeront, confirmés, partants,
     voyageront, feront le voyage, se sont inscrits, ont répondu oui, ont confirmé, ont accepté,
     ont dit oui, viennent, viendront`,
-  aged: "âgés de, âgées de, âge moyen",
+  aged: "âgés de, âgées de, âge moyen, doyen, doyenne",
   besides: "outre, en plus de, à part",
   us: "nous, ils, elles, on, j'ai",
   expects: `attendons, tablons sur, comptons sur, comptez, chiffrer pour, coter pour, chiffrez,
