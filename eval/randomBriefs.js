@@ -11,7 +11,7 @@ const MOST_DAYS = 21;
 const DRAWS_FOR_EACH_BRIEF = 128;
 
 /** Evenly spread choices from a list of random whole numbers. */
-function diceFrom(draws) {
+export function diceFrom(draws) {
   const between = (low, high) => low + (draws.pop() % (high - low + 1));
   const oneOf = (items) => items[between(0, items.length - 1)];
   const someOf = (items, count) => {
