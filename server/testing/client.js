@@ -26,7 +26,10 @@ async function connect(url, token) {
   const socket = io(url, { auth: { token }, transports: ["websocket"], reconnection: false });
   const heard = [];
   socket.onAny((event, payload) => heard.push({ event, payload }));
-  await new Promise((resolve, reject) => socket.on("connect", resolve).on("connect_error", reject));
+  // A server that dies during the handshake gives only a disconnect.
+  await new Promise((resolve, reject) =>
+    socket.on("connect", resolve).on("connect_error", reject).on("disconnect", reject),
+  );
   const find = (name, matches) =>
     heard.find((item) => item.event === name && matches(item.payload));
   return Object.assign(socket, {

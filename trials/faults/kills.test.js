@@ -42,7 +42,7 @@ async function prepareWrites(server) {
       async send(url, key) {
         const socket = await createClient(url, partner.token).connect();
         const message = { threadId: tour.threadId, body: key, clientId: key };
-        const ack = await socket.emitWithAck(EVENTS.messageSend, message);
+        const ack = await socket.timeout(10_000).emitWithAck(EVENTS.messageSend, message);
         socket.close();
         assert.ok(ack.id, ack.error?.message);
       },
