@@ -202,6 +202,7 @@ const mayEndDate = hasTag("number", "ordinal", "month", "year", "pair", "numeric
 
 /** The brackets in "22 April (Thu)" add nothing, and would part a range's two ends. */
 function withoutWeekdayNotes(tokens) {
+  if (!tokens.some(({ key }) => key === ")")) return tokens;
   const kept = [];
   for (const token of tokens) {
     const closesNote =
