@@ -34,7 +34,12 @@ async function commitGroup(db, group) {
 export function groupCommits(db) {
   const waiting = [];
 
-  function commitWaiting() {
+  function commitWaiting(countBefore = 0) {
+    // While work keeps arriving, one more turn of the event loop costs less than another commit.
+    if (waiting.length > countBefore && waiting.length < MAX_GROUP) {
+      setImmediate(commitWaiting, waiting.length);
+      return;
+    }
     const group = waiting.splice(0, MAX_GROUP);
     if (waiting.length > 0) setImmediate(commitWaiting);
     commitGroup(db, group).catch((error) => group.forEach(({ reject }) => reject(error)));
