@@ -19,6 +19,15 @@ const ASIDES = ["past", "side", "fallback", "absence", "formerly"];
 
 const mayOpenAside = hasTag("year", "pastTense", "didAlready", "earlierOne", ...ASIDES);
 
+/** A trade fair keeps the writer away, unless a group is said to go to it at one of the places. */
+const isVisitedFair = (token) =>
+  is(token, "fair") &&
+  holds(token.clause, "place") &&
+  !holds(token.clause, "self", "pastTense", "office") &&
+  token.clause.tokens.some(
+    (word) => is(word, "number") && anyIs(after(word, 3), "people", "member", "likelyPeople"),
+  );
+
 function asideOf(token, thisYear) {
   const { sentence, clause, tags } = token;
   const isPast = tags.year < thisYear && !is(token.previous, "since", "reference", "groupOf");
@@ -32,7 +41,7 @@ function asideOf(token, thisYear) {
     is(token, "earlierOne") && anyIs([token.previous, token.next], "tripWord", "month", "period");
   const reason =
     isPast || stillPast || wasDone || isEarlierOne ? "past" : ASIDES.find((tag) => is(token, tag));
-  if (is(token, "rated") && holds(clause, "hotel")) return null;
+  if ((is(token, "rated") && holds(clause, "hotel")) || isVisitedFair(token)) return null;
   // "The same hotels as last year" brings the past into this trip.
   if (reason === "past" && (holds(clause, "same") || anyIs(before(token, 3), "same"))) return null;
   return reason === "past" && anyIs(clauseBefore(token, 3), "never") ? null : reason;
@@ -58,7 +67,18 @@ function markAside(cue, reason) {
       opening === cue.clause &&
       is(opening.tokens[0], "comma", "semicolon", "dash") &&
       cue.placeInClause < 3;
-    for (const token of isToldInPast && !startsHere ? before(cue) : clauseBefore(cue)) {
+    // "The congress (Hanoi, 900 delegates) is handled by others": the subject is before the brackets.
+    const spansBrackets =
+      reason === "side" &&
+      !holds(cue.sentence, "rated", "our") &&
+      is(cue.previous, "linkVerb") &&
+      is(cue.previous.previous, "close");
+    const opener = spansBrackets && before(cue).find((token) => is(token, "open"));
+    const subject = opener?.previous?.clause.tokens[0] ?? cue.clause.tokens[0];
+    const covered = before(cue).filter(
+      ({ start }) => (isToldInPast && !startsHere) || start >= subject.start,
+    );
+    for (const token of covered) {
       if (isResumed(token) && reason === "past") break;
       token.aside = reason;
     }
@@ -174,11 +194,13 @@ function markOldBusiness(sentences) {
   }
 }
 
-/** An agent may start a new request by replying to an old one, which then counts for nothing. */
+/** An agent may start a new request by replying to an old one or a newsletter, which is not read. */
 export function sinceNewRequest(messages) {
   const startsAfresh = (sentences) =>
     sentences[0]?.isReply &&
-    tokensWith(sentences, "anotherGroup").some(({ clause }) => !holds(clause, "joined", "not")) &&
+    tokensWith(sentences, "anotherGroup", "mailshot").some(
+      ({ clause }) => !holds(clause, "joined", "not"),
+    ) &&
     sentences.some((sentence) => holds(sentence, "place")) &&
     sentences.some((sentence) => holds(sentence, "number")) &&
     !sentences.some((sentence) => holds(sentence, "same", "unchanged", "forwards"));

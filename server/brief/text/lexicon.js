@@ -146,7 +146,9 @@ export function isTypoOf(typed, word) {
 /** A word's `meaning` with that of any stem, the `phrases` that it starts, and what it may be `meant` for. */
 function newEntry(lexicon, piece) {
   const word = piece[lexicon.spelling];
-  const { tags: own, next: phrases = null } = lexicon.root.get(word) ?? {};
+  const { tags, next: phrases = null } = lexicon.root.get(word) ?? {};
+  // An accent may make another word: "waren" tells of the past, and "wären" of a plan.
+  const own = tags?.unaccented && piece.key !== piece.lower ? null : tags;
   const isWord = piece.shape === "word";
   const stem = isWord && !own?.neutral ? stemTags(lexicon, word) : null;
   if (own) delete stem?.likelyPerson;

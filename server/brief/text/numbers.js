@@ -54,7 +54,7 @@ function figure(token, [earlier, previous], [next, later]) {
   if (
     isCode ||
     is(previous, "reference") ||
-    token.raw.length > 4 ||
+    token.raw.length > (token.raw[0] === "0" ? 2 : 4) ||
     isInCode(token, previous, next, later)
   )
     return { code: true };

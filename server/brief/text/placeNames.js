@@ -82,7 +82,11 @@ export function findMistypedPlace({ longNames, beginnings }, pieces, first, isKn
     key += pieces[index].key;
     const mayBeName = (words > 1 || key.length <= 3) && beginnings.has(key);
     if (!mayBeName && isKnown(index)) return null;
+    // A small word typed with its accents is meant as it stands: "con đã" is not Con Dao.
+    const isMeant =
+      pieces[index].raw === pieces[index].lower && pieces[index].key !== pieces[index].raw;
     const match =
+      !isMeant &&
       key.length >= SHORTEST_TYPO &&
       candidates.find(
         ([name, entry]) =>

@@ -14,7 +14,7 @@ const DIVIDER = new RegExp(`^[-_=* ]{0,40}(?:${anyOf("mailDivider")})[-_=*: ]{0,
 const WROTE = new RegExp(`\\b(?:${anyOf("wrote")})(?: [^:]{0,90})?:$`);
 const SIGN_OFF = new RegExp(`^(?:--|(?:(?:${anyOf("signOff")})\\b[ ,.!&]{0,3}){1,4}[a-z]{0,12})$`);
 const POSTSCRIPT = new RegExp(`^(?:p\\.? ?){1,3}s\\b|^(?:${anyOf("postscript")})\\b`);
-const ADVERT = new RegExp(`(?:^|\\| )(?:${anyOf("advert")})`);
+const ADVERT = new RegExp(`(?:^[*! ]{0,6}|\\| )(?:${anyOf("advert")})`);
 const FULL_NAME = /^(?:\p{Lu}[\p{L}'’.-]{0,20} ?){1,4}(?:$|[|,])/u;
 const FIRM = new RegExp(`\\b(?:${anyOf("company")})\\b`);
 const HEAD_COUNT = new RegExp(`\\d ?(?:pax|${anyOf("people").replaceAll("*", "")})\\b`);
@@ -74,6 +74,16 @@ function signatureStart(lines) {
 
 const withoutContacts = (text) => (/@|:\/\/|www\./.test(text) ? text.replace(CONTACT, " ") : text);
 
+/** A spreadsheet's header and its one row, pasted with tabs, become lines of "label: value". */
+function withRowAsForm(texts) {
+  const first = texts.findIndex((text) => text.includes("\t"));
+  if (first < 0 || /\d/.test(texts[first]) || texts[first + 2]?.includes("\t")) return texts;
+  const [labels, values] = texts.slice(first, first + 2).map((text) => text.split("\t"));
+  if (labels.length < 3 || labels.includes("") || labels.length !== values?.length) return texts;
+  const form = labels.map((label, index) => `${label}: ${values[index]}`);
+  return texts.toSpliced(first, 2, form.join("\n"));
+}
+
 function bodyOf(lines) {
   const end = signatureStart(lines);
   let inPostscript = false;
@@ -81,7 +91,8 @@ function bodyOf(lines) {
     inPostscript = POSTSCRIPT.test(key) || (inPostscript && key !== "");
     return (index < end && !ADVERT.test(key)) || inPostscript || key === "";
   });
-  return kept.map(({ text }) => withoutContacts(text.replace(CHAT_STAMP, " "))).join("\n");
+  const texts = kept.map(({ text }) => withoutContacts(text.replace(CHAT_STAMP, " ")));
+  return withRowAsForm(texts).join("\n");
 }
 
 /** The messages of a thread, oldest first. A subject line counts as older than any of them. */

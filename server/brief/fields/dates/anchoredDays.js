@@ -1,6 +1,6 @@
 // Days counted from another date: "the day before", "two days after", "on the Tuesday after".
 import { amend } from "../../records.js";
-import { anyIs, clauseBefore, is, tokensWith, until } from "../../text/nearby.js";
+import { anyIs, before, clauseBefore, is, SPANS, tokensWith, until } from "../../text/nearby.js";
 
 /** `{ first, days }` or `{ first, weekday, days }`, where a weekday is sought in that direction. */
 function offsetAt(cue) {
@@ -23,6 +23,14 @@ function isGroupTravelling(first) {
   );
 }
 
+/** "4 nights in Hue, and home the morning after" counts from the stay, and not from a date. */
+function followsStay(first) {
+  const nearest = before(first).find(
+    (token) => token.inDate || (is(token, ...SPANS) && token.previous?.tags.number > 1),
+  );
+  return is(first, "dayAfter") && !!nearest && !nearest.inDate;
+}
+
 /** The mentions, in order, with those that count from the last full date before them. */
 export function withAnchoredDays(sentences, mentions) {
   let all = mentions;
@@ -39,7 +47,7 @@ export function withAnchoredDays(sentences, mentions) {
     const anchor = mentions.findLast(
       (mention) => precedes(mention) && (mention.from.month || mention.to?.month),
     );
-    if (!anchor) continue;
+    if (!anchor || followsStay(offset.first)) continue;
     const edge = offset.days > 0 ? amend(anchor.from, anchor.to) : amend(anchor.to, anchor.from);
     const { first } = offset;
     [first, first.next, cue].forEach((token) => token?.start <= cue.start && (token.inDate = true));

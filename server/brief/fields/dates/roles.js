@@ -60,8 +60,13 @@ function cuedRole({ first, last }) {
   );
 }
 
+const comesBackLater = ({ first, last }) =>
+  !before(first).some(({ inDate }) => inDate) &&
+  after(last, 3).some((word) => is(word, "home") && after(word, 4).some(({ inDate }) => inDate));
+
 function roleWithoutTravel({ first, last }, cued, lead) {
-  if (is(lead, "outward")) return "goHome";
+  // "In 3 May, out 8 May" is said from the hotel, and "out 3 May, back 8 May" from home.
+  if (is(lead, "outward")) return comesBackLater({ first, last }) ? "depart" : "goHome";
   if (is(lead, "ourPart")) return "arrive";
   if (cued === "occasion") return "other";
   if (is(lead, "from") || (is(lead, "inward") && cued !== "paperwork")) return "arrive";

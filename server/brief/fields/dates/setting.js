@@ -1,6 +1,6 @@
 // The year and month in which a message's days are to be read.
-import { addDays } from "../../../../core/days.js";
-import { after, holds, is, tokensWith } from "../../text/nearby.js";
+import { addDays, weekdayOf } from "../../../../core/days.js";
+import { after, before, firstBut, holds, is, tokensWith } from "../../text/nearby.js";
 import { dayFrom } from "./calendar.js";
 
 /** "This is for 2028", but not "if it goes well we will be back next year". */
@@ -12,6 +12,16 @@ const datesTheTrip = ({ sentence, clause, previous, next }) =>
     holds(clause, "tripWord", "journey", "month") ||
     sentence.tokens.some(({ inDate }) => inDate));
 
+/** "Tuesday 20 April" names its own year, whatever other year the message speaks of. */
+function isThisYearByWeekday({ first, from, to }, today) {
+  const weekday = firstBut(before(first, 3), "comma", "dayWord")?.tags.weekday;
+  const month = from.month ?? to?.month;
+  if (weekday === undefined || !month || first.aside || holds(first.clause, "paperwork"))
+    return false;
+  const day = dayFrom({ day: from.day, month, year: Number(today.slice(0, 4)) }, today);
+  return (!!to || holds(first.clause, "arrive")) && day > today && weekdayOf(day) === weekday;
+}
+
 /** "In March, from the 3rd to the 9th" and "for 2028" say apart what the days leave out. */
 export function findSetting({ sentences, mentions, today }) {
   const loose = tokensWith(sentences, "year", "nextYear", "month", "nextMonth").filter(
@@ -21,7 +31,10 @@ export function findSetting({ sentences, mentions, today }) {
   const years = loose.map(
     (token) => datesTheTrip(token) && (is(token, "nextYear") ? nextYear : token.tags.year),
   );
-  const isNextYear = years.includes(nextYear) && !years.includes(nextYear - 1);
+  const isNextYear =
+    years.includes(nextYear) &&
+    !years.includes(nextYear - 1) &&
+    !mentions.some((mention) => isThisYearByWeekday(mention, today));
   const earliest = isNextYear ? `${nextYear}-01-01` : addDays(today, 1);
   const months = loose.filter(
     (token) =>

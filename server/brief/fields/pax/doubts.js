@@ -152,6 +152,15 @@ const isFragment = (main, parties) =>
       first !== main.first && size >= (first.sentence === main.first.sentence ? 3 : MIN_PAX),
   );
 
+/** "80 parents will be briefed but are not travelling". */
+const staysBehind = ({ last }) =>
+  after(last).some(
+    (word) =>
+      is(word, "dropOut") &&
+      is(firstBut(before(word, 3), "linkVerb"), "but") &&
+      between(last, word).every((token) => token.inDate || !is(token, "number", "comma", "and")),
+  );
+
 /** A reply gives a figure near the known one, or tells of a change that was not worked out. */
 function isRevisedUnread({ extras, sentences }, unused, known) {
   const mayReplace = (party) =>
@@ -180,7 +189,7 @@ export function isInDoubt(reading, known) {
   );
   if (!main) return isRevisedUnread(reading, unused, known);
   if (main.isFinal && !describesBody(main)) return false;
-  if (value < MIN_PAX && isFragment(main, parties)) return true;
+  if (staysBehind(main) || (value < MIN_PAX && isFragment(main, parties))) return true;
   const isBody = describesBody(main) || anyIs(before(main.first), "organisation");
   if (value > MAX_PAX && isBackground(main) && isBody) return true;
   const isCorrected = (party) =>

@@ -1,5 +1,5 @@
 // What a figure counts, from the words after it.
-import { after, firstBut, hasTag, is, SPANS } from "../../text/nearby.js";
+import { after, anyIs, firstBut, hasTag, is, SPANS } from "../../text/nearby.js";
 
 export const KINDS = ["couple", "leader", "child", "people", "member", "room"];
 const NOT_PEOPLE = ["thing", "month", "star", "roomWord", "currency", "vehicle", ...SPANS];
@@ -34,6 +34,12 @@ const isUnknownPlural = (token) =>
   is(token, "unknown") &&
   (token.sentence.language === "de" ? /(?:^\p{Lu}.*e[nr]?|s)$/u : /s$/i).test(token.raw);
 
+/** Subscribers or sponsors travel when they are listed with whoever leads them. */
+const isLedAudience = (token) =>
+  is(token, "audience") &&
+  is(token.next, "plus", "and", "with", "alsoComing") &&
+  anyIs(after(token, 4), "leader");
+
 /** The noun after a number, passing over a few describing words: "24 very keen retired golfers". */
 export function nounAfter(last) {
   if (opensListOfThings(last)) return { isThing: true };
@@ -43,7 +49,8 @@ export function nounAfter(last) {
     if (kindOf(token)) noun = token;
     else if (noun) break;
     else if (is(token, "roomWord") && is(token.next, "room")) continue;
-    else if (isNotPeople(token)) return guess ? { noun: guess } : { isThing: true };
+    else if (isNotPeople(token) && !isLedAudience(token))
+      return guess ? { noun: guess } : { isThing: true };
     else if (is(token, "diet")) return { isThing: true };
     else if (token.key === "+" && token.glued && !is(token.next, "number")) continue;
     else if (

@@ -80,11 +80,22 @@ function strengthOf([head, ...rest]) {
   return isOfTrip ? 2 : head.first === head.last || isAnswer ? 1 : 0;
 }
 
+/** "42 people, 36 students and 6 teachers" says the same thing twice. */
+function repeatsItself(counts) {
+  if (counts.length < 3) return false;
+  const [head, ...rest] = counts;
+  const isHalf = ({ size }) => size * 2 === headsOf(counts);
+  // "8 adults, 6 children and 2 nannies" adds up only by chance, as does a list's last item.
+  const areOthers = is(head.noun, "grownUp") && rest.some(({ kind }) => kind === "child");
+  const closing = rest.at(-1);
+  const isLastItem = closing.kind !== "people" && is(closing.first.previous, "and", "plus");
+  return (isHalf(head) && !areOthers) || (isHalf(closing) && !isLastItem);
+}
+
 function toParty({ counts, inBreakdown }) {
   const [head, ...rest] = counts;
   const whole = headsOf(counts);
-  // "42 people, 36 students and 6 teachers" says the same thing twice.
-  const repeats = rest.length > 1 && [head, rest.at(-1)].some(({ size }) => size * 2 === whole);
+  const repeats = repeatsItself(counts);
   const stated = counts.findLast(({ isTotal }) => isTotal);
   const isFinal = stated && (stated !== head || rest.length === 0 || stated.size === headsOf(rest));
   const isClosed =

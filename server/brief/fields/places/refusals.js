@@ -73,6 +73,14 @@ function isPutOut(place) {
   return is(follower, "not", "outward", "off") && clauseAfter(follower, 4).every(isSmall);
 }
 
+/** "Sapa cancel", "Sapa skip". But "Hue drop" is where the coach sets them down. */
+const isStruckOff = ({ next, clause }) =>
+  is(next, "drop") &&
+  next.shape === "word" &&
+  next.key !== "drop" &&
+  next === clause.tokens.at(-1) &&
+  !is(next.next, "colon");
+
 /** "Sapa: no". */
 const isAnsweredNo = (place) =>
   is(place.next, "colon", "dash") && is(place.next.next, "not") && after(place, 4).length < 4;
@@ -107,6 +115,7 @@ function isRuledOutLater(place) {
 const REFUSALS_AFTER = [
   isDropped,
   isPutOut,
+  isStruckOff,
   isAnsweredNo,
   isTooSomething,
   lostTheChoice,

@@ -15,6 +15,8 @@ export default {
   fallback: "alternativ*, ausweichtermin, ersatzweise, ersatztermin, notfalls, ansonsten",
   absence:
     "im urlaub, geschlossen, abwesend, betriebsferien, außer haus, nicht erreichbar, messe, itb",
+  unaccented: "waren",
+  fair: "messe",
   office: `büro, büros, niederlassung, sitz, filiale, werk, wohnt, standort, *büro,
     *niederlassung, partneragentur`,
   formerly: "ursprünglich, zunächst geplant, bisher, hatten geplant, geplant waren, ursprüngliche*",

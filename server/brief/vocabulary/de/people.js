@@ -83,6 +83,7 @@ export default {
     gewinner*, begleitende`,
   likelyPeople:
     "*innen, *ler, *ner, *rer, *ter, *ker, *ger, *isten, *enten, *ende, *leute, *freunde",
+  grownUp: "erwachsene",
   child: "kinder, kindern, kind, jugendliche, jugendlichen, babys, baby, kleinkind*",
   leader: `reiseleiter*, reiseleitung, reisebegleit*, begleitperson*, begleiter*, begleitung, rl,
     lehrer*, lehrkräfte*, lehrkraft, betreuer*, gruppenleit*, pfarrer, freiplatz, freiplätze,

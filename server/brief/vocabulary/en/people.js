@@ -74,7 +74,7 @@ export default {
     plants, guitars, monitors, projectors, sponsors, suppliers, seaters, noon, cm, cc, ft, feet,
     inches, applicants, applications, enquiries, followers, subscribers, messages, texts, calls,
     meetings, suitcases, shirts, gifts, books, paintings, slides, bicycles, dishes, species,
-    episodes, words`,
+    episodes, words, images, pictures, photographs, videos`,
 
   // People
   people: `people, persons, person, guests, guest, travellers, travelers, traveller, traveler,
@@ -101,6 +101,8 @@ export default {
     third years, final years, freshers, sophomores, faithful, crew members, clergy, gentlefolk,
     kin, cast`,
   likelyPeople: "*ers, *ists, *ians, *ors, *ants, *ents, *ees, *men, *istas, *eurs, *mates",
+  audience: "subscribers, followers, sponsors",
+  grownUp: "adults, adt, parents, grown-ups",
   child: `children, child, kids, kid, infants, infant, babies, baby, toddlers, toddler, teens,
     teenagers, teenager, little ones, minors, juniors, grandchildren, grandkids, youngsters,
     childs, childrens, kiddies, kiddos`,
@@ -119,7 +121,8 @@ export default {
     best man, birthday girl, birthday boy, guest of honour, head coach, musical director, chair,
     chairwoman, treasurer, paramedic, caregiver, au pair, facilitator, supervisor,
     physiotherapist, officiant, leader's wife, nannies, grannies, author, editor, mc, emcee, dj,
-    makeup artist, planner, sommelier, pilot, pilots`,
+    makeup artist, planner, sommelier, pilot, pilots, counselor, counselors, counsellor,
+    counsellors, social worker`,
   hired: "guide, guides, driver, drivers, interpreter, coaches",
   couple: `couples, couple, pairs, fourballs, four balls, foursomes, quartets, trios, threesomes,
     set of grandparents, sets of grandparents, set of parents, sets of parents,
@@ -257,6 +260,7 @@ export default {
   local: "local, orphanage",
   atLeast: "at least, at the least, as few as, minimum of, a minimum of",
   advert: `ask about our, ask us about, ask me about, now booking, book now, follow us,
-    check out our, have you seen our, new for 20, winner of, specialists in`,
+    check out our, have you seen our, new for 20, winner of, specialists in, hot deal,
+    flash sale, deal of the`,
   madeOf: "made up of, consisting of, comprising, namely, split",
 };

@@ -54,7 +54,7 @@ export default {
     we'd rather not, we'll pass, give it a miss, do without it, can do without, which we don't,
     which they don't, won't stretch, no time, isn't time, not enough time, out of reach,
     can live without, which we can skip, no point, what we do not want, what we don't want,
-    if this goes well`,
+    if this goes well, i said no`,
   tooMuch: `too far, too expensive, too much, too pricey, too crowded, too touristy, too cold,
     too hot, too wet, too long, too basic, too dear, too busy, too remote, over budget, overkill,
     out of budget, out of reach, beyond, not acceptable, unacceptable, won't do, will not do,

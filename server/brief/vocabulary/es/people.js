@@ -66,6 +66,7 @@ export default {
     amigas, jubilados, peregrinos, ganadores, acompañantes, directivos, mujeres, hombres, señoras,
     mayores, de pago, pagantes, médicos, agentes, familiares, padres, jóvenes, comerciales, solteros`,
   likelyPeople: "*ores, *oras, *istas, *eros, *eras, *antes, *ados, *arios",
+  grownUp: "adultos",
   child: "niños, niño, niñas, niña, menores, bebés, bebé, adolescentes, infantes, hijos, nietos",
   leader: `acompañante, coordinador, coordinadora, coordinadores, profesores, profesor,
     profesoras, docentes, monitores, guía, guías, guía acompañante, líder, responsable,

@@ -15,6 +15,7 @@ export default {
   fallback: "sinon, à défaut, repli, second choix, deuxième choix",
   absence: `en congé, en congés, absent, absente, fermé, fermée, fermeture, salon, top resa,
     en déplacement, sommes fermés, serons fermés, sont fermés, seront fermés`,
+  fair: "salon",
   office: "bureaux, siège, basé, basée, basés, succursale, adresse, habite, notre bureau, antenne",
   formerly: `initialement, à l'origine, au départ, j'avais dit, j'avais indiqué, j'ai écrit,
     j'avais écrit, avions prévu, avais prévu, avions annoncé, étions partis sur`,

@@ -67,6 +67,7 @@ export default {
     payants, choristes, cadres, femmes, hommes, parents, jeunes, collégiens, célibataires,
     personnes seules, personne seule, solos, lauréats, agents, anciens, accompagnants`,
   likelyPeople: "*eurs, *euses, *istes, *iens, *ants, *iers, *aires",
+  grownUp: "adultes",
   child: "enfants, enfant, bébés, bébé, ados, adolescents, petits-enfants, mineurs",
   leader: `accompagnateur, accompagnateurs, accompagnatrice, accompagnatrices, acc, accomp,
     professeurs, professeur, profs, enseignants, encadrants, responsable, responsables, prêtre,

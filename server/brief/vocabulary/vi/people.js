@@ -39,6 +39,7 @@ export default {
   member: `người lớn, nl, nhân viên, nv, học sinh, hs, sinh viên, cán bộ, cbnv, nhân sự, đại lý,
     khách hàng, phụ huynh, hội viên, cựu chiến binh, nam, nữ, bác, cụ, người thân, người nhà,
     bạn, ng lớn`,
+  grownUp: "người lớn",
   child: "trẻ em, trẻ, te, em bé, bé, cháu, trẻ nhỏ, trẻ e, trẻ con",
   leader: `trưởng đoàn, hdv, hướng dẫn viên, giáo viên, gv, thầy cô, lãnh đạo, tài xế, điều hành,
     sếp, giảng viên, bác sĩ, y tá, phóng viên, cô chủ nhiệm, thầy chủ nhiệm, cô giáo, thầy giáo,
