@@ -51,7 +51,13 @@ const TAIL = 4;
 const styles = StyleSheet.create({
   turn: { alignItems: "flex-start", gap: 4, paddingVertical: 7 },
   ownTurn: { alignItems: "flex-end" },
-  byline: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 5 },
+  byline: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 5,
+  },
   details: { flexShrink: 1 },
   bubble: {
     maxWidth: "88%",
